@@ -1,0 +1,76 @@
+import { clamp, Semaphore } from 'es-toolkit';
+
+import { throwIfCancelled } from '@/utils/abort';
+
+import type { Loader } from './createLoader';
+import { EngineWorker, type Assignment } from './EngineWorker';
+
+const POOL_SIZE = clamp(navigator.hardwareConcurrency, 2, 4);
+// WebAssembly memory never shrinks, so ending the worker is the only way to free it.
+const IDLE_MS = 60_000;
+
+/** The workers of one script. They start on demand and end when idle. */
+export class WorkerPool {
+  private readonly slots = new Semaphore(POOL_SIZE);
+  private readonly busy = new Set<EngineWorker>();
+  private readonly idleTimers = new Map<EngineWorker, ReturnType<typeof setTimeout>>();
+
+  constructor(
+    private readonly script: string,
+    private readonly loader: Loader,
+  ) {}
+
+  async run(assignment: Assignment): Promise<unknown> {
+    const url = await this.loader.scriptUrl(this.script);
+    await this.slots.acquire();
+    try {
+      throwIfCancelled(assignment.signal);
+      // The worker that finished last is the likeliest to have this file open.
+      return await this.employ(this.idle().pop() ?? new EngineWorker(url, this.loader), assignment);
+    } finally {
+      this.slots.release();
+    }
+  }
+
+  async warm(count: number): Promise<void> {
+    const url = await this.loader.scriptUrl(this.script);
+    const idle = this.idle();
+    const wanted = Math.max(0, Math.min(count, POOL_SIZE) - this.busy.size);
+    const workers = Array.from({ length: wanted }, () => idle.pop() ?? new EngineWorker(url, this.loader)).reverse();
+    workers.forEach((worker) => this.rest(worker));
+    await Promise.all(workers.map((worker) => worker.warm()));
+  }
+
+  release(pathPrefix: string, wipe: boolean): void {
+    [...this.idle(), ...this.busy].forEach((worker) => worker.release(pathPrefix, wipe));
+  }
+
+  private idle(): EngineWorker[] {
+    return [...this.idleTimers.keys()].filter((worker) => !worker.ended);
+  }
+
+  private async employ(worker: EngineWorker, assignment: Assignment): Promise<unknown> {
+    this.wake(worker);
+    this.busy.add(worker);
+    try {
+      return await worker.run(assignment);
+    } finally {
+      this.busy.delete(worker);
+      if (!worker.ended) this.rest(worker);
+    }
+  }
+
+  private wake(worker: EngineWorker): void {
+    clearTimeout(this.idleTimers.get(worker));
+    this.idleTimers.delete(worker);
+  }
+
+  private rest(worker: EngineWorker): void {
+    this.wake(worker);
+    const retire = (): void => {
+      this.wake(worker);
+      worker.end();
+    };
+    this.idleTimers.set(worker, setTimeout(retire, IDLE_MS));
+  }
+}

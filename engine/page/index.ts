@@ -1,0 +1,70 @@
+import { memoize } from 'es-toolkit';
+
+import { throwIfCancelled } from '@/utils/abort';
+import { AS_JSON, connect } from '@/utils/rpc';
+
+import type { AppFunctions, PageFunctions } from '../protocol/bridge';
+import { createLoader } from './createLoader';
+import { WorkerPool } from './WorkerPool';
+
+/** Filled in by the build, from each worker's exports. */
+declare const SCRIPT_BY_TASK: Record<string, string>;
+declare const ReactNativeWebView: { postMessage(message: string): void };
+
+const calls = new Map<number, AbortController>();
+
+const app = connect<AppFunctions, PageFunctions>(
+  {
+    async run(callId, task, request) {
+      const call = new AbortController();
+      calls.set(callId, call);
+      try {
+        return await assign(callId, call.signal, task, request, true);
+      } finally {
+        // Stops whatever the task delegated and didn't wait for.
+        call.abort();
+        calls.delete(callId);
+      }
+    },
+    cancel: (callId) => calls.get(callId)?.abort(),
+    async warm(workersByTask) {
+      await Promise.all(Object.entries(workersByTask).map(([task, count]) => poolFor(task).warm(count)));
+    },
+    release(pathPrefix, wipe) {
+      loader.release(pathPrefix);
+      new Set(Object.values(SCRIPT_BY_TASK)).forEach((script) => poolOf(script).release(pathPrefix, wipe));
+    },
+  },
+  {
+    ...AS_JSON,
+    post: (message) => ReactNativeWebView.postMessage(message),
+    // Android dispatches on `document` and iOS on `window`; capturing hears both.
+    on: (receive) => window.addEventListener('message', (event) => receive(event.data), true),
+  },
+);
+
+const loader = createLoader(app);
+const poolOf = memoize((script: string) => new WorkerPool(script, loader));
+
+function poolFor(task: string): WorkerPool {
+  if (!SCRIPT_BY_TASK[task]) throw new Error(`No worker exports ${task}`);
+  return poolOf(SCRIPT_BY_TASK[task]);
+}
+
+function assign(
+  callId: number,
+  signal: AbortSignal,
+  task: string,
+  request: unknown,
+  reports: boolean,
+): Promise<unknown> {
+  throwIfCancelled(signal);
+  return poolFor(task).run({
+    task,
+    request,
+    signal,
+    append: (path, parts, last) => app.append(callId, path, parts, last),
+    delegate: (subtask, subrequest) => assign(callId, signal, subtask, subrequest, false),
+    progress: (fraction, step) => void (reports && app.progress.asEvent(callId, fraction, step)),
+  });
+}

@@ -1,0 +1,7 @@
+import type { Point } from '@/utils/geometry';
+
+import type { ImageSource } from './image';
+
+export interface ScanTasks {
+  findPageCorners(request: ImageSource): Point[] | null;
+}

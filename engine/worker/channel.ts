@@ -1,0 +1,18 @@
+import type { WirePart } from '../protocol/bridge';
+
+/** What the page calls on a worker. */
+export interface WorkerFunctions {
+  run(task: string, request: unknown): Promise<unknown>;
+  warm(): Promise<void>;
+  release(pathPrefix: string): void;
+}
+
+/** What a worker calls on the page, on behalf of the task that it is running. */
+export interface PoolFunctions {
+  read(path: string): Promise<Blob>;
+  asset(name: string): Promise<Blob>;
+  wasm(name: string): Promise<WebAssembly.Module>;
+  append(path: string, parts: WirePart[], last: boolean): Promise<void>;
+  progress(fraction: number, step: string | null): void;
+  delegate(task: string, request: unknown): Promise<unknown>;
+}

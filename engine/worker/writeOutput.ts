@@ -1,0 +1,69 @@
+import type { WirePart } from '../protocol/bridge';
+import type { OutputPart } from './task';
+
+const MESSAGE_BYTES = 768 * 1024;
+// Copied ranges cost the bridge nothing, but Cancel and progress wait for each message.
+const MESSAGE_RANGE_BYTES = 16 * 1024 * 1024;
+
+function toBase64(bytes: Uint8Array<ArrayBuffer>): string {
+  const url = new FileReaderSync().readAsDataURL(new Blob([bytes]));
+  return url.slice(url.indexOf(',') + 1);
+}
+
+/** Packs parts into bridge-sized messages. One is in flight while the next is made. */
+export async function writeOutput(
+  parts: Iterable<OutputPart> | AsyncIterable<OutputPart>,
+  send: (parts: WirePart[], last: boolean) => Promise<void>,
+): Promise<number> {
+  const buffer = new Uint8Array(MESSAGE_BYTES);
+  let message: WirePart[] = [];
+  let encoded = 0;
+  let filled = 0;
+  let rangeBytes = 0;
+  let total = 0;
+  let inFlight: Promise<void> = Promise.resolve();
+
+  function encodeBuffered(): void {
+    if (filled > encoded) message.push({ base64: toBase64(buffer.subarray(encoded, filled)) });
+    encoded = filled;
+  }
+
+  async function flush(last: boolean): Promise<void> {
+    encodeBuffered();
+    await inFlight;
+    inFlight = send(message, last);
+    // Its failure surfaces at the next await.
+    inFlight.catch(() => {});
+    total += filled + rangeBytes;
+    message = [];
+    encoded = filled = rangeBytes = 0;
+  }
+
+  async function add(bytes: Uint8Array): Promise<void> {
+    for (let offset = 0; offset < bytes.length;) {
+      const piece = bytes.subarray(offset, offset + MESSAGE_BYTES - filled);
+      buffer.set(piece, filled);
+      filled += piece.length;
+      offset += piece.length;
+      if (filled === MESSAGE_BYTES) await flush(false);
+    }
+  }
+
+  for await (const part of parts) {
+    if (part instanceof Uint8Array) {
+      await add(part);
+    } else if (part instanceof Blob) {
+      for (let offset = 0; offset < part.size; offset += MESSAGE_BYTES) {
+        await add(new Uint8Array(await part.slice(offset, offset + MESSAGE_BYTES).arrayBuffer()));
+      }
+    } else {
+      encodeBuffered();
+      message.push(part);
+      rangeBytes += part.end - part.start;
+      if (rangeBytes >= MESSAGE_RANGE_BYTES) await flush(false);
+    }
+  }
+  await flush(true);
+  await inFlight;
+  return total;
+}
