@@ -1,0 +1,13 @@
+/** The top-level folders of the app's storage. */
+export const FOLDERS = {
+  /** Finished outputs, named by id. */
+  files: 'files',
+  /** The names that users gave their files, so that a lost index can be rebuilt with them. */
+  names: 'names',
+  /** Inputs and scratch files of open jobs. Emptied at start-up. */
+  jobs: 'jobs',
+  /** Unsaved work that outlives the app. */
+  drafts: 'drafts',
+  /** Copies under their real names, for other apps to read. Emptied at start-up and on any delete. */
+  outbox: 'outbox',
+} as const;

@@ -1,0 +1,109 @@
+import pMap from 'p-map';
+import { createStore } from 'zustand';
+
+import { AppError } from '@/utils/errors';
+import { newId } from '@/utils/ids';
+import { counted } from '@/utils/words';
+
+import type { Services } from '..';
+import type { InputFile, InputSource, JobInput } from './inputs';
+import { copyIn, openInput } from './openInput';
+import type { ToolLogic } from './tool';
+
+// A HEIC is decoded at full size to be converted, so only a few files open at once.
+const AT_ONCE = { concurrency: 3 };
+
+/** A job's inputs, in the user's order. Each is copied in and opened by itself, so a bad one blocks no other. */
+export class InputList {
+  readonly store = createStore<JobInput[]>(() => []);
+  /** Whether a password was ever typed for one of them. */
+  sawPassword = false;
+
+  constructor(
+    private readonly services: Services,
+    private readonly tool: ToolLogic,
+    private readonly folder: string,
+  ) {}
+
+  get all(): JobInput[] {
+    return this.store.getState();
+  }
+
+  /** Adds to the list; a tool that takes one file has it replaced. Resolves once each new input is ready or blocked. */
+  async add(sources: InputSource[]): Promise<JobInput[]> {
+    return this.open(await this.copyIn(sources));
+  }
+
+  async copyIn(sources: InputSource[]): Promise<JobInput[]> {
+    const { storage } = this.services.device;
+    const { maxInputs } = this.tool;
+    if (maxInputs === 1 && sources.length > 0) this.all.forEach(({ id }) => this.remove(id));
+    const room = maxInputs - this.all.filter(({ status }) => status !== 'refused').length;
+
+    const added = sources.map(({ name }): JobInput => {
+      const id = newId();
+      return { id, name, path: `${this.folderOf(id)}/input`, sizeBytes: 0, status: 'opening' };
+    });
+    this.show([...this.all, ...added]);
+
+    const take = async (source: InputSource, index: number): Promise<JobInput> => {
+      if (index < room) return copyIn(storage, source, added[index]);
+      if ('uri' in source) await storage.discard(source.uri);
+      const error = new AppError('tooManyInputs', `This tool takes up to ${counted(maxInputs, 'file')} at a time`);
+      return { ...added[index], status: 'refused', error };
+    };
+    return pMap(sources, async (source, index) => this.update(await take(source, index)), AT_ONCE);
+  }
+
+  open(copied: JobInput[], passwords: (string | null)[] = []): Promise<JobInput[]> {
+    const openOne = async (input: JobInput, index: number): Promise<JobInput> =>
+      input.status === 'opening' && this.has(input.id) ? this.unlock(input, passwords[index] ?? null) : input;
+    return pMap(copied, openOne, AT_ONCE);
+  }
+
+  /** Lists a draft's files, which are already in the folder. */
+  restore(files: InputFile[]): Promise<JobInput[]> {
+    this.show(files.map((file) => ({ ...file, status: 'opening' })));
+    return this.open(this.all);
+  }
+
+  async unlock(input: InputFile, password: string | null): Promise<JobInput> {
+    this.sawPassword ||= Boolean(password);
+    return this.update(await openInput(this.services, this.tool, input, password));
+  }
+
+  move(id: string, toIndex: number): void {
+    const others = this.all.filter((input) => input.id !== id);
+    others.splice(toIndex, 0, ...this.all.filter((input) => input.id === id));
+    this.show(others);
+  }
+
+  remove(id: string): void {
+    this.show(this.all.filter((input) => input.id !== id));
+    // What can't be deleted now goes with the job's folder.
+    this.services.device.storage.remove(this.folderOf(id)).catch(() => {});
+  }
+
+  clear(): void {
+    this.show([]);
+  }
+
+  private has(id: string): boolean {
+    return this.all.some((input) => input.id === id);
+  }
+
+  private folderOf(id: string): string {
+    return `${this.folder}/inputs/${id}`;
+  }
+
+  private update(input: JobInput): JobInput {
+    // An input that was removed while it opened has left a copy behind.
+    if (this.has(input.id)) this.show(this.all.map((listed) => (listed.id === input.id ? input : listed)));
+    else this.remove(input.id);
+    return input;
+  }
+
+  private show(inputs: JobInput[]): void {
+    this.store.setState(inputs, true);
+  }
+}

@@ -1,0 +1,41 @@
+import type { InputKind } from '@/constants/fileTypes';
+import type { ImageFacts } from '@/engine/protocol/image';
+import type { PdfFacts, PdfSource } from '@/engine/protocol/pdfView';
+import type { AppError } from '@/utils/errors';
+
+import type { OutsideFile } from '../Device';
+
+/** A file from outside, or one that the app already stores. */
+export type InputSource = OutsideFile | { name: string; path: string };
+
+export interface InputFile {
+  id: string;
+  name: string;
+  /** The job's own copy. Once the input is ready, this has its true extension and is never HEIC. */
+  path: string;
+  /** Of the file as it was picked. */
+  sizeBytes: number;
+}
+
+export type ImageInput = InputFile & { status: 'ready'; kind: 'image'; facts: ImageFacts; wasHeic: boolean };
+export type PdfInput = InputFile & { status: 'ready'; kind: 'pdf'; facts: PdfFacts; password: string | null };
+export type ReadyInput<Kind extends InputKind = InputKind> = { image: ImageInput; pdf: PdfInput }[Kind];
+/** A locked input becomes ready with its password; a refused one never does. */
+export type BlockedInput = InputFile & { status: 'locked' | 'refused'; error: AppError };
+export type JobInput = ReadyInput | BlockedInput | (InputFile & { status: 'opening' });
+
+export function isReady(input: JobInput): input is ReadyInput {
+  return input.status === 'ready';
+}
+
+export function isBlocked(input: JobInput): input is BlockedInput {
+  return 'error' in input;
+}
+
+export function isProtected(input: JobInput): boolean {
+  return isReady(input) && input.kind === 'pdf' && input.facts.protection !== 'none';
+}
+
+export function pdfSource({ path, password }: PdfInput): PdfSource {
+  return { path, password };
+}

@@ -1,0 +1,51 @@
+import { throwIfCancelled, untilCancelled } from '@/utils/abort';
+import { AppError } from '@/utils/errors';
+import { counted } from '@/utils/words';
+
+import type { Library } from '../library/Library';
+import { requireFreeSpace } from './freeSpace';
+import { isProtected, type BlockedInput } from './inputs';
+import type { RunContext, ToolLogic } from './tool';
+
+export interface JobResult {
+  outputIds: string[];
+  inputBytes: number;
+  message: string | null;
+  notes: string[];
+  details: Record<string, unknown>;
+}
+
+/** One run of a tool, from the checks before it to its outputs standing in Files. */
+export async function runTool(
+  tool: ToolLogic,
+  context: RunContext<object>,
+  blocked: BlockedInput[],
+  library: Library,
+): Promise<JobResult> {
+  const { inputs, storage, control } = context;
+  if (inputs.length < tool.minInputs) {
+    throw blocked[0]?.error ?? new AppError('tooFewInputs', `Add at least ${counted(tool.minInputs, 'file')}`);
+  }
+  const inputBytes = inputs.reduce((total, input) => total + input.sizeBytes, 0);
+  await requireFreeSpace(storage, inputBytes);
+
+  const { outputs, message = null, notes = [], details = {} } = await untilCancelled(tool.run(context), control.signal);
+
+  control.onProgress?.(1, 'Saving');
+  const files = await library.add(tool.id, outputs);
+  if (control.signal?.aborted) await library.remove(files);
+  throwIfCancelled(control.signal);
+
+  const staysProtected = tool.protection === 'kept' && inputs.some(isProtected);
+  return {
+    outputIds: files.map((file) => file.id),
+    inputBytes,
+    message,
+    details,
+    notes: [
+      ...notes,
+      ...(staysProtected ? ['Still protected, with the same password and permissions.'] : []),
+      ...blocked.map(({ name, error }) => `Left out ${name}: ${error.message}`),
+    ],
+  };
+}
