@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TOUCH_TARGET } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import type { Option } from './Choice';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  colors: readonly Option<string>[];
+  value: string;
+  onChange(color: string): void;
+}
+
+export function ColorRow({ label, colors, value, onChange }: Props): ReactNode {
+  const theme = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      {colors.map((color) => {
+        const chosen = color.value.toLowerCase() === value.toLowerCase();
+        return (
+          <Touchable
+            key={color.value}
+            role="radio"
+            aria-label={color.label}
+            aria-checked={chosen}
+            onPress={() => onChange(color.value)}
+            style={[styles.ring, chosen && { borderWidth: 2, borderColor: theme.brand }]}
+          >
+            <View style={[styles.swatch, { backgroundColor: color.value, borderColor: theme.outline }]} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  ring: { alignItems: 'center', justifyContent: 'center', borderRadius: TOUCH_TARGET / 2 },
+  swatch: { width: 32, height: 32, borderRadius: 16, borderWidth: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,2 @@
+export { FileDetailScreen } from './screens/FileDetailScreen';
+export { FilesScreen } from './screens/FilesScreen';

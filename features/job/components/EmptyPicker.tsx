@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+
+import type { Tool } from '../tool';
+
+function invitation({ accepts, minInputs, maxInputs }: Tool): string {
+  if (accepts.length > 1) return 'Pick pictures or a PDF';
+  const noun = accepts[0] === 'pdf' ? 'PDF' : 'picture';
+  if (maxInputs === 1) return `Pick a ${noun}`;
+  return minInputs > 1 ? `Pick ${minInputs} to ${maxInputs} ${noun}s` : `Pick a ${noun}, or up to ${maxInputs}`;
+}
+
+export function EmptyPicker({ tool, children }: { tool: Tool; children: ReactNode }): ReactNode {
+  return (
+    <>
+      <EmptyState
+        icon={tool.icon}
+        title={invitation(tool)}
+        line="Nothing leaves this device, and your originals stay as they are."
+      />
+      <Card>{children}</Card>
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { use, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { PasswordDialog } from '@/components/PasswordDialog';
+import { ScrollContext } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/constants/theme';
+import type { JobInput } from '@/services/job/inputs';
+
+import { useInputSources } from '../hooks/useInputSources';
+import { useJob } from '../hooks/useJob';
+import { inputNotices } from '../services/inputNotices';
+import { EmptyPicker } from './EmptyPicker';
+import { InputRow, type Turning } from './InputRow';
+import { InputSheet } from './InputSheet';
+import { OwnFilesPicker } from './OwnFilesPicker';
+import { SourceOptions } from './SourceOptions';
+
+interface Props {
+  camera?: boolean;
+  /** Gives each picture a button that turns it. */
+  turning?: Turning;
+}
+
+/** The job's ordered inputs, the ways to add more, and the passwords that they need. */
+export function InputPicker({ camera = false, turning }: Props): ReactNode {
+  const { job, tool, inputs, ready } = useJob();
+  const { room } = useInputSources();
+  const scroll = use(ScrollContext);
+  const [pickingOwn, setPickingOwn] = useState(false);
+  const [pressed, setPressed] = useState<JobInput>();
+  const [declinedIds, setDeclinedIds] = useState<string[]>([]);
+  const locked = inputs.find(({ id, status }) => status === 'locked' && !declinedIds.includes(id));
+
+  const unlock = async (input: JobInput, password: string): Promise<void> => {
+    const tried = await job.inputs.unlock(input, password);
+    if (tried.status === 'locked') throw tried.error;
+  };
+
+  const row = (input: JobInput): ReactNode => (
+    <InputRow
+      input={input}
+      sortable={inputs.length > 1}
+      turning={turning}
+      onPress={() =>
+        input.status === 'locked' ? setDeclinedIds((ids) => ids.filter((id) => id !== input.id)) : setPressed(input)
+      }
+      onRemove={() => job.inputs.remove(input.id)}
+    />
+  );
+  const sources = <SourceOptions camera={camera} compact={inputs.length > 0} onOwnFiles={() => setPickingOwn(true)} />;
+
+  return (
+    <>
+      {inputs.length === 0 && <EmptyPicker tool={tool}>{sources}</EmptyPicker>}
+      {inputs.length === 1 && row(inputs[0])}
+      {inputs.length > 1 && (
+        <Sortable.Grid
+          data={inputs}
+          renderItem={({ item }) => row(item)}
+          rowGap={SPACE.sm}
+          customHandle
+          dragActivationDelay={0}
+          activeItemScale={1.02}
+          overDrag="vertical"
+          enableActiveItemSnap={false}
+          itemEntering={null}
+          itemExiting={null}
+          scrollableRef={scroll}
+          onDragEnd={({ key, toIndex }) => {
+            job.inputs.move(key, toIndex);
+            void impactAsync(ImpactFeedbackStyle.Light);
+          }}
+        />
+      )}
+      {inputs.length > 0 && room > 0 && (
+        <Card style={styles.more}>
+          <Text variant="tag" tone="muted" centered>
+            {tool.maxInputs > 1 ? 'Add more from' : 'Pick another from'}
+          </Text>
+          {sources}
+        </Card>
+      )}
+      {inputNotices(tool, ready).map(({ tone, text }) => (
+        <Notice key={text} tone={tone}>
+          {text}
+        </Notice>
+      ))}
+
+      {pickingOwn && <OwnFilesPicker onClose={() => setPickingOwn(false)} />}
+      {pressed && <InputSheet input={pressed} onClose={() => setPressed(undefined)} />}
+      {locked && (
+        <PasswordDialog
+          key={locked.id}
+          fileName={locked.name}
+          onSubmit={(password) => unlock(locked, password)}
+          onClose={() => setDeclinedIds((ids) => [...ids, locked.id])}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  more: { borderStyle: 'dashed', borderWidth: 1.5, padding: SPACE.xs, paddingTop: SPACE.sm, gap: 0 },
+});

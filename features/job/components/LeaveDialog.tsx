@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { Text } from '@/components/Text';
+
+import { useJob } from '../hooks/useJob';
+
+export function LeaveDialog({ leave, stay }: { leave(discard: boolean): void; stay(): void }): ReactNode {
+  const { tool } = useJob();
+  return (
+    <Dialog title="Leave without saving?" onClose={stay}>
+      <Text tone="muted">{`A draft comes back the next time you open ${tool.title}.`}</Text>
+      <Button label="Keep draft" onPress={() => leave(false)} />
+      <Button look="danger" label="Discard" onPress={() => leave(true)} />
+      <Button look="plain" label="Stay" onPress={stay} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,33 @@
+import { useFeedback } from '@/hooks/useFeedback';
+import { useServices } from '@/hooks/useServices';
+import type { InputSource, JobInput } from '@/services/job/inputs';
+
+import { pickFromFiles, pickFromGallery, takePhoto } from '../services/pickers';
+import { useJob } from './useJob';
+
+type Pick = () => Promise<JobInput[] | undefined>;
+
+/** The system's pickers, each adding what was picked to the job. `room` is how many more files fit. */
+export function useInputSources(): { room: number; gallery: Pick; camera: Pick; files: Pick } {
+  const { job, tool, inputs } = useJob();
+  const { engines } = useServices();
+  const { attempt } = useFeedback();
+  const room = tool.maxInputs === 1 ? 1 : tool.maxInputs - inputs.filter(({ status }) => status !== 'refused').length;
+
+  const adding =
+    (pick: () => Promise<InputSource[]>): Pick =>
+    () =>
+      attempt(async () => {
+        const sources = await pick();
+        // Idle workers may have ended while the user was choosing.
+        void engines.warm(tool.warms);
+        return job.inputs.add(sources);
+      });
+
+  return {
+    room,
+    gallery: adding(() => pickFromGallery(room)),
+    camera: adding(takePhoto),
+    files: adding(() => pickFromFiles(tool.accepts, room > 1)),
+  };
+}

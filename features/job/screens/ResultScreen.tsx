@@ -1,0 +1,115 @@
+import { sumBy } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
+import Eye from 'lucide-react-native/icons/eye';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Share2 from 'lucide-react-native/icons/share-2';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FileList } from '@/components/FileList';
+import { MenuRow } from '@/components/MenuRow';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { FILE_TYPES } from '@/constants/fileTypes';
+import type { ToolId } from '@/constants/toolIds';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFileActions } from '@/hooks/useFileActions';
+import type { JobResult } from '@/services/job/runTool';
+import type { OutputFile } from '@/services/library/outputFile';
+import { formatBytes, savingPercent } from '@/utils/sizes';
+import { counted } from '@/utils/words';
+
+import { ListOverlay } from '../components/ListOverlay';
+import { ResultFiles } from '../components/ResultFiles';
+import { ResultHeadline } from '../components/ResultHeadline';
+import { ToolSheet } from '../components/ToolSheet';
+import { useJob } from '../hooks/useJob';
+import { useTools } from '../hooks/useTools';
+import { takesAll } from '../tool';
+
+export function ResultScreen({ result, outputs }: { result: JobResult; outputs: OutputFile[] }): ReactNode {
+  const navigation = useAppNavigation();
+  const { job, tool } = useJob();
+  const { share, save } = useFileActions();
+  const [showing, setShowing] = useState<'tools' | 'files'>();
+
+  const several = outputs.length > 1;
+  const kinds = outputs.map((file) => FILE_TYPES[file.mimeType].kind);
+  const nextTools = useTools().filter((next) => takesAll(next, kinds));
+  const outputBytes = sumBy(outputs, (file) => file.sizeBytes);
+  const saving = kinds.includes('text') ? 0 : savingPercent(result.inputBytes, outputBytes);
+
+  const close = (): void => setShowing(undefined);
+  const open = (file: OutputFile): void => {
+    close();
+    navigation.navigate('FileDetail', { fileId: file.id });
+  };
+  const continueIn = (toolId: ToolId, options?: object): void =>
+    navigation.replace('Tool', { toolId, options, sources: outputs.map(({ name, path }) => ({ name, path })) });
+
+  return (
+    <Screen
+      title="Result"
+      line={tool.title}
+      headerEnd={<Button look="plain" label="Done" onPress={() => navigation.goBack()} />}
+      footer={
+        <>
+          <Row wrap>
+            <Button
+              grow
+              look="secondary"
+              label="Open"
+              icon={Eye}
+              onPress={() => (several ? setShowing('files') : open(outputs[0]))}
+            />
+            <Button grow look="secondary" label="Save to device" icon={Download} onPress={() => save(outputs)} />
+          </Row>
+          <Button label="Share" icon={Share2} onPress={() => share(outputs)} />
+        </>
+      }
+    >
+      <ResultHeadline
+        icon={Check}
+        tone="success"
+        title={result.message ?? (several ? `${counted(outputs.length, 'file')} are ready` : 'Your file is ready')}
+      >
+        {saving > 0 && (
+          <Text variant="label" tone="success" centered>
+            {`${formatBytes(result.inputBytes)} → ${formatBytes(outputBytes)} · ${saving}% smaller`}
+          </Text>
+        )}
+      </ResultHeadline>
+      <ResultFiles outputs={outputs} onShowAll={() => setShowing('files')} />
+      {result.notes.map((note, index) => (
+        <Notice key={index}>{note}</Notice>
+      ))}
+      {tool.ResultExtras && <tool.ResultExtras result={result} outputs={outputs} />}
+      <Card>
+        {nextTools.map(
+          ({ id, icon, shortcut }) =>
+            shortcut && (
+              <MenuRow key={id} label={shortcut.label} icon={icon} onPress={() => continueIn(id, shortcut.options)} />
+            ),
+        )}
+        {nextTools.length > 0 && (
+          <MenuRow label="Use in another tool" icon={LayoutGrid} onPress={() => setShowing('tools')} />
+        )}
+        <MenuRow label="Adjust" icon={SlidersHorizontal} onPress={() => job.adjust()} />
+      </Card>
+
+      {showing === 'tools' && (
+        <ToolSheet title="Use in another tool" kinds={kinds} onChoose={continueIn} onClose={close} />
+      )}
+      {showing === 'files' && (
+        <ListOverlay title={counted(outputs.length, 'file')} line="Tap one to open it" onClose={close}>
+          <FileList files={outputs} onPress={open} />
+        </ListOverlay>
+      )}
+    </Screen>
+  );
+}
