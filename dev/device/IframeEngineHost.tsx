@@ -1,0 +1,17 @@
+import type { ReactNode, SyntheticEvent } from 'react';
+
+import type { EngineHostProps } from '@/services/Device';
+
+/** Stands in for the WebView, and carries only strings, as that does. */
+export function IframeEngineHost({ onConnect, onMessage }: EngineHostProps): ReactNode {
+  const connect = ({ currentTarget }: SyntheticEvent<HTMLIFrameElement>): void => {
+    const page = currentTarget.contentWindow!;
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = (event: MessageEvent<string>) => onMessage(event.data);
+    Object.assign(page, {
+      ReactNativeWebView: { postMessage: (message: unknown) => port2.postMessage(String(message)) },
+    });
+    onConnect((message) => page.postMessage(message, location.origin));
+  };
+  return <iframe hidden title="Engine" src="/engine/page.html" onLoad={connect} />;
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions } from './dev/node/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: '.cache/e2e',
+  tsconfig: 'tsconfig.json',
+  globalSetup: './test/e2e/support/build.ts',
+  fullyParallel: true,
+  workers: '75%',
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 60_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    actionTimeout: 60_000,
+    screenshot: 'only-on-failure',
+  },
+});

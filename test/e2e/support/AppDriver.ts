@@ -1,0 +1,77 @@
+import { expect, type Page } from '@playwright/test';
+import { unzipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+
+/** Uses the app through its screens, as a person would. */
+export class AppDriver {
+  constructor(readonly page: Page) {}
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true }).last();
+  }
+
+  tap(name: string | RegExp) {
+    return this.button(name).click();
+  }
+
+  /** Picks the option of a choice whose label starts so. */
+  choose(label: string) {
+    return this.page
+      .getByRole('radio', { name: new RegExp(`^${label}`) })
+      .last()
+      .click();
+  }
+
+  type(label: string, text: string) {
+    return this.page.getByLabel(label, { exact: true }).last().fill(text);
+  }
+
+  text(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true }).last();
+  }
+
+  openTab(name: string) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  async pick(files: string[], source = 'Device files') {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(source)]);
+    await chooser.setFiles(files);
+  }
+
+  async enterPassword(password: string) {
+    await this.type('Password', password);
+    await this.tap('Continue');
+  }
+
+  /** Taps the tool's primary button, and waits for a successful Result. */
+  async run(action: string | RegExp) {
+    await this.tap(action);
+    await expect(this.page.getByRole('heading', { name: 'Result' })).toBeVisible({ timeout: 150_000 });
+    await expect(this.button('Save to device')).toBeVisible({ timeout: 5000 });
+  }
+
+  /** What Share, or another button, hands over. */
+  async delivered(action = 'Share') {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tap(action)]);
+    const name = download.suggestedFilename();
+    const bytes = readFileSync(await download.path());
+    if (!name.endsWith('.zip')) return [{ name, bytes }];
+    return Object.entries(unzipSync(bytes)).map(([inner, content]) => ({ name: inner, bytes: Buffer.from(content) }));
+  }
+
+  /** The names in a folder of the app's storage. */
+  stored(folder: string) {
+    return this.page.evaluate((name) => window.device.storage.list(name), folder);
+  }
+
+  /** With SCREENSHOTS set to a folder, keeps a picture of the screen in light and in dark. */
+  async snap(name: string) {
+    if (!process.env.SCREENSHOTS) return;
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(700);
+      await this.page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${colorScheme}.png` });
+    }
+  }
+}

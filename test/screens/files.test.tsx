@@ -1,0 +1,82 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addOutputs } from '../fakes/sampleTool';
+import { fakeServices, restarted } from '../fakes/services';
+import { renderApp, tap, type } from './renderApp';
+
+const listed = () => screen.queryAllByText(/\.(pdf|jpg|png|txt)$/).map((name) => name.props.children);
+
+test('Home starts empty', async () => {
+  await renderApp(await fakeServices());
+  expect(screen.getByText('No files yet — pick a tool to start')).toBeVisible();
+});
+
+test('Home lists five recent files, and one opens File detail', async () => {
+  const services = await fakeServices();
+  const [text] = await addOutputs(services, 'txt', 'pdf', 'pdf', 'pdf', 'pdf', 'pdf');
+  await renderApp(services);
+  expect(listed()).toHaveLength(5);
+  await tap(text.name);
+  expect(await screen.findByText('content')).toBeVisible();
+  await tap('Open with');
+  expect(services.device.openWith).toHaveBeenCalledWith(text);
+});
+
+test('Files filters by type, and searches names whatever their case and accents', async () => {
+  const services = await fakeServices();
+  const [pdf, jpeg, png] = await addOutputs(services, 'pdf', 'jpeg', 'png', 'txt');
+  await services.library.rename(pdf, 'Résumé final');
+  await renderApp(services);
+  await tap('Files', 'tab');
+  await tap('Image', 'radio');
+  expect(listed().sort()).toEqual([jpeg.name, png.name]);
+  await type('Search by name', ' RESUME ');
+  expect(screen.getByText('No files match')).toBeVisible();
+  await tap('All', 'radio');
+  expect(listed()).toEqual(['Résumé final.pdf']);
+});
+
+test('a long press offers Rename, which rejects an empty name', async () => {
+  const services = await fakeServices();
+  const [file] = await addOutputs(services, 'jpeg');
+  await renderApp(services);
+  await tap('Files', 'tab');
+  fireEvent(await screen.findByText(file.name), 'longPress');
+  await tap('Rename');
+  await type('Name', ' ');
+  await tap('Rename');
+  expect(await screen.findByText('Enter a name')).toBeVisible();
+  await type('Name', 'me.jpeg');
+  await tap('Rename');
+  expect(await screen.findByText('me.jpg')).toBeVisible();
+});
+
+test('several files are shared and deleted in one action', async () => {
+  const services = await fakeServices();
+  const [a, b, c] = await addOutputs(services, 'pdf', 'pdf', 'txt');
+  await renderApp(services);
+  await tap('Files', 'tab');
+  await tap('Select');
+  for (const { name } of [a, c]) await tap(name, 'checkbox');
+  await tap('Share');
+  expect(services.device.share).toHaveBeenCalledWith([a, c]);
+  await tap('Delete');
+  await tap('Delete');
+  expect([...services.device.storage.files.keys()]).toEqual([b.path]);
+});
+
+test('settings survive a restart', async () => {
+  const services = await fakeServices();
+  await renderApp(services);
+  await tap('Settings', 'tab');
+  expect(screen.getByText('All processing stays on this device')).toBeVisible();
+  await type('Output folder name', 'Forms ');
+  await type('Output folder name', '..');
+  await tap('Raise default jpg quality');
+  await tap('30 days', 'radio');
+  expect((await restarted(services)).settings.store.getState()).toEqual({
+    exportFolderName: 'Forms',
+    defaultJpgQuality: 85,
+    historyRetentionDays: 30,
+  });
+});
