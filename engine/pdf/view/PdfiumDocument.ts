@@ -1,0 +1,91 @@
+import { AppError, failure } from '@/utils/errors';
+
+import { blobReader } from './blobReader';
+import { allocateStruct } from './heap';
+import { passwordSpellings } from './passwords';
+import type { Pdfium } from './pdfium';
+
+const LOAD_ERROR = { password: 4, unknownSecurity: 5 };
+
+export interface PdfiumPage {
+  lib: Pdfium;
+  document: PdfiumDocument;
+  handle: number;
+}
+
+function loadDocument(lib: Pdfium, fileAccess: number, password: string): number | AppError {
+  for (const spelling of passwordSpellings(password)) {
+    const handle = lib.FPDF_LoadCustomDocument(fileAccess, spelling);
+    if (handle) return handle;
+    const error = lib.FPDF_GetLastError();
+    if (error === LOAD_ERROR.unknownSecurity) {
+      return new AppError('unknownSecurity', "Can't open this file: it is locked with a certificate or DRM");
+    }
+    if (error !== LOAD_ERROR.password) return failure('unreadable', `PDFium error ${error}`);
+  }
+  return failure('wrongPassword');
+}
+
+/** A PDF that is read from its Blob as pages are asked for, so its length costs neither time nor memory. */
+export class PdfiumDocument {
+  readonly handle: number;
+  /** The form environment, without which fields show no values. */
+  readonly form: number;
+  private readonly cleanups: (() => void)[] = [];
+
+  constructor(
+    readonly lib: Pdfium,
+    readonly file: Blob,
+    password: string | null,
+  ) {
+    const handle = loadDocument(lib, this.createFileAccess(), password ?? '');
+    if (handle instanceof AppError) {
+      this.close();
+      throw handle;
+    }
+    const formInfo = lib.PDFiumExt_OpenFormFillInfo();
+    this.handle = handle;
+    this.form = lib.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
+    this.cleanups.unshift(() => {
+      lib.PDFiumExt_ExitFormFillEnvironment(this.form);
+      lib.PDFiumExt_CloseFormFillInfo(formInfo);
+      lib.FPDF_CloseDocument(handle);
+    });
+  }
+
+  get pageCount(): number {
+    return this.lib.FPDF_GetPageCount(this.handle);
+  }
+
+  /** Pages count from 1. The page is closed when `work` returns. */
+  withPage<T>(page: number, work: (page: PdfiumPage) => T): T {
+    const { lib, form } = this;
+    const handle = lib.FPDF_LoadPage(this.handle, page - 1);
+    if (!handle) throw failure('unreadable', `Page ${page} does not load`);
+    lib.FORM_OnAfterLoadPage(handle, form);
+    const result = work({ lib, document: this, handle });
+    // Not in a `finally`: a throw from inside PDFium leaves it unfit to be called again.
+    lib.FORM_OnBeforeClosePage(handle, form);
+    lib.FPDF_ClosePage(handle);
+    return result;
+  }
+
+  close(): void {
+    this.cleanups.splice(0).forEach((cleanup) => cleanup());
+  }
+
+  private createFileAccess(): number {
+    const { pdfium } = this.lib;
+    const read = blobReader(this.file);
+    const getBlock = pdfium.addFunction((_: number, position: number, buffer: number, size: number) => {
+      read(pdfium.HEAPU8.subarray(buffer, buffer + size), position >>> 0);
+      return 1;
+    }, 'iiiii');
+    const fileAccess = allocateStruct(this.lib, [this.file.size, getBlock, 0]);
+    this.cleanups.unshift(() => {
+      pdfium.wasmExports.free(fileAccess);
+      pdfium.removeFunction(getBlock);
+    });
+    return fileAccess;
+  }
+}
