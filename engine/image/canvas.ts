@@ -2,6 +2,14 @@ import type { Preview } from '@/engine/protocol/image';
 import type { Size } from '@/utils/geometry';
 
 export type Surface = OffscreenCanvasRenderingContext2D;
+export type Picture = ImageBitmap | OffscreenCanvas;
+
+/** iOS before 18 draws nothing on a larger canvas. Larger pictures go in strips. */
+export const MAX_CANVAS_PIXELS = 4096 * 4096;
+
+export function fitsCanvas({ width, height }: Size): boolean {
+  return width * height <= MAX_CANVAS_PIXELS;
+}
 
 /** A canvas in main memory, since its pixels are always read back. */
 export function createSurface({ width, height }: Size, background?: string): Surface {
@@ -13,16 +21,32 @@ export function createSurface({ width, height }: Size, background?: string): Sur
   return surface;
 }
 
-/** Stretches to `size`. WebKit ignores high-quality scaling, so a large reduction goes by halves. */
-export function resized(picture: ImageBitmap | OffscreenCanvas, size: Size, background?: string): Surface {
+/** WebKit counts a canvas against its memory cap until it is collected, unless it is emptied. */
+export function discard({ canvas }: Surface): void {
+  canvas.width = canvas.height = 0;
+}
+
+/** WebKit ignores high-quality scaling, so a reduction goes by halves until one plain draw can finish it. */
+export function halvedToward(picture: Picture, size: Size): Surface | undefined {
   const step = {
-    width: Math.max(size.width, Math.ceil(picture.width / 2)),
-    height: Math.max(size.height, Math.ceil(picture.height / 2)),
+    width: Math.min(picture.width, Math.max(size.width, Math.ceil(picture.width / 2))),
+    height: Math.min(picture.height, Math.max(size.height, Math.ceil(picture.height / 2))),
   };
-  const last = step.width === size.width && step.height === size.height;
-  const surface = createSurface(step, last ? background : undefined);
-  surface.drawImage(picture, 0, 0, step.width, step.height);
-  return last ? surface : resized(surface.canvas, size, background);
+  if ((step.width <= size.width && step.height <= size.height) || !fitsCanvas(step)) return undefined;
+  const half = createSurface(step);
+  half.drawImage(picture, 0, 0, step.width, step.height);
+  const smaller = halvedToward(half.canvas, size);
+  if (smaller) discard(half);
+  return smaller ?? half;
+}
+
+/** Stretches to `size`, which must fit a canvas; `pictureStrips` has no such limit. */
+export function resized(picture: Picture, size: Size, background?: string): Surface {
+  const halved = halvedToward(picture, size);
+  const surface = createSurface(size, background);
+  surface.drawImage(halved?.canvas ?? picture, 0, 0, size.width, size.height);
+  if (halved) discard(halved);
+  return surface;
 }
 
 export function pixelsOf(surface: Surface): ImageData {

@@ -1,26 +1,28 @@
 import type { Task } from '@/engine/worker/task';
-import type { ImageFormat } from '@/utils/fileFormat';
-import { limitedSize } from '@/utils/geometry';
+import { uprightSize } from '@/utils/orientation';
 
-import { pixelsOf, previewOf, resized, type Surface } from './canvas';
-import { openPicture } from './openPicture';
+import { MAX_CANVAS_PIXELS, previewOf, resized } from './canvas';
+import { decodeStored, openPicture } from './openPicture';
+import { readPictureFile } from './pictureFile';
+import { hasTransparency } from './strips';
 
-function isTransparent(surface: Surface): boolean {
-  return pixelsOf(surface).data.some((value, index) => index % 4 === 3 && value < 255);
-}
+export const inspectImage: Task<'inspectImage'> = async ({ path }, context) => {
+  const { format, pages: stored } = await readPictureFile(path, context);
+  const pages = stored.map((page) => uprightSize(page, page.orientation));
+  const [first] = stored;
+  // A JPEG's segments already show that it is whole. Only decoding shows that of the others.
+  if (first.jpeg) return { ...pages[0], format, transparent: false, pages };
 
-export const inspectImage: Task<'inspectImage'> = async (source, context) => {
-  const picture = await openPicture(source, context);
-  const size = { width: picture.width, height: picture.height };
-  const format = source.path.split('.').pop() as ImageFormat;
-  const transparent = format !== 'jpeg' && isTransparent(resized(picture, limitedSize(size, 512)));
+  const picture = await decodeStored(first);
+  if (format === 'avif') pages[0] = { width: picture.width, height: picture.height };
+  const transparent = first.mayHaveAlpha && hasTransparency(picture);
   picture.close();
-  return { ...size, format, transparent, pages: [size] };
+  return { ...pages[0], format, transparent, pages };
 };
 
 export const previewImage: Task<'previewImage'> = async ({ maxSide, ...source }, context) => {
-  const picture = await openPicture(source, context);
-  const surface = resized(picture, limitedSize(picture, maxSide));
+  const picture = await openPicture({ ...source, maxSide: Math.min(maxSide, Math.sqrt(MAX_CANVAS_PIXELS)) }, context);
+  const surface = resized(picture, picture);
   picture.close();
-  return previewOf(surface, isTransparent(surface) ? 'png' : 'jpeg');
+  return previewOf(surface, hasTransparency(surface.canvas) ? 'png' : 'jpeg');
 };

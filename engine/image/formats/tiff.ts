@@ -1,0 +1,77 @@
+import { mapValues } from 'es-toolkit';
+
+import type { Size } from '@/utils/geometry';
+import { orientationIn } from '@/utils/orientation';
+import { tiffDirectories, type TiffDirectory } from '@/utils/tiffDirectories';
+
+import { blobOf, stored } from '../deflate';
+import { encodePng, type PngHeader } from '../encodePng';
+import { profileComponents } from '../iccProfile';
+import { checkPictureSize, MAX_TIFF_PAGES, pastLimit } from '../limits';
+import type { FormatReader, StoredPicture } from './storedPicture';
+import { tiffStrips } from './tiffStrips';
+import { COMPRESSION, PHOTOMETRIC, TAG, type TiffTags } from './tiffTags';
+
+const THUMBNAIL_OR_MASK = 0b101;
+const DEPTHS = [1, 2, 4, 8, 16, 32];
+const MAX_SAMPLES = 8;
+const MAX_PIXEL_TALLNESS = 5;
+
+/** UTIF gives a blank picture, and no error, for what it can't read. */
+function checkReadable(tags: TiffTags, fileBytes: number): void {
+  const [compression = COMPRESSION.none] = tags.compression;
+  const [photometric = PHOTOMETRIC.whiteIsZero] = tags.photometric;
+  const [bits = 1] = tags.bitsPerSample;
+  const isJpeg = compression === COMPRESSION.jpeg || compression === COMPRESSION.oldJpeg;
+  const known =
+    Object.values(COMPRESSION).includes(compression) &&
+    Object.values(PHOTOMETRIC).includes(photometric) &&
+    (photometric === PHOTOMETRIC.cmyk ? bits === 8 : DEPTHS.includes(bits)) &&
+    (photometric !== PHOTOMETRIC.yCbCr || isJpeg) &&
+    (tags.samplesPerPixel[0] ?? 1) <= MAX_SAMPLES;
+  if (!known) throw new Error('This kind of TIFF is not supported');
+
+  if (tags.tileWidth.length > 0) checkPictureSize({ width: tags.tileWidth[0], height: tags.tileHeight[0] });
+  const sizes = [...tags.stripBytes, ...tags.tileBytes];
+  const cutShort = [...tags.stripOffsets, ...tags.tileOffsets].some((at, index) => at + sizes[index] > fileBytes);
+  if (cutShort) throw new RangeError('The TIFF is cut short');
+}
+
+function colorsOf(tags: TiffTags): PngHeader['colors'] {
+  const [photometric = PHOTOMETRIC.whiteIsZero] = tags.photometric;
+  if (tags.extraSamples.length > 0 || (photometric === PHOTOMETRIC.rgb && tags.samplesPerPixel[0] > 3)) return 'rgba';
+  if (photometric > PHOTOMETRIC.blackIsZero) return 'rgb';
+  return (tags.bitsPerSample[0] ?? 1) === 1 ? 'bilevel' : 'gray';
+}
+
+/** A standard fax has half as many rows to the inch as columns. */
+function withSquarePixels({ width, height }: Size, tags: TiffTags): Size {
+  const stated = tags.xResolution[0] / tags.yResolution[0];
+  const tallness = Math.max(stated, 1 / stated) < MAX_PIXEL_TALLNESS ? stated : 1;
+  return { width: Math.round(width / Math.min(1, tallness)), height: Math.round(height * Math.max(1, tallness)) };
+}
+
+function pageOf(bytes: Uint8Array<ArrayBuffer>, directory: TiffDirectory): StoredPicture {
+  const tags = mapValues(TAG, (tag) => directory(tag));
+  checkReadable(tags, bytes.length);
+  const header: PngHeader = { width: tags.width[0], height: tags.height[0], colors: colorsOf(tags) };
+  const profile = Uint8Array.from(tags.profile);
+  if (header.colors.startsWith('rgb') && profileComponents(profile) === 3) header.profile = profile;
+  return {
+    ...withSquarePixels(header, tags),
+    orientation: orientationIn(directory),
+    mayHaveAlpha: header.colors === 'rgba',
+    // As a PNG it has its profile applied by the browser, like any other picture.
+    decodable: () => blobOf(encodePng(header, tiffStrips(bytes.buffer, tags), stored)),
+  };
+}
+
+export const readTiff: FormatReader = (bytes) => {
+  const directories: TiffDirectory[] = [];
+  for (const directory of tiffDirectories(bytes)) {
+    if (directories.push(directory) > MAX_TIFF_PAGES) throw pastLimit(`${MAX_TIFF_PAGES.toLocaleString('en')} pages`);
+  }
+  return directories
+    .filter((directory) => !(directory(TAG.subfileType)[0] & THUMBNAIL_OR_MASK))
+    .map((directory) => pageOf(bytes, directory));
+};
