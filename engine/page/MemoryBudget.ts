@@ -1,0 +1,49 @@
+import { once } from 'es-toolkit';
+
+/** Leaves room, under 500 MB, for the files themselves and for garbage that awaits collection. */
+const BUDGET_BYTES = 300e6;
+
+/** One task's share. */
+export interface MemoryClaim {
+  /** Replaces what was claimed before, and resolves once there is room. */
+  reserve(bytes: number): Promise<void>;
+  release(): void;
+}
+
+/** Shares memory among the workers, first come, first served. A task that needs more than all of it runs alone. */
+export class MemoryBudget {
+  /** In order of arrival, so those that are granted come first. */
+  private readonly requests = new Map<MemoryClaim, { bytes: number; grant: () => void }>();
+
+  newClaim(): MemoryClaim {
+    const claim: MemoryClaim = {
+      reserve: (bytes) =>
+        new Promise((resolve) => {
+          const earlier = this.requests.get(claim);
+          const grant = (): void => {
+            earlier?.grant();
+            resolve();
+          };
+          this.requests.delete(claim);
+          this.requests.set(claim, { bytes, grant: once(grant) });
+          this.admit();
+        }),
+      release: () => {
+        // Nothing else would end a wait that is still going on.
+        this.requests.get(claim)?.grant();
+        this.requests.delete(claim);
+        this.admit();
+      },
+    };
+    return claim;
+  }
+
+  private admit(): void {
+    let claimed = 0;
+    for (const { bytes, grant } of this.requests.values()) {
+      if (claimed > 0 && claimed + bytes > BUDGET_BYTES) return;
+      claimed += bytes;
+      grant();
+    }
+  }
+}
