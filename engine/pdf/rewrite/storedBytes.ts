@@ -1,0 +1,31 @@
+import type { OutputPart, TaskContext } from '@/engine/worker/task';
+
+// Below this, asking the device to copy a range costs more than sending the bytes.
+const MIN_RANGE_BYTES = 32 * 1024;
+
+const pathsByBuffer = new WeakMap<ArrayBufferLike, string>();
+
+export async function bytesOf(blob: Blob): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+/** Notes that these bytes are the whole of a stored file, so that views of them can be written as ranges of it. */
+export function markStored(bytes: Uint8Array, path: string): void {
+  pathsByBuffer.set(bytes.buffer, path);
+}
+
+/** A large view of a stored file becomes a range of that file, which never crosses the bridge. */
+export function cheapestPart(bytes: Uint8Array): OutputPart {
+  const path = bytes.length >= MIN_RANGE_BYTES && pathsByBuffer.get(bytes.buffer);
+  return path ? { path, start: bytes.byteOffset, end: bytes.byteOffset + bytes.length } : bytes;
+}
+
+export function partSize(part: OutputPart): number {
+  if (part instanceof Uint8Array) return part.length;
+  return 'path' in part ? part.end - part.start : part.size;
+}
+
+export async function partBytes(part: OutputPart, task: Pick<TaskContext, 'read'>): Promise<Uint8Array> {
+  if (part instanceof Uint8Array) return part;
+  return bytesOf('path' in part ? (await task.read(part.path)).slice(part.start, part.end) : part);
+}
