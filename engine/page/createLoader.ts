@@ -1,4 +1,5 @@
 import { failure } from '@/utils/errors';
+import { remembered } from '@/utils/remembered';
 import type { Peer } from '@/utils/rpc';
 
 import type { AppFunctions } from '../protocol/bridge';
@@ -24,28 +25,16 @@ function download(url: string): Promise<Blob> {
   });
 }
 
-function remembered<T>(cache: Map<string, Promise<T>>, load: (key: string) => Promise<T>): typeof load {
-  return (key) => {
-    let value = cache.get(key);
-    if (!value) {
-      value = load(key);
-      cache.set(key, value);
-      value.catch(() => cache.delete(key));
-    }
-    return value;
-  };
-}
-
 export function createLoader(app: Peer<AppFunctions>): Loader {
   const asset = async (name: string): Promise<Blob> => download(await app.locateAsset(name));
   // Only the latest file is kept: several workers share one PDF, while photos are read once each.
   const files = new Map<string, Promise<Blob>>();
-  const readFile = remembered(files, async (path) => download(await app.locateFile(path)));
+  const readFile = remembered(async (path) => download(await app.locateFile(path)), files);
 
   return {
     asset,
-    wasm: remembered(new Map(), async (name) => WebAssembly.compile(await (await asset(name)).arrayBuffer())),
-    scriptUrl: remembered(new Map(), async (name) =>
+    wasm: remembered(async (name) => WebAssembly.compile(await (await asset(name)).arrayBuffer())),
+    scriptUrl: remembered(async (name) =>
       URL.createObjectURL(new Blob([await asset(name)], { type: 'text/javascript' })),
     ),
     read(path) {
