@@ -63,7 +63,7 @@ function withoutRepeats<T>(entries: [string, T][]): Record<string, T> {
   return Object.fromEntries(entries);
 }
 
-void whenStale(OUT, ['{engine,utils,constants,scripts}/**'], async (fingerprint) => {
+async function writeEngine(fingerprint: string): Promise<void> {
   const workers = await Promise.all(globSync('engine/**/*.worker.ts').sort().map(bundleWorker));
   const routes = withoutRepeats(
     workers.flatMap(({ script, tasks }) => tasks.map((task): [string, string] => [task, script])),
@@ -80,4 +80,8 @@ void whenStale(OUT, ['{engine,utils,constants,scripts}/**'], async (fingerprint)
   for (const [name, content] of Object.entries(files)) writeFileSync(`${OUT}/${name}.engine`, content);
   writeFileSync(`${OUT}/page.html`, pageHtml(page));
   writeFileSync(`${OUT}/index.ts`, assetModule(fingerprint, Object.keys(files).sort()));
-});
+}
+
+export function buildEngine(): Promise<void> {
+  return whenStale(OUT, ['{engine,utils,constants,scripts}/**'], writeEngine);
+}

@@ -9,6 +9,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useServices, useSettings } from '@/hooks/useServices';
 import { JPG_QUALITY, type Settings } from '@/services/settings';
 
+import { AboutCard } from '../components/AboutCard';
 import { FolderNameField } from '../components/FolderNameField';
 import { PrivacyCard } from '../components/PrivacyCard';
 
@@ -55,6 +56,7 @@ export function SettingsScreen(): ReactNode {
         </Text>
       </Card>
       <PrivacyCard />
+      <AboutCard />
     </TabScreen>
   );
 }

@@ -1,0 +1,4 @@
+import { buildEngine } from './buildEngine';
+import { buildLicences } from './buildLicences';
+
+void Promise.all([buildEngine(), buildLicences()]);

@@ -1,0 +1,27 @@
+/** What is compiled or packed into the engine's files, and so has no package of its own to carry its licence. */
+export const ENGINE_NOTICES: [name: string, spdxId: string, notice: string][] = [
+  ['PDFium', 'BSD-3-Clause', 'Copyright The PDFium Authors.'],
+  ['FreeType', 'FTL', 'Portions of this software are copyright The FreeType Project. All rights reserved.'],
+  ['OpenJPEG', 'BSD-2-Clause', 'Copyright Université catholique de Louvain and the OpenJPEG contributors.'],
+  ['Little CMS', 'MIT', 'Copyright Marti Maria Saguer.'],
+  ['libjpeg-turbo and MozJPEG', 'IJG', 'This software is based in part on the work of the Independent JPEG Group.'],
+  ['libpng', 'libpng-2.0', 'Copyright The PNG Reference Library Authors.'],
+  ['LibTIFF', 'libtiff', 'Copyright Sam Leffler and Silicon Graphics, Inc.'],
+  ['libwebp', 'BSD-3-Clause', 'Copyright Google Inc.'],
+  ['zlib', 'Zlib', 'Copyright Jean-loup Gailly and Mark Adler.'],
+  ['qpdf', 'Apache-2.0', 'Copyright Jay Berkenbilt and Manfred Holger.'],
+  [
+    'Tesseract and its language data',
+    'Apache-2.0',
+    'Copyright Hewlett-Packard, Google and the Tesseract contributors.',
+  ],
+  ['Leptonica', 'BSD-2-Clause', 'Copyright Leptonica.'],
+  ['ONNX Runtime', 'MIT', 'Copyright Microsoft Corporation.'],
+  ['LiteRT', 'Apache-2.0', 'Copyright Google LLC.'],
+  ['XNNPACK', 'BSD-3-Clause', 'Copyright Facebook, Inc. and its affiliates, and Google LLC.'],
+  ['PaddleOCR models', 'Apache-2.0', 'Copyright The PaddlePaddle Authors.'],
+  ['U²-Netp model', 'Apache-2.0', 'Copyright the U²-Net authors.'],
+  ['MediaPipe face and person models', 'Apache-2.0', 'Copyright The MediaPipe Authors.'],
+  ['Inter', 'OFL-1.1', 'Copyright The Inter Project Authors.'],
+  ['Noto Sans fonts', 'OFL-1.1', 'Copyright The Noto Project Authors, and Adobe for the CJK fonts.'],
+];
