@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 
 import { FileDetailScreen, FilesScreen } from '@/features/files';
 import { HomeScreen } from '@/features/home';
-import { JobScreen } from '@/features/job';
-import { SettingsScreen } from '@/features/settings';
+import { IncomingFiles, JobScreen } from '@/features/job';
+import { LicencesScreen, SettingsScreen } from '@/features/settings';
 import type { StackParams, TabParams } from '@/hooks/useAppNavigation';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -34,9 +34,12 @@ export function Navigator(): ReactNode {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Tool" component={JobScreen} />
+        {/* From iOS 26 the back swipe starts anywhere, and would take over drags that draw or crop. */}
+        <Stack.Screen name="Tool" component={JobScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="FileDetail" component={FileDetailScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
+      <IncomingFiles />
     </NavigationContainer>
   );
 }

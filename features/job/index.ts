@@ -1,3 +1,4 @@
+export { IncomingFiles } from './components/IncomingFiles';
 export { InputPicker } from './components/InputPicker';
 export { ToolLayout } from './components/ToolLayout';
 export { ToolSheet } from './components/ToolSheet';

@@ -22,7 +22,7 @@ export class EngineBridge implements EngineHostProps {
   private send: ((message: string) => void) | undefined;
   private receive: ((message: string) => void) | undefined;
 
-  constructor(private readonly device: Pick<Device, 'storage' | 'locateEngineAsset'>) {
+  constructor(readonly device: Pick<Device, 'storage' | 'locateEngineAsset'>) {
     this.page = connect<PageFunctions, AppFunctions>(
       {
         locateFile: (path) => device.storage.uri(path),

@@ -5,8 +5,8 @@ import type { AppError } from '@/utils/errors';
 
 import type { OutsideFile } from '../Device';
 
-/** A file from outside, or one that the app already stores. */
-export type InputSource = OutsideFile | { name: string; path: string };
+/** A file from outside, or one that the app stores. The job copies the latter, or moves it if it is `handedOver`. */
+export type InputSource = OutsideFile | { name: string; path: string; handedOver?: boolean };
 
 export interface InputFile {
   id: string;

@@ -1,3 +1,4 @@
+import type { InputKind } from '@/constants/fileTypes';
 import { AppError, failure } from '@/utils/errors';
 import { FORMAT_PROBE_BYTES, formatOf, type FileFormat } from '@/utils/fileFormat';
 
@@ -16,10 +17,16 @@ export async function storedFormat(storage: Storage, path: string): Promise<File
   return formatOf(await storage.read(path, 0, FORMAT_PROBE_BYTES));
 }
 
+export function kindOf(copied: InputFile): InputKind {
+  return copied.path.endsWith('.pdf') ? 'pdf' : 'image';
+}
+
 /** Makes the job's own copy of a file, under the extension that its bytes call for. */
 export async function copyIn(storage: Storage, source: InputSource, file: InputFile): Promise<JobInput> {
   try {
-    await ('uri' in source ? storage.adopt(source.uri, file.path) : storage.copy(source.path, file.path));
+    if ('uri' in source) await storage.adopt(source.uri, file.path);
+    else if (source.handedOver) await storage.move(source.path, file.path);
+    else await storage.copy(source.path, file.path);
     const format = await storedFormat(storage, file.path);
     if (!format) throw failure('unreadable');
     const path = `${file.path}.${format}`;
@@ -60,7 +67,7 @@ export async function openInput(
   password: string | null,
 ): Promise<JobInput> {
   const file = { id, name, path, sizeBytes };
-  const kind = path.endsWith('.pdf') ? 'pdf' : 'image';
+  const kind = kindOf(file);
   try {
     if (!tool.accepts.includes(kind)) throw new AppError('wrongKind', WRONG_KIND[kind]);
     const input = await (kind === 'pdf' ? openPdf(services, tool, file, password || null) : openImage(services, file));

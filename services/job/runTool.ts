@@ -11,6 +11,7 @@ export interface JobResult {
   outputIds: string[];
   inputBytes: number;
   message: string | null;
+  fellShort: boolean;
   notes: string[];
   details: Record<string, unknown>;
 }
@@ -29,7 +30,13 @@ export async function runTool(
   const inputBytes = inputs.reduce((total, input) => total + input.sizeBytes, 0);
   await requireFreeSpace(storage, inputBytes);
 
-  const { outputs, message = null, notes = [], details = {} } = await untilCancelled(tool.run(context), control.signal);
+  const {
+    outputs,
+    message = null,
+    fellShort = false,
+    notes = [],
+    details = {},
+  } = await untilCancelled(tool.run(context), control.signal);
 
   control.onProgress?.(1, 'Saving');
   const files = await library.add(tool.id, outputs);
@@ -41,6 +48,7 @@ export async function runTool(
     outputIds: files.map((file) => file.id),
     inputBytes,
     message,
+    fellShort,
     details,
     notes: [
       ...notes,

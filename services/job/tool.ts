@@ -26,6 +26,8 @@ export interface ToolOutcome {
   outputs: NewOutput[];
   /** Result's headline, where it isn't a plain success. */
   message?: string;
+  /** The outputs are the nearest that the tool got to what was asked. */
+  fellShort?: boolean;
   /** Sentences that Result adds. */
   notes?: string[];
   /** Facts for the tool's own part of Result. */

@@ -69,7 +69,10 @@ export function FileDetailScreen({ route, navigation }: ScreenProps<'FileDetail'
         <ToolSheet
           title="Use in another tool"
           kinds={[kind]}
-          onChoose={(toolId) => navigation.push('Tool', { toolId, sources: [{ name: file.name, path: file.path }] })}
+          onChoose={(toolId) => {
+            close();
+            navigation.push('Tool', { toolId, sources: [{ name: file.name, path: file.path }] });
+          }}
           onClose={close}
         />
       )}

@@ -24,16 +24,7 @@ export function ToolSheet({ title, kinds, onChoose, onClose }: Props): ReactNode
     <Sheet title={title} onClose={onClose}>
       {tools.length === 0 && <Notice>No tool takes all of these files at once. Try fewer, of one kind.</Notice>}
       {tools.map((tool) => (
-        <MenuRow
-          key={tool.id}
-          label={tool.title}
-          hint={tool.line}
-          icon={tool.icon}
-          onPress={() => {
-            onChoose(tool.id);
-            onClose();
-          }}
-        />
+        <MenuRow key={tool.id} label={tool.title} hint={tool.line} icon={tool.icon} onPress={() => onChoose(tool.id)} />
       ))}
     </Sheet>
   );

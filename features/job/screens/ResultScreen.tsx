@@ -5,6 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -49,8 +50,10 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
     close();
     navigation.navigate('FileDetail', { fileId: file.id });
   };
-  const continueIn = (toolId: ToolId, options?: object): void =>
+  const continueIn = (toolId: ToolId, options?: object): void => {
+    close();
     navigation.replace('Tool', { toolId, options, sources: outputs.map(({ name, path }) => ({ name, path })) });
+  };
 
   return (
     <Screen
@@ -74,8 +77,8 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
       }
     >
       <ResultHeadline
-        icon={Check}
-        tone="success"
+        icon={result.fellShort ? TriangleAlert : Check}
+        tone={result.fellShort ? 'warning' : 'success'}
         title={result.message ?? (several ? `${counted(outputs.length, 'file')} are ready` : 'Your file is ready')}
       >
         {saving > 0 && (
