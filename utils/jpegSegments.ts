@@ -8,6 +8,7 @@ export const MARKER = {
   start: 0xd8,
   end: 0xd9,
   scan: 0xda,
+  quantization: 0xdb,
   restartInterval: 0xdd,
   jfif: 0xe0,
   exif: 0xe1,
@@ -20,6 +21,7 @@ export const MARKER = {
 export const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 
 const LABELS = { jfif: 'JFIF\0', exif: 'Exif\0', profile: 'ICC_PROFILE\0', adobe: 'Adobe' };
+const JFIF_UNITS_PER_INCH = [0, 1, 2.54];
 const HEAD_BYTES = 4;
 const MAX_PAYLOAD_BYTES = 65533;
 
@@ -32,6 +34,7 @@ export interface JpegSegment extends ByteRange {
 export interface JpegLayout extends Size {
   components: number;
   orientation: Orientation;
+  dpi?: number;
   /** What makes a whole JPEG of the same pixels: no metadata, no profile, no trailing picture or video. */
   picture: ByteRange[];
   /** The pieces of its ICC profile, in order. */
@@ -86,11 +89,21 @@ function orientationOf(bytes: Uint8Array, segments: JpegSegment[]): Orientation 
   return exif ? exifOrientation(bytes.subarray(exif.start + HEAD_BYTES, exif.end)) : 1;
 }
 
+function dpiOf(bytes: Uint8Array, segments: JpegSegment[]): number | undefined {
+  const [jfif] = labelled(bytes, segments, 'jfif');
+  if (!jfif) return undefined;
+  const [units, high, low] = bytes.subarray(jfif.start + HEAD_BYTES + LABELS.jfif.length + 2, jfif.end);
+  return ((high << 8) | low) * JFIF_UNITS_PER_INCH[units] || undefined;
+}
+
 export function jpegLayout(bytes: Uint8Array): JpegLayout {
   const segments = jpegSegments(bytes);
   const frame = segments.find(({ marker, start, end }) => FRAME_MARKERS.includes(marker) && end - start > 10);
-  if (!frame || bytes[frame.start + 4] !== 8 || !segments.some(({ marker }) => marker === MARKER.scan)) {
-    throw failure('unreadable', 'The JPEG has no 8-bit picture');
+  const complete = [MARKER.quantization, MARKER.scan].every((needed) =>
+    segments.some(({ marker }) => marker === needed),
+  );
+  if (!frame || !complete || bytes[frame.start + 4] !== 8 || ![1, 3, 4].includes(bytes[frame.start + 9])) {
+    throw failure('unreadable', 'The JPEG has no 8-bit grey, colour or CMYK picture');
   }
   const sequenceOffset = HEAD_BYTES + LABELS.profile.length;
   return {
@@ -98,6 +111,7 @@ export function jpegLayout(bytes: Uint8Array): JpegLayout {
     width: viewOf(bytes).getUint16(frame.start + 7),
     components: bytes[frame.start + 9],
     orientation: orientationOf(bytes, segments),
+    dpi: dpiOf(bytes, segments),
     // These two say how the colours are coded.
     picture: keeping(bytes, segments, ['jfif', 'adobe']),
     profile: labelled(bytes, segments, 'profile')

@@ -17,7 +17,7 @@ export interface PngHeader extends Size {
   profile?: Uint8Array;
 }
 
-function chunk(type: string, ...fields: ArrayLike<number>[]): Uint8Array<ArrayBuffer> {
+export function chunk(type: string, ...fields: ArrayLike<number>[]): Uint8Array<ArrayBuffer> {
   const body = joinBytes([asciiBytes(type), ...fields]);
   return joinBytes([bigEndian(body.length - type.length, 4), body, bigEndian(crc32(body), 4)]);
 }

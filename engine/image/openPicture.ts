@@ -10,7 +10,7 @@ import { readPictureFile } from './pictureFile';
 import { drawnStrips } from './strips';
 
 /** In sRGB, with the pixels as the browser gives them: the page's `orientation` is still to be applied. */
-export async function decodeStored(page: StoredPicture): Promise<ImageBitmap> {
+export async function decodeStored(page: StoredPicture, context: TaskContext): Promise<ImageBitmap> {
   try {
     return await createImageBitmap(await page.decodable());
   } catch (error) {
@@ -50,7 +50,7 @@ export async function openPicture(
 ): Promise<ImageBitmap> {
   const { format, pages } = await readPictureFile(path, context);
   const stored = pages[page - 1];
-  const decoded = await decodeStored(stored);
+  const decoded = await decodeStored(stored, context);
   // Only a TIFF is stretched. Elsewhere the decoder knows best, since it turns and crops an AVIF.
   const size = limitedSize(uprightSize(format === 'tiff' ? stored : decoded, stored.orientation), maxSide);
   const ready = stored.orientation === 1 && size.width === decoded.width && size.height === decoded.height;

@@ -1,6 +1,7 @@
 import { imageSize } from 'image-size';
 
 import type { TaskContext } from '@/engine/worker/task';
+import { bytesIn } from '@/utils/bytes';
 import { toAppError } from '@/utils/errors';
 import { formatOf, type ImageFormat } from '@/utils/fileFormat';
 import { jpegLayout } from '@/utils/jpegSegments';
@@ -11,6 +12,7 @@ import type { FormatReader, StoredPicture } from './formats/storedPicture';
 import { readTiff } from './formats/tiff';
 import { readWebp } from './formats/webp';
 import { endOfAvif, endOfBmp, endOfGif } from './formats/wholeness';
+import { profileComponents } from './iccProfile';
 import { checkPictureSize } from './limits';
 
 /** A picture file that is whole and within the limits, and not yet decoded. */
@@ -23,15 +25,16 @@ export interface PictureFile {
 /** Every browser turns a JPEG upright by itself. */
 const readJpeg: FormatReader = (bytes, file) => {
   const jpeg = jpegLayout(bytes);
+  if (profileComponents(bytesIn(bytes, jpeg.profile)) !== jpeg.components) jpeg.profile = [];
   return [{ ...uprightSize(jpeg, jpeg.orientation), jpeg, orientation: 1, mayHaveAlpha: false, decodable: () => file }];
 };
 
-function leftToBrowser(endOfPicture: (bytes: Uint8Array) => number): FormatReader {
+function leftToBrowser(endOfPicture: (bytes: Uint8Array) => number, { lossy = false } = {}): FormatReader {
   return (bytes, file) => {
     const { width, height, images = [] } = imageSize(bytes);
     [{ width, height }, ...images].forEach(checkPictureSize);
     if (endOfPicture(bytes) > bytes.length) throw new RangeError('The picture is cut short');
-    return [{ width, height, orientation: 1, mayHaveAlpha: true, decodable: () => file }];
+    return [{ width, height, orientation: 1, mayHaveAlpha: true, lossy, decodable: () => file }];
   };
 }
 
@@ -40,7 +43,7 @@ const READERS: Record<ImageFormat, FormatReader> = {
   png: readPng,
   webp: readWebp,
   tiff: readTiff,
-  avif: leftToBrowser(endOfAvif),
+  avif: leftToBrowser(endOfAvif, { lossy: true }),
   bmp: leftToBrowser(endOfBmp),
   gif: leftToBrowser(endOfGif),
 };

@@ -1,5 +1,6 @@
 import type { ImageFormat } from '@/utils/fileFormat';
 import type { Size } from '@/utils/geometry';
+import type { JpegLayout } from '@/utils/jpegSegments';
 
 export interface ImageSource {
   path: string;
@@ -12,7 +13,9 @@ export interface ImageFacts extends Size {
   format: ImageFormat;
   /** Whether any pixel is see-through. */
   transparent: boolean;
-  pages: Size[];
+  /** `dpi` is the density that the file states. */
+  pages: (Size & { dpi?: number })[];
+  jpeg?: JpegLayout;
 }
 
 /** A picture for the screen, as a data URI, so that it never touches the disk. */

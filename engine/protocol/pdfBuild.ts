@@ -1,4 +1,5 @@
 import type { Rect, Rotation, Size } from '@/utils/geometry';
+import type { JpegLayout } from '@/utils/jpegSegments';
 
 import type { ImageSource } from './image';
 import type { RecognizedWord } from './ocr';
@@ -11,6 +12,8 @@ export interface PlacedPicture extends ImageSource {
   rect: Rect;
   /** Laid invisibly over the picture, which makes it searchable. */
   words?: RecognizedWord[];
+  /** From the picture's facts. With it, the file need not be read again. */
+  jpeg?: JpegLayout;
 }
 
 /** In points. */

@@ -1,5 +1,5 @@
 import { asciiAt, viewOf, type ByteRange } from '@/utils/bytes';
-import type { Size } from '@/utils/geometry';
+import { MM_PER_INCH, type Size } from '@/utils/geometry';
 import { exifOrientation } from '@/utils/orientation';
 
 import type { FormatReader } from './storedPicture';
@@ -40,12 +40,18 @@ export function pngLayout(bytes: Uint8Array): PngLayout {
   };
 }
 
+function dpiIn(bytes: Uint8Array, { start }: ByteRange): number | undefined {
+  const inMetres = bytes[start + 8] === 1;
+  return inMetres ? Math.round((viewOf(bytes).getUint32(start) * MM_PER_INCH) / 1000) : undefined;
+}
+
 /** Browsers differ on whether a PNG's orientation counts, so they aren't shown it. */
 export const readPng: FormatReader = (bytes, file) => {
   const { width, height, mayHaveAlpha, chunks } = pngLayout(bytes);
+  const picture = { width, height, mayHaveAlpha, dpi: chunks.pHYs && dpiIn(bytes, chunks.pHYs[0]) };
   const exif = chunks.eXIf?.[0];
-  if (!exif) return [{ width, height, mayHaveAlpha, orientation: 1, decodable: () => file }];
+  if (!exif) return [{ ...picture, orientation: 1, decodable: () => file }];
   const rest = [file.slice(0, exif.start - CHUNK_HEAD_BYTES), file.slice(exif.end + CHECKSUM_BYTES)];
   const orientation = exifOrientation(bytes.subarray(exif.start, exif.end));
-  return [{ width, height, mayHaveAlpha, orientation, decodable: () => new Blob(rest) }];
+  return [{ ...picture, orientation, decodable: () => new Blob(rest) }];
 };

@@ -8,7 +8,12 @@ export interface StoredPicture extends Size {
   orientation: Orientation;
   /** False where the format leaves no room for transparency. */
   mayHaveAlpha: boolean;
+  /** Whether its compression has already lost detail. */
+  lossy?: boolean;
+  dpi?: number;
   jpeg?: JpegLayout;
+  /** For a format that the engine decodes itself: the same pixels, as a PNG. */
+  toPng?(): Promise<Blob>;
   /** The picture in a form that Chromium and WebKit decode alike. */
   decodable(): Blob | Promise<Blob>;
 }

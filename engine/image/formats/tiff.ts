@@ -4,7 +4,7 @@ import type { Size } from '@/utils/geometry';
 import { orientationIn } from '@/utils/orientation';
 import { tiffDirectories, type TiffDirectory } from '@/utils/tiffDirectories';
 
-import { blobOf, stored } from '../deflate';
+import { blobOf, deflated, stored } from '../deflate';
 import { encodePng, type PngHeader } from '../encodePng';
 import { profileComponents } from '../iccProfile';
 import { checkPictureSize, MAX_TIFF_PAGES, pastLimit } from '../limits';
@@ -14,20 +14,24 @@ import { COMPRESSION, PHOTOMETRIC, TAG, type TiffTags } from './tiffTags';
 
 const THUMBNAIL_OR_MASK = 0b101;
 const DEPTHS = [1, 2, 4, 8, 16, 32];
+const UNITS_PER_INCH: Record<number, number> = { 2: 1, 3: 2.54 };
 const MAX_SAMPLES = 8;
 const MAX_PIXEL_TALLNESS = 5;
+
+function holdsJpeg({ compression }: TiffTags): boolean {
+  return compression[0] === COMPRESSION.jpeg || compression[0] === COMPRESSION.oldJpeg;
+}
 
 /** UTIF gives a blank picture, and no error, for what it can't read. */
 function checkReadable(tags: TiffTags, fileBytes: number): void {
   const [compression = COMPRESSION.none] = tags.compression;
   const [photometric = PHOTOMETRIC.whiteIsZero] = tags.photometric;
   const [bits = 1] = tags.bitsPerSample;
-  const isJpeg = compression === COMPRESSION.jpeg || compression === COMPRESSION.oldJpeg;
   const known =
     Object.values(COMPRESSION).includes(compression) &&
     Object.values(PHOTOMETRIC).includes(photometric) &&
     (photometric === PHOTOMETRIC.cmyk ? bits === 8 : DEPTHS.includes(bits)) &&
-    (photometric !== PHOTOMETRIC.yCbCr || isJpeg) &&
+    (photometric !== PHOTOMETRIC.yCbCr || holdsJpeg(tags)) &&
     (tags.samplesPerPixel[0] ?? 1) <= MAX_SAMPLES;
   if (!known) throw new Error('This kind of TIFF is not supported');
 
@@ -57,12 +61,17 @@ function pageOf(bytes: Uint8Array<ArrayBuffer>, directory: TiffDirectory): Store
   const header: PngHeader = { width: tags.width[0], height: tags.height[0], colors: colorsOf(tags) };
   const profile = Uint8Array.from(tags.profile);
   if (header.colors.startsWith('rgb') && profileComponents(profile) === 3) header.profile = profile;
+  const asPng = (compress: typeof deflated): Promise<Blob> =>
+    blobOf(encodePng(header, tiffStrips(bytes.buffer, tags), compress));
   return {
     ...withSquarePixels(header, tags),
     orientation: orientationIn(directory),
     mayHaveAlpha: header.colors === 'rgba',
+    lossy: holdsJpeg(tags),
+    dpi: Math.max(tags.xResolution[0], tags.yResolution[0]) * UNITS_PER_INCH[tags.resolutionUnit[0] ?? 2] || undefined,
+    toPng: () => asPng(deflated),
     // As a PNG it has its profile applied by the browser, like any other picture.
-    decodable: () => blobOf(encodePng(header, tiffStrips(bytes.buffer, tags), stored)),
+    decodable: () => asPng(stored),
   };
 }
 

@@ -14,6 +14,7 @@ export const TAG = {
   yResolution: 283,
   planarConfiguration: 284,
   faxOptions: 292,
+  resolutionUnit: 296,
   predictor: 317,
   palette: 320,
   tileWidth: 322,

@@ -1,0 +1,32 @@
+import type { OutputPart } from '@/engine/worker/task';
+import type { ByteRange } from '@/utils/bytes';
+import type { Size } from '@/utils/geometry';
+import type { JpegLayout } from '@/utils/jpegSegments';
+import type { Orientation } from '@/utils/orientation';
+
+/** A picture in a form that a PDF holds. The size is that of the stored pixels. */
+export interface PdfImage extends Size {
+  orientation: Orientation;
+  /** A JPEG, or the compressed rows of a PNG. */
+  coding: 'jpeg' | 'png';
+  components: number;
+  bitsPerComponent: number;
+  data: OutputPart[];
+  /** Compressed PNG rows of one component. */
+  alpha?: OutputPart[];
+  profile?: OutputPart[];
+  /** Red, green and blue for each value of the one component. */
+  palette?: Uint8Array;
+}
+
+/** Made of ranges of the file, so the photo is neither decoded nor sent over the bridge. */
+export function jpegImage(path: string, { picture, profile, ...jpeg }: JpegLayout): PdfImage {
+  const inFile = (ranges: ByteRange[]): OutputPart[] => ranges.map((range) => ({ path, ...range }));
+  return {
+    ...jpeg,
+    coding: 'jpeg',
+    bitsPerComponent: 8,
+    data: inFile(picture),
+    profile: profile.length > 0 ? inFile(profile) : undefined,
+  };
+}

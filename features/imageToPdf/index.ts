@@ -1,0 +1,25 @@
+import Images from 'lucide-react-native/icons/images';
+
+import { defineTool } from '@/features/job';
+
+import { ImageToPdfScreen } from './screens/ImageToPdfScreen';
+import { planPages, type ImageToPdfOptions } from './services/planPages';
+
+export const imageToPdf = defineTool<ImageToPdfOptions, 'image'>({
+  id: 'imageToPdf',
+  title: 'Image to PDF',
+  line: 'Put your pictures into one PDF',
+  icon: Images,
+  hue: 'create',
+  accepts: ['image'],
+  minInputs: 1,
+  maxInputs: 100,
+  warms: { inspectImage: 3, buildPdf: 1 },
+  Screen: ImageToPdfScreen,
+  defaultOptions: () => ({ pageSize: 'a4', marginMm: 0, orientation: 'auto', picturesPerPage: 1, rotations: {} }),
+  async run({ inputs, options, engines, control, scratchPath }) {
+    const request = { pages: planPages(inputs, options), output: scratchPath('pdf') };
+    const { path, pageCount } = await engines.pdf.buildPdf(request, control);
+    return { outputs: [{ path, pageCount, mimeType: 'pdf' }] };
+  },
+});
