@@ -1,0 +1,33 @@
+import { meanBy } from 'es-toolkit';
+
+import type { Quad } from '@/utils/quad';
+
+import { filtered, ramp } from '../plane';
+import type { Evidence } from './evidence';
+import { lineThrough } from './lines';
+import type { Scene } from './scene';
+
+const MARGIN = 5;
+const EVEN_GROUND = 12;
+
+/**
+ * Whether an outline is only something on a page that fills the photo: a picture, a shaded box or a shadow's edge.
+ * Then what lies around it is even, no darker, and written on, and cutting would lose that writing.
+ */
+export function liesOnLargerPage(corners: Quad, { sides }: Evidence, scene: Scene): boolean {
+  const standsOut = meanBy(sides, ({ lighter, darker }) => lighter - darker) > 0;
+  if (standsOut && (sides.length > 2 || meanBy(sides, ({ paperOutside }) => paperOutside) < 0.3)) return false;
+
+  const lines = corners.map((corner, index) => lineThrough(corner, corners[(index + 1) % 4]));
+  const [lightest, darkest] = (['max', 'min'] as const).map((kind) => filtered(scene.light, kind, 3).values);
+  const around = { all: 0, even: 0, written: 0 };
+  for (let at = 0; at < lightest.length; at++) {
+    const [x, y] = [at % scene.width, Math.floor(at / scene.width)];
+    if (lines.every(({ normalX, normalY, offset }) => x * normalX + y * normalY - offset > -MARGIN)) continue;
+    around.all++;
+    if (lightest[at] - darkest[at] > EVEN_GROUND || darkest[at] < 100) continue;
+    around.even++;
+    around.written += ramp(scene.ink.values[at], 0.1, 0.2);
+  }
+  return around.even > 0.6 * around.all && around.written > 0.004 * around.all;
+}
