@@ -8,7 +8,7 @@ import type { Loader } from './createLoader';
 const CANCEL_GRACE_MS = 250;
 
 /** One task, with the ways in which it reaches the app and other workers. */
-export interface Assignment extends Pick<PoolFunctions, 'append' | 'progress' | 'delegate'> {
+export interface Assignment extends Pick<PoolFunctions, 'append' | 'progress' | 'delegate' | 'reserveMemory'> {
   task: string;
   request: unknown;
   signal: AbortSignal;
@@ -32,6 +32,7 @@ export class EngineWorker {
         wasm,
         append: (...args) => this.current().append(...args),
         delegate: (...args) => this.current().delegate(...args),
+        reserveMemory: (bytes) => this.current().reserveMemory(bytes),
         progress: (...args) => this.assignment?.progress(...args),
       },
       {

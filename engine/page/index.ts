@@ -5,6 +5,8 @@ import { AS_JSON, connect } from '@/utils/rpc';
 
 import type { AppFunctions, PageFunctions } from '../protocol/bridge';
 import { createLoader } from './createLoader';
+import type { Assignment } from './EngineWorker';
+import { MemoryBudget } from './MemoryBudget';
 import { WorkerPool } from './WorkerPool';
 
 /** Filled in by the build, from each worker's exports. */
@@ -43,6 +45,7 @@ const app = connect<AppFunctions, PageFunctions>(
   },
 );
 
+const memory = new MemoryBudget();
 const loader = createLoader(app);
 const poolOf = memoize((script: string) => new WorkerPool(script, loader));
 
@@ -59,12 +62,19 @@ function assign(
   reports: boolean,
 ): Promise<unknown> {
   throwIfCancelled(signal);
-  return poolFor(task).run({
+  const claim = memory.newClaim();
+  const assignment: Assignment = {
     task,
     request,
     signal,
+    reserveMemory: claim.reserve,
     append: (path, parts, last) => app.append(callId, path, parts, last),
-    delegate: (subtask, subrequest) => assign(callId, signal, subtask, subrequest, false),
     progress: (fraction, step) => void (reports && app.progress.asEvent(callId, fraction, step)),
-  });
+    delegate(subtask, subrequest) {
+      // Otherwise the two would wait on each other.
+      claim.release();
+      return assign(callId, signal, subtask, subrequest, false);
+    },
+  };
+  return poolFor(task).run(assignment).finally(claim.release);
 }

@@ -13,6 +13,7 @@ export interface PoolFunctions {
   asset(name: string): Promise<Blob>;
   wasm(name: string): Promise<WebAssembly.Module>;
   append(path: string, parts: WirePart[], last: boolean): Promise<void>;
+  reserveMemory(bytes: number): Promise<void>;
   progress(fraction: number, step: string | null): void;
   delegate(task: string, request: unknown): Promise<unknown>;
 }

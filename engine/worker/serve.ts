@@ -31,6 +31,7 @@ export function serve(tasks: WorkerModule): void {
     read: page.read,
     asset: page.asset,
     wasm: page.wasm,
+    reserveMemory: page.reserveMemory,
     write: (path, parts) => writeOutput(parts, (message, last) => page.append(path, message, last)),
     delegate: () =>
       new Proxy({}, { get: (_, task: string) => (request: unknown) => page.delegate(task, request) }) as never,

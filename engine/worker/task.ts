@@ -20,6 +20,8 @@ export interface TaskContext extends Assets {
   read(path: string): Promise<Blob>;
   /** Streams a new file into the app's storage, and resolves to its size. */
   write(path: string, parts: Iterable<OutputPart> | AsyncIterable<OutputPart>): Promise<number>;
+  /** Waits until other tasks leave room for this much. It replaces the task's earlier claim, and ends with the task. */
+  reserveMemory(bytes: number): Promise<void>;
   progress(fraction: number, step?: string): void;
   /**
    * Another worker's tasks, as `delegate<typeof import('./x.worker')>()`. They run in parallel, take anything that
