@@ -42,8 +42,11 @@ export interface PdfViewTasks {
   /** Fails with `wrongPassword` if one is needed and missing, or is given and isn't one of the file's. */
   inspectPdf(request: PdfSource): PdfFacts;
   measurePdfPages(request: PdfSource & { pages: number[] }): PageGeometry[];
-  /** `region` is a part of the page as shown, in fractions from its top left. `maxSide` applies to that part. */
-  previewPdfPage(request: PdfPageSource & { maxSide: number; region?: Rect }): Preview;
+  /**
+   * `region` is a part of the page as shown, in fractions from its top left. `maxSide` applies to that part.
+   * `hiddenAnnotations` are indexes into the page's annotations, form fields among them.
+   */
+  previewPdfPage(request: PdfPageSource & { maxSide: number; region?: Rect; hiddenAnnotations?: number[] }): Preview;
   /** Writes a JPEG. The result's `dpi` is lower than asked where the page is too large. */
   renderPdfPage(
     request: PdfPageSource & { dpi: number; quality: number; output: string },

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import type { PdfFacts } from '@/engine/protocol/pdfView';
 import { toAppError } from '@/utils/errors';
 
-import { measurePage } from './pageGeometry';
+import { shownSize } from './pageGeometry';
 import { PdfiumDocument } from './PdfiumDocument';
 
 const FORM_TYPE = { none: 0, dynamicXfa: 2 };
@@ -37,7 +37,7 @@ function isSigned({ lib, handle, file }: PdfiumDocument): boolean {
 /** `password` is the one that the document was opened with. */
 export function documentFacts(document: PdfiumDocument, password: string | null): PdfFacts {
   // The page count is only what the file claims; this fails if there is no page at all.
-  measurePage(document, 1);
+  shownSize(document, 1);
   const formType = document.lib.FPDF_GetFormType(document.handle);
   return {
     pageCount: document.pageCount,

@@ -4,8 +4,12 @@ import { POINTS_PER_INCH, scaledSize, type Size } from '@/utils/geometry';
 export const MAX_PAGE_PIXELS = 16_000_000;
 export const MAX_PAGE_SIDE = 16_000;
 
+export interface PagePixels extends Size {
+  dpi: number;
+}
+
 /** The pixels of a page, given in points, at `wantedDpi` or at the highest whole dpi that the limits allow. */
-export function pagePixels(page: Size, wantedDpi: number): Size & { dpi: number } {
+export function pagePixels(page: Size, wantedDpi: number): PagePixels {
   const { width, height } = page;
   const maxScale = Math.min(Math.sqrt(MAX_PAGE_PIXELS / (width * height)), MAX_PAGE_SIDE / Math.max(width, height));
   const dpi = Math.max(1, Math.min(wantedDpi, Math.floor(maxScale * POINTS_PER_INCH)));

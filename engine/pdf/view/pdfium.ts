@@ -1,5 +1,6 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 
+import { MESSAGES } from '@/constants/messages';
 import type { Assets } from '@/engine/worker/task';
 import { AppError } from '@/utils/errors';
 
@@ -9,6 +10,8 @@ import { installFallbackFonts } from './fallbackFonts';
 export type Pdfium = WrappedPdfiumModule;
 
 const MAX_HEAP_MB = 512;
+/** The error code after which a worker is replaced, as it must be once PDFium is left in the middle of a call. */
+const ENDS_WORKER = 'unexpected';
 
 let loaded: Promise<Pdfium> | undefined;
 
@@ -17,8 +20,7 @@ function limitHeap({ env }: WebAssembly.Imports): void {
   const resize = env.emscripten_resize_heap as (bytes: number) => boolean;
   env.emscripten_resize_heap = (bytes: number): boolean => {
     if (bytes >>> 0 <= MAX_HEAP_MB * 2 ** 20) return resize(bytes);
-    // This code ends the worker, as it must when PDFium is left in the middle of a call.
-    throw new AppError('unexpected', `A page of this PDF needs more memory than the limit of ${MAX_HEAP_MB} MB`);
+    throw new AppError(ENDS_WORKER, `A page of this PDF needs more memory than the limit of ${MAX_HEAP_MB} MB`);
   };
 }
 
@@ -40,4 +42,11 @@ async function start(assets: Assets): Promise<Pdfium> {
 /** Loads once for the worker's life. */
 export function loadPdfium(assets: Assets): Promise<Pdfium> {
   return (loaded ??= start(assets));
+}
+
+/** PDFium traps on some damaged files. */
+export function explainTrap(error: unknown): unknown {
+  return error instanceof WebAssembly.RuntimeError
+    ? new AppError(ENDS_WORKER, MESSAGES.unreadable, error.stack)
+    : error;
 }

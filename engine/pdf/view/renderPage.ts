@@ -8,14 +8,31 @@ export const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 const WITH_ANNOTATIONS = 0x01;
 const RGBA_ORDER = 0x10;
 const OPAQUE_WHITE = 0xffffffff;
+const HIDDEN_FLAG = 0x02;
 
-/** In points, cropped and rotated as the page is shown. */
-export function shownSize({ lib, handle }: PdfiumPage): Size {
-  return { width: lib.FPDF_GetPageWidthF(handle), height: lib.FPDF_GetPageHeightF(handle) };
+export interface RenderOptions {
+  /** In fractions of the page. */
+  region?: Rect;
+  hiddenAnnotations?: number[];
+  /** Leaves out the white paper. */
+  transparent?: boolean;
 }
 
-/** Draws `region`, in fractions of the page, at that many pixels, with annotations and form values. */
-export function renderPage({ lib, document, handle }: PdfiumPage, size: Size, region: Rect = WHOLE_PAGE): Surface {
+/** Returns the way to show it again. */
+function hideAnnotation({ lib, handle }: PdfiumPage, index: number): () => void {
+  const annotation = lib.FPDFPage_GetAnnot(handle, index);
+  const flags = lib.FPDFAnnot_GetFlags(annotation);
+  lib.FPDFAnnot_SetFlags(annotation, flags | HIDDEN_FLAG);
+  return () => {
+    lib.FPDFAnnot_SetFlags(annotation, flags);
+    lib.FPDFPage_CloseAnnot(annotation);
+  };
+}
+
+/** Draws the page, or a region of it, at that many pixels, with annotations and form values. */
+export function renderPage(page: PdfiumPage, size: Size, options: RenderOptions = {}): Surface {
+  const { lib, document, handle } = page;
+  const { region = WHOLE_PAGE, hiddenAnnotations = [], transparent } = options;
   const { width, height } = size;
   const pageWidth = Math.round(width / region.w);
   const pageHeight = Math.round(height / region.h);
@@ -24,15 +41,14 @@ export function renderPage({ lib, document, handle }: PdfiumPage, size: Size, re
 
   const bitmap = lib.FPDFBitmap_Create(width, height, 1);
   const drawing = [bitmap, handle, left, top, pageWidth, pageHeight, 0, WITH_ANNOTATIONS | RGBA_ORDER] as const;
-  lib.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, OPAQUE_WHITE);
+  const unhiders = hiddenAnnotations.map((index) => hideAnnotation(page, index));
+  lib.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, transparent ? 0 : OPAQUE_WHITE);
   lib.FPDF_RenderPageBitmap(...drawing);
   lib.FPDF_FFLDraw(document.form, ...drawing);
+  unhiders.reverse().forEach((unhide) => unhide());
 
-  const pixels = new Uint8ClampedArray(
-    lib.pdfium.HEAPU8.buffer as ArrayBuffer,
-    lib.FPDFBitmap_GetBuffer(bitmap),
-    width * height * 4,
-  );
+  const heap = lib.pdfium.HEAPU8.buffer as ArrayBuffer;
+  const pixels = new Uint8ClampedArray(heap, lib.FPDFBitmap_GetBuffer(bitmap), width * height * 4);
   const surface = createSurface(size);
   surface.putImageData(new ImageData(pixels, width, height), 0, 0);
   lib.FPDFBitmap_Destroy(bitmap);

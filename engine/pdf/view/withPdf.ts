@@ -1,11 +1,9 @@
-import { MESSAGES } from '@/constants/messages';
 import type { PdfPageSource, PdfSource } from '@/engine/protocol/pdfView';
 import { keepOpen } from '@/engine/worker/keepOpen';
 import type { TaskContext } from '@/engine/worker/task';
-import { AppError } from '@/utils/errors';
 
 import { fontsWereMissed, loadMissedFonts } from './fallbackFonts';
-import { loadPdfium } from './pdfium';
+import { explainTrap, loadPdfium } from './pdfium';
 import { PdfiumDocument, type PdfiumPage } from './PdfiumDocument';
 
 const keptDocument = keepOpen<PdfiumDocument>((document) => document.close());
@@ -25,10 +23,7 @@ export async function withPdf<T>(
     });
     return work(document);
   } catch (error) {
-    // PDFium traps on some damaged files. This code ends the worker, whose heap is then unsound.
-    throw error instanceof WebAssembly.RuntimeError
-      ? new AppError('unexpected', MESSAGES.unreadable, error.stack)
-      : error;
+    throw explainTrap(error);
   }
 }
 
