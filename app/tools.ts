@@ -1,5 +1,6 @@
 import { imageToPdf } from '@/features/imageToPdf';
 import type { Tool } from '@/features/job';
+import { pdfToJpg } from '@/features/pdfToJpg';
 
 /** Every tool, in the order of Home's tiles. */
-export const TOOLS: Tool[] = [imageToPdf];
+export const TOOLS: Tool[] = [imageToPdf, pdfToJpg];

@@ -1,0 +1,22 @@
+import FileImage from 'lucide-react-native/icons/file-image';
+
+import { defineTool } from '@/features/job';
+
+import { PdfToJpgScreen } from './screens/PdfToJpgScreen';
+import { exportPages } from './services/exportPages';
+import { nearestQuality, type PdfToJpgOptions } from './services/options';
+
+export const pdfToJpg = defineTool<PdfToJpgOptions, 'pdf'>({
+  id: 'pdfToJpg',
+  title: 'PDF to JPG',
+  line: 'Save pages as pictures',
+  icon: FileImage,
+  hue: 'rework',
+  accepts: ['pdf'],
+  minInputs: 1,
+  maxInputs: 1,
+  warms: { renderPdfPage: 4 },
+  defaultOptions: ({ defaultJpgQuality }) => ({ quality: nearestQuality(defaultJpgQuality) }),
+  Screen: PdfToJpgScreen,
+  run: exportPages,
+});
