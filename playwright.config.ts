@@ -3,7 +3,10 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/node/chromium';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'release', testDir: 'test/release' },
+  ],
   outputDir: '.cache/e2e',
   tsconfig: 'tsconfig.json',
   globalSetup: './test/e2e/support/build.ts',

@@ -7,7 +7,7 @@ import type { Point } from '@/utils/geometry';
 
 // Done inside the page: asked for from outside, the clearing would arrive late and cut into the next stroke.
 const REPORT_EACH_STROKE =
-  'signaturePad.onEnd = () => { getData(); clearSignature(); }; canvas.ontouchcancel = clearSignature;';
+  'signaturePad.onEnd = () => { getData(); clearSignature(); }; canvas.onpointercancel = clearSignature;';
 
 // The library's own page has a border, a white ground and buttons. Its script needs only this id and a canvas.
 function barePage(script: string): string {

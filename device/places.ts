@@ -5,7 +5,7 @@ import BlobUtil from 'react-native-blob-util';
 import { FOLDERS } from '@/services/folders';
 
 /** The engine and the users' files share this parent, because iOS lets a WebView read one folder. */
-export const APP_FOLDER = new Directory(Paths.document, 'pocketfold');
+export const APP_FOLDER = new Directory(Paths.document, 'pocketfold/');
 export const INCOMING_FOLDER = new Directory(Paths.cache, 'Incoming');
 
 /** Where the pickers, the camera, the manipulator and iOS itself leave copies of users' files. */
