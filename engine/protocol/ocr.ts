@@ -1,6 +1,8 @@
-import type { Point } from '@/utils/geometry';
+import type { OcrLanguage } from '@/constants/ocrLanguages';
+import type { Point, Rect } from '@/utils/geometry';
 
 import type { ImageSource } from './image';
+import type { PdfPageSource } from './pdfView';
 
 export interface RecognizedWord {
   text: string;
@@ -8,7 +10,19 @@ export interface RecognizedWord {
   corners: [Point, Point, Point, Point];
 }
 
+export interface RecognizedText {
+  /** Empty where nothing is recognised. */
+  text: string;
+  /** In reading order. */
+  words: RecognizedWord[];
+}
+
 export interface OcrTasks {
-  /** The text is empty where nothing is recognised. */
-  recognizeText(request: ImageSource & { language: string }): { text: string; words: RecognizedWord[] };
+  /** `region` is the part to read, in fractions of the upright picture. Corners are then fractions of that part. */
+  recognizeText(request: ImageSource & { language: OcrLanguage; region?: Rect }): RecognizedText;
+  /** The page is drawn in memory only, since its PDF may be protected. */
+  recognizePdfPage(request: PdfPageSource & { language: OcrLanguage }): RecognizedText;
+  /** Only workers call these two. The app names them to warm their workers. */
+  mapText(request: never): never;
+  readWords(request: never): never;
 }

@@ -1,0 +1,86 @@
+import { noop } from 'es-toolkit';
+import { gunzipSync } from 'fflate';
+import createTesseract, { type TessBaseAPI, type TesseractModule } from 'tesseract.js-core/tesseract-core-simd-lstm.js';
+
+import type { OcrLanguage } from '@/constants/ocrLanguages';
+import type { Assets } from '@/engine/worker/task';
+
+import type { Gray } from './gray';
+import type { WordReading } from './models';
+
+// Values of Tesseract's enums, which this build leaves undefined.
+const LSTM_ONLY = 1;
+const RAW_LINE = 13;
+const WORD = 3;
+
+interface Tesseract {
+  core: TesseractModule;
+  api: TessBaseAPI;
+  language?: OcrLanguage;
+}
+
+let started: Promise<Tesseract> | undefined;
+
+async function start(assets: Assets): Promise<Tesseract> {
+  const compiled = await assets.wasm('tesseract.wasm');
+  const core = await createTesseract({
+    instantiateWasm: (imports, receive) => void WebAssembly.instantiate(compiled, imports).then(receive),
+    // Its remarks can quote what it reads.
+    printErr: noop,
+  });
+  return { core, api: new core.TessBaseAPI() };
+}
+
+export function warm(assets: Assets): Promise<Tesseract> {
+  return (started ??= start(assets));
+}
+
+async function loadLanguage(tesseract: Tesseract, language: OcrLanguage, assets: Assets): Promise<void> {
+  const { core, api } = tesseract;
+  const packed = await (await assets.asset(`tesseract-${language}.gz`)).arrayBuffer();
+  const file = `${language}.traineddata`;
+  core.FS.writeFile(file, gunzipSync(new Uint8Array(packed)));
+  if (api.Init(null, language, LSTM_ONLY) !== 0) throw new Error(`Tesseract refused ${file}`);
+  core.FS.unlink(file);
+  api.SetPageSegMode(RAW_LINE);
+  // Lines arrive dark on light, so a second, inverted try would only cost time.
+  api.SetVariable('tessedit_do_invert', '0');
+  tesseract.language = language;
+}
+
+function asPgm({ data, width, height }: Gray): Uint8Array {
+  const header = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
+  const file = new Uint8Array(header.length + data.length);
+  file.set(header);
+  file.set(data, header.length);
+  return file;
+}
+
+export async function readWords(
+  { line, language }: { line: Gray; language: OcrLanguage },
+  assets: Assets,
+): Promise<WordReading[]> {
+  const tesseract = await warm(assets);
+  if (tesseract.language !== language) await loadLanguage(tesseract, language, assets);
+  const { core, api } = tesseract;
+  core.FS.writeFile('/input', asPgm(line));
+  api.SetImageFile(1, 0);
+  api.Recognize(null);
+
+  const cursor = api.GetIterator();
+  if (!core.getPointer(cursor)) return [];
+  const words: WordReading[] = [];
+  do {
+    if (cursor.Empty(WORD)) continue;
+    const { x0, x1 } = cursor.getBoundingBox(WORD);
+    words.push({
+      text: cursor.GetUTF8Text(WORD).trim(),
+      start: x0,
+      end: x1,
+      confidence: cursor.Confidence(WORD) / 100,
+      inDictionary: cursor.WordIsFromDictionary(),
+    });
+  } while (cursor.Next(WORD));
+  core.destroy(cursor);
+  return words.filter(({ text }) => text);
+}
