@@ -1,15 +1,16 @@
 import { attempt } from 'es-toolkit';
 
-import { pngLayout } from '@/engine/image/formats/png';
+import { pngLayout, type PngLayout } from '@/engine/image/formats/png';
 import { profileComponents } from '@/engine/image/iccProfile';
 import type { OutputPart } from '@/engine/worker/task';
-import type { ByteRange } from '@/utils/bytes';
+import { viewOf, type ByteRange } from '@/utils/bytes';
 
 import { inflate } from '../rewrite/inflate';
 import type { PdfImage } from './pdfImage';
 import { splitAlpha } from './splitAlpha';
 
 const COLOR_TYPE_BITS = { palette: 1, color: 2, alpha: 4 };
+const SRGB_GAMMA = 2.2;
 const MAX_PROFILE_BYTES = 8e6;
 
 /** A damaged profile counts as none, as it does in a browser. */
@@ -18,14 +19,22 @@ function unpackedProfile(chunk: Uint8Array | undefined, components: number): Uin
   return profile && profileComponents(profile) === components ? [profile] : undefined;
 }
 
+/** Whether it describes its colours other than as sRGB or by a profile, so that only decoding gives them. */
+function hasOwnTones(bytes: Uint8Array, { chunks, depth }: PngLayout): boolean {
+  if (chunks.iCCP || chunks.sRGB || depth === 1) return false;
+  const gamma = chunks.gAMA ? 100_000 / viewOf(bytes).getUint32(chunks.gAMA[0].start) : SRGB_GAMMA;
+  return 'cICP' in chunks || Math.abs(gamma - SRGB_GAMMA) > 0.1;
+}
+
 /** A PNG's own rows, at their own depth. Gives nothing for the kinds whose rows a PDF can't read. */
 export async function pngImage(
   bytes: Uint8Array,
   partAt: (range: ByteRange) => OutputPart,
 ): Promise<Omit<PdfImage, 'orientation'> | undefined> {
-  const { width, height, depth, colorType, interlaced, chunks } = pngLayout(bytes);
+  const layout = pngLayout(bytes);
+  const { width, height, depth, colorType, interlaced, chunks } = layout;
   // CgBI marks Apple's own variant.
-  if (interlaced || chunks.tRNS || chunks.CgBI || !chunks.IDAT) return undefined;
+  if (interlaced || chunks.tRNS || chunks.CgBI || !chunks.IDAT || hasOwnTones(bytes, layout)) return undefined;
   const contents = (type: string): Uint8Array[] =>
     (chunks[type] ?? []).map(({ start, end }) => bytes.subarray(start, end));
 

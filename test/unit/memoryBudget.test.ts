@@ -1,0 +1,29 @@
+import { MemoryBudget } from '@/engine/page/MemoryBudget';
+
+function tasksNeeding(...megabytes: number[]) {
+  const budget = new MemoryBudget();
+  const granted: number[] = [];
+  const claims = megabytes.map((size, index) => {
+    const claim = budget.newClaim();
+    void claim.reserve(size * 1e6).then(() => granted.push(index));
+    return claim;
+  });
+  return { claims, granted: () => Promise.resolve().then(() => [...granted]) };
+}
+
+test('small tasks run together, a huge one alone, and none overtakes another', async () => {
+  const { claims, granted } = tasksNeeding(100, 100, 400, 1);
+  expect(await granted()).toEqual([0, 1]);
+  claims[0].release();
+  expect(await granted()).toEqual([0, 1]);
+  claims[1].release();
+  expect(await granted()).toEqual([0, 1, 2]);
+  claims[2].release();
+  expect(await granted()).toEqual([0, 1, 2, 3]);
+});
+
+test("two tasks that both come to need more don't wait on each other", async () => {
+  const { claims } = tasksNeeding(100, 100);
+  const finished = claims.map((claim) => claim.reserve(400e6).then(claim.release));
+  await expect(Promise.all(finished)).resolves.toHaveLength(2);
+});
