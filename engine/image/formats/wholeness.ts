@@ -6,7 +6,7 @@ export function endOfAvif(bytes: Uint8Array): number {
   const view = viewOf(bytes);
   let offset = 0;
   let hasPixels = false;
-  while (offset < bytes.length && !hasPixels) {
+  while (!hasPixels) {
     const stated = view.getUint32(offset);
     const size = stated === 1 ? Number(view.getBigUint64(offset + 8)) : stated;
     hasPixels = asciiAt(bytes, offset + 4, 4) === 'mdat';
