@@ -36,6 +36,8 @@ export interface PageText {
   text: string;
   /** In reading order, in the page's own unrotated coordinates. */
   words: { text: string; rect: Rect; line: number }[];
+  /** Whether the page draws a picture, or a form that may hold one. */
+  hasPicture: boolean;
 }
 
 export interface PdfViewTasks {

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import type { PageText } from '@/engine/protocol/pdfView';
 import type { Rect } from '@/utils/geometry';
 
@@ -5,6 +7,7 @@ import { readFloats } from './heap';
 import type { PdfiumPage } from './PdfiumDocument';
 
 const MAX_CODE_POINT = 0x10ffff;
+const [IMAGE_OBJECT, FORM_OBJECT] = [3, 5];
 
 function union(a: Rect, b: Rect): Rect {
   const x = Math.min(a.x, b.x);
@@ -34,6 +37,12 @@ function* charactersOf({ lib, handle }: PdfiumPage): Generator<{ char: string; r
   lib.FPDFText_ClosePage(textPage);
 }
 
+function hasPicture({ lib, handle }: PdfiumPage): boolean {
+  return range(lib.FPDFPage_CountObjects(handle)).some((index) =>
+    [IMAGE_OBJECT, FORM_OBJECT].includes(lib.FPDFPageObj_GetType(lib.FPDFPage_GetObject(handle, index))),
+  );
+}
+
 export function readPageText(page: PdfiumPage): PageText {
   const words: PageText['words'] = [];
   let text = '';
@@ -46,5 +55,5 @@ export function readPageText(page: PdfiumPage): PageText {
     else if (word) Object.assign(word, { text: word.text + char, rect: union(word.rect, rect) });
     else words.push((word = { text: char, rect, line }));
   }
-  return { text: text.trim(), words };
+  return { text: text.trim(), words, hasPicture: hasPicture(page) };
 }

@@ -1,0 +1,70 @@
+import { PDFName, PDFNumber, PDFObjectCopier, type PDFRawStream } from 'pdf-lib';
+
+import { bytesIn } from '@/utils/bytes';
+import type { Size } from '@/utils/geometry';
+import { jpegLayout, type JpegLayout } from '@/utils/jpegSegments';
+
+import { valueAt } from '../rewrite/entries';
+import { newDocument } from '../rewrite/newDocument';
+import { pdfParts } from '../rewrite/pdfParts';
+import type { Raster } from './rasters';
+import type { Decodable } from './recode/decode';
+import { filtersOf, restated } from './streams';
+
+/** The browser decodes a JPEG whole. PDFium is slower, but goes row by row. */
+const MAX_BROWSER_PIXELS = 26_000_000;
+
+/** Undefined unless the stream is a sound JPEG file. */
+function layoutOf(stream: PDFRawStream): JpegLayout | undefined {
+  try {
+    return filtersOf(stream).join() === 'DCTDecode' ? jpegLayout(stream.contents) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The same pixels without the camera's notes, which no viewer reads and which may hold a location. */
+export function withoutMetadata(stream: PDFRawStream): PDFRawStream {
+  const ranges = layoutOf(stream)?.picture ?? [{ start: 0, end: stream.contents.length }];
+  const contents = ranges.length > 1 ? bytesIn(stream.contents, ranges) : stream.contents.subarray(0, ranges[0].end);
+  return restated(stream, contents, { Metadata: undefined });
+}
+
+/** The picture without its masks, and with a colour space under which its samples come out as they went in. */
+function bare({ stream, samples }: Raster): PDFRawStream {
+  const unmasked = { SMask: undefined, Mask: undefined, OC: undefined, Metadata: undefined, Alternates: undefined };
+  if (samples === 'converted') return restated(stream, stream.contents, unmasked);
+  return restated(stream, stream.contents, {
+    ...unmasked,
+    ...(samples === 'bilevel' && { ImageMask: undefined, BitsPerComponent: PDFNumber.of(1) }),
+    ColorSpace: PDFName.of(samples === 'rgb' ? 'DeviceRGB' : 'DeviceGray'),
+    Decode: undefined,
+  });
+}
+
+async function asOnePagePdf(raster: Raster, { width, height }: Size): Promise<Blob> {
+  const document = await newDocument();
+  const { context } = document;
+  const picture = PDFObjectCopier.for(raster.stream.dict.context, context).copy(bare(raster));
+  const { node } = document.addPage([width, height]);
+  node.set(PDFName.Resources, context.obj({ XObject: { Picture: context.register(picture) } }));
+  node.set(PDFName.Contents, context.register(context.stream(`${width} 0 0 ${height} 0 0 cm /Picture Do`)));
+  const parts: BlobPart[] = [];
+  for await (const part of pdfParts(document)) parts.push(part as BlobPart);
+  return new Blob(parts);
+}
+
+/** What another worker needs to decode the picture at `size`. PDFium knows every filter and colour space. */
+export async function decodable(raster: Raster, size: Size): Promise<Decodable> {
+  const { stream, samples, width, height } = raster;
+  const layout = layoutOf(stream);
+  const plainJpeg =
+    layout?.width === width &&
+    layout.height === height &&
+    samples === { 1: 'gray', 3: 'rgb' }[layout.components] &&
+    !`${valueAt(stream.dict, 'DecodeParms')}`.includes('/ColorTransform 0');
+  // Without its EXIF and profile, which a browser would apply and a PDF doesn't.
+  return plainJpeg && width * height <= MAX_BROWSER_PIXELS
+    ? { kind: 'jpeg', file: new Blob([bytesIn(stream.contents, layout.picture)]), pixels: width * height }
+    : { kind: 'pdf', file: await asOnePagePdf(raster, size), pixels: width * height };
+}

@@ -1,0 +1,55 @@
+import { decodePDFRawStream, PDFArray, PDFName, PDFRawStream, type PDFDict, type PDFObject } from 'pdf-lib';
+
+import { valueAt } from '../rewrite/entries';
+import { inflate } from '../rewrite/inflate';
+
+/** An entry that may be one value or an array of them. */
+export function valuesAt(dict: PDFDict, key: string): (PDFObject | undefined)[] {
+  const value = valueAt(dict, key);
+  if (value instanceof PDFArray) return value.asArray().map((_, index) => value.lookup(index));
+  return value ? [value] : [];
+}
+
+export function filtersOf({ dict }: PDFRawStream): string[] {
+  return valuesAt(dict, 'Filter').map((filter) => String(filter).slice(1));
+}
+
+export function isStream(object: PDFObject | undefined): object is PDFRawStream {
+  return object instanceof PDFRawStream;
+}
+
+/** A new stream with this one's entries, but for those given. An undefined one is left out. */
+export function restated(
+  { dict }: PDFRawStream,
+  contents: Uint8Array,
+  entries: Record<string, PDFObject | undefined> = {},
+): PDFRawStream {
+  const copy = dict.clone();
+  for (const [key, value] of Object.entries(entries)) {
+    if (value) copy.set(PDFName.of(key), value);
+    else copy.delete(PDFName.of(key));
+  }
+  return PDFRawStream.of(copy, contents);
+}
+
+/** Undefined if the stream is damaged, passes `maxBytes`, or is coded in a way that only pictures should be. */
+export function unpacked(stream: PDFRawStream, maxBytes: number): Uint8Array | undefined {
+  if (valueAt(stream.dict, 'DecodeParms')) return undefined;
+  let data: Uint8Array | undefined = stream.contents;
+  try {
+    for (const Filter of filtersOf(stream)) {
+      const stage = PDFRawStream.of(stream.dict.context.obj({ Filter }), data);
+      data = Filter === 'FlateDecode' ? inflate(data, maxBytes) : readUpTo(stage, maxBytes);
+      if (!data) return undefined;
+    }
+  } catch {
+    return undefined;
+  }
+  return data;
+}
+
+function readUpTo(stream: PDFRawStream, maxBytes: number): Uint8Array | undefined {
+  const decoder = decodePDFRawStream(stream);
+  for (let length = 0; decoder.getByte() >= 0;) if (++length > maxBytes) return undefined;
+  return decoder.decode();
+}

@@ -1,0 +1,53 @@
+import { maxBy, memoize, partition } from 'es-toolkit';
+import type { PDFDocument, PDFRawStream } from 'pdf-lib';
+
+import { nameAt, valueAt } from '../rewrite/entries';
+import { withoutMetadata } from './decodable';
+import { dropUnused } from './dropUnused';
+import { mergeDuplicates } from './mergeDuplicates';
+import { packed } from './packStreams';
+import { findPlacements, paperOf, type Placement } from './placements';
+import { createSubstitute, reachableObjects } from './reachable';
+import { isStream } from './streams';
+
+export interface PlacedPicture {
+  original: PDFRawStream;
+  placement: Placement;
+  /** Puts a version of the picture into the document. */
+  install(version: PDFRawStream): void;
+}
+
+/** A picture that wasn't seen to be drawn is taken to cover the largest page, either way up. */
+function assumedPlacement(document: PDFDocument): Placement {
+  const papers = document.getPages().map(({ node }) => paperOf(node));
+  const paper = maxBy(papers, ({ width, height }) => Math.max(width, height))!;
+  const side = Math.max(paper.width, paper.height);
+  return { width: side, height: side, page: 1, paper };
+}
+
+function tidied(picture: PDFRawStream): PDFRawStream {
+  return packed(withoutMetadata(picture));
+}
+
+/** Does all the shrinking that loses nothing, and returns the pictures, for the kind that does. */
+export function tidy(document: PDFDocument): PlacedPicture[] {
+  mergeDuplicates(document);
+  const placements = findPlacements(document);
+  dropUnused(document, placements);
+
+  const substitute = createSubstitute(document);
+  const streams = reachableObjects(document).filter(isStream);
+  const [images, others] = partition(streams, ({ dict }) => nameAt(dict, 'Subtype') === 'Image');
+  others.forEach((stream) => substitute(stream, packed(stream)));
+
+  const masks = new Set(images.flatMap(({ dict }) => [valueAt(dict, 'SMask'), valueAt(dict, 'Mask')]));
+  const tidiedOriginal = memoize(tidied);
+  const assumed = assumedPlacement(document);
+  return images
+    .filter((image) => !masks.has(image))
+    .map((original) => ({
+      original,
+      placement: placements.get(original) ?? assumed,
+      install: (version) => substitute(original, version === original ? tidiedOriginal(original) : tidied(version)),
+    }));
+}
