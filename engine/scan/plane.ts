@@ -16,26 +16,35 @@ export function indexAt({ width, height }: Size, x: number, y: number): number {
   return Math.min(height - 1, Math.max(0, y | 0)) * width + Math.min(width - 1, Math.max(0, x | 0));
 }
 
-/** Filters each row and writes it as a column, so two passes cover a square and end the right way round. */
-function sweep({ width, height, values }: Plane, radius: number, kind: 'max' | 'min' | 'mean'): Plane {
+type Filter = 'max' | 'min' | 'mean';
+
+/** Filters each column and writes it as a row, so two passes cover a square and end the right way round. */
+function sweep({ width, height, values }: Plane, kind: Filter, radius: number): Plane {
   const swept = new Float32Array(values.length);
+  const row = new Float64Array(width);
+  // (a + b ± |a - b|) / 2 is the larger or the smaller without a branch, which noise would make unpredictable.
+  const sign = kind === 'max' ? 1 : -1;
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const first = y * width + Math.max(0, x - radius);
-      const last = y * width + Math.min(width - 1, x + radius);
-      let value = values[first];
-      if (kind === 'max') for (let at = first + 1; at <= last; at++) value = Math.max(value, values[at]);
-      else if (kind === 'min') for (let at = first + 1; at <= last; at++) value = Math.min(value, values[at]);
-      else for (let at = first + 1; at <= last; at++) value += values[at];
-      swept[x * height + y] = kind === 'mean' ? value / (last - first + 1) : value;
+    const [first, last] = [Math.max(0, y - radius), Math.min(height - 1, y + radius)];
+    row.set(values.subarray(first * width, (first + 1) * width));
+    for (let start = (first + 1) * width; start <= last * width; start += width) {
+      if (kind === 'mean') for (let x = 0; x < width; x++) row[x] += values[start + x];
+      else {
+        for (let x = 0; x < width; x++) {
+          const value = values[start + x];
+          row[x] = (row[x] + value + sign * Math.abs(row[x] - value)) / 2;
+        }
+      }
     }
+    const weight = kind === 'mean' ? 1 / (last - first + 1) : 1;
+    for (let x = 0; x < width; x++) swept[x * height + y] = weight * row[x];
   }
   return { width: height, height: width, values: swept };
 }
 
 /** Each pixel becomes the largest, the smallest or the mean of the square around it. */
-export function filtered(plane: Plane, kind: 'max' | 'min' | 'mean', radius: number): Plane {
-  return sweep(sweep(plane, radius, kind), radius, kind);
+export function filtered(plane: Plane, kind: Filter, radius: number): Plane {
+  return sweep(sweep(plane, kind, radius), kind, radius);
 }
 
 /** Erases dark marks up to twice `radius` wide, and leaves the edges of anything larger where they are. */

@@ -46,15 +46,18 @@ export function findEdges(scene: Scene): Edges {
     for (let x = 1; x < width - 1; x++) {
       const at = y * width + x;
       if (steepness[at] < FAINTEST_STEP) continue;
-      const angle = Math.atan2(2 * xy[at], xx[at] - yy[at]) / 2;
-      const [dx, dy] = [Math.cos(angle), Math.sin(angle)];
+      const lean = xx[at] - yy[at];
+      const oneWay = Math.sqrt(lean * lean + 4 * xy[at] * xy[at]);
+      const evenness = ramp(oneWay / (xx[at] + yy[at]), 0.3, 0.85);
+      if (evenness === 0) continue;
+      const dx = Math.sqrt(Math.max(0, 1 + lean / oneWay) / 2);
+      const dy = Math.sqrt(Math.max(0, 1 - dx * dx)) * (xy[at] < 0 ? -1 : 1);
       const beside = (by: number): number => indexAt(scene, x + 0.5 + by * dx, y + 0.5 + by * dy);
       if (steepness[at] < steepness[beside(1)] || steepness[at] <= steepness[beside(-1)]) continue;
 
       const step = steepness[at] - Math.min(steepness[beside(3)], steepness[beside(-3)]);
-      const evenness = Math.hypot(xx[at] - yy[at], 2 * xy[at]) / (xx[at] + yy[at]);
       const lighter = scene.light.values[beside(2)] >= scene.light.values[beside(-2)] ? 1 : -1;
-      strength[at] = Math.cbrt(ramp(step, FAINTEST_STEP, CLEAR_STEP)) * ramp(evenness, 0.3, 0.85);
+      strength[at] = Math.cbrt(ramp(step, FAINTEST_STEP, CLEAR_STEP)) * evenness;
       acrossX[at] = lighter * dx;
       acrossY[at] = lighter * dy;
     }

@@ -30,8 +30,12 @@ export interface SideEvidence {
 export interface Evidence {
   /** Those that are not the photo's border. */
   sides: SideEvidence[];
+  /** Where the outline follows the photo's border. */
+  borders: SideEvidence[];
   /** A share of the photo. */
   area: number;
+  /** How far its middle is from the photo's, where 1 is the border. */
+  offCentre: number;
   skew: number;
   /** The share of the inside that has one colour, as paper does. */
   plainness: number;
@@ -55,6 +59,7 @@ function likenessTo({ light, redness, blueness }: Scene, pixels: number[]): (at:
 export function evidenceFor({ corners, onBorder }: Outline, scene: Scene, edges: Edges): Evidence {
   const perspective = perspectiveOf(corners);
   const inside = INSIDE.map((place) => project(perspective, place)).map(({ x, y }) => indexAt(scene, x, y));
+  const middle = project(perspective, { x: 0.5, y: 0.5 });
   const likePaper = likenessTo(scene, inside);
 
   const sideFrom = (from: Point, to: Point): SideEvidence => {
@@ -76,9 +81,12 @@ export function evidenceFor({ corners, onBorder }: Outline, scene: Scene, edges:
     };
   };
 
+  const all = corners.map((corner, index) => sideFrom(corner, corners[(index + 1) % 4]));
   return {
-    sides: corners.flatMap((corner, index) => (onBorder[index] ? [] : sideFrom(corner, corners[(index + 1) % 4]))),
+    sides: all.filter((_, index) => !onBorder[index]),
+    borders: all.filter((_, index) => onBorder[index]),
     area: quadArea(corners) / (scene.width * scene.height),
+    offCentre: Math.hypot((2 * middle.x) / scene.width - 1, (2 * middle.y) / scene.height - 1),
     skew: trueShape(corners, scene).skew,
     plainness: meanBy(inside, likePaper),
     light: quantile(inside.map((at) => scene.light.values[at]), 0.5) / 255,

@@ -4,24 +4,49 @@ import type { Pixels } from '@/engine/image/warp';
 import { isConvex, mapQuad, rescaledQuad, uprightQuad, type Quad } from '@/utils/quad';
 
 import { cutAtBinding } from './binding';
-import { findEdges } from './edges';
-import { evidenceFor } from './evidence';
+import { findEdges, type Edges } from './edges';
+import { evidenceFor, type Evidence } from './evidence';
 import { findLines } from './lines';
-import { findOutlines } from './outlines';
+import { findOutlines, type Outline } from './outlines';
 import { isCredible, rate } from './rating';
 import { refineCorners } from './refine';
-import { sceneOf } from './scene';
+import { sceneOf, type Scene } from './scene';
 import { liesOnLargerPage } from './surroundings';
+
+const CLEAR_RATING = 0.65;
+const LEAST_RATING = 0.45;
+// Print makes thin lines too, so an outline of them counts for less.
+const THIN_LINE_DOUBT = 0.15;
+
+interface Candidate extends Outline {
+  evidence: Evidence;
+  rating: number;
+}
+
+function candidatesIn(scene: Scene, edges: Edges): Candidate[] {
+  return findOutlines(edges, findLines(edges)).flatMap((outline) => {
+    const evidence = evidenceFor(outline, scene, edges);
+    return isCredible(evidence) ? { ...outline, evidence, rating: rate(evidence) } : [];
+  });
+}
+
+function bestOutline(scene: Scene): Candidate | undefined {
+  const candidates = candidatesIn(scene, findEdges(scene));
+  if (!candidates.some(({ rating }) => rating > CLEAR_RATING)) {
+    // White paper on a white desk shows only as a thin line of shadow, which was erased along with the writing.
+    for (const thin of candidatesIn(scene, findEdges({ ...scene, light: scene.marked }))) {
+      const { sides, plainness, light } = thin.evidence;
+      if (sides.length === 4 && plainness > 0.8 && light > 0.65) candidates.push({ ...thin, rating: thin.rating - THIN_LINE_DOUBT });
+    }
+  }
+  return maxBy(candidates, ({ rating }) => rating);
+}
 
 /** The corners of the page in a photo of up to about a thousand pixels, or null where it shows none. */
 export function findCorners(photo: Pixels): Quad | null {
   const scene = sceneOf(photo);
-  const edges = findEdges(scene);
-  const candidates = findOutlines(edges, findLines(edges))
-    .map((outline) => ({ ...outline, evidence: evidenceFor(outline, scene, edges) }))
-    .filter(({ evidence }) => isCredible(evidence));
-  const best = maxBy(candidates, ({ evidence }) => rate(evidence));
-  if (!best || liesOnLargerPage(best.corners, best.evidence, scene)) return null;
+  const best = bestOutline(scene);
+  if (!best || best.rating < LEAST_RATING || liesOnLargerPage(best.corners, best.evidence, scene)) return null;
 
   const leaf = best.evidence.sides.length === 3 ? cutAtBinding(best.corners, best.onBorder.indexOf(true), scene) : best.corners;
   const corners = mapQuad(refineCorners(photo, rescaledQuad(leaf, scene, photo), 3 * scene.scale), ({ x, y }) => ({

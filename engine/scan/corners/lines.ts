@@ -4,7 +4,7 @@ import type { Edges } from './edges';
 
 const ANGLES = 180;
 const VOTE_SPREAD = 7;
-const MOST_LINES = 36;
+const MOST_LINES = 48;
 const LEAST_VOTES = 9;
 // Edges this near a line are spent on it.
 const CLAIM = 2;

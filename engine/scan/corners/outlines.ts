@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 
 import type { Point } from '@/utils/geometry';
 import { frameQuad, quadArea, type Quad } from '@/utils/quad';
@@ -100,7 +100,10 @@ export function findOutlines(edges: Edges, lines: Line[]): Outline[] {
         for (const c of sides[b.onto].turns) {
           const d = closing[c.onto];
           if (c.onto < first || !d) continue;
-          const score = stretch(a, b) + stretch(b, c) + stretch(c, d) + stretch(d, a);
+          const support = stretch(a, b) + stretch(b, c) + stretch(c, d) + stretch(d, a);
+          if (support <= 0) continue;
+          // Between a total, under which floorboards would crowd out a card, and a mean, under which any small box would win.
+          const score = support / Math.sqrt(sumBy([a, b, c, d], (turn) => turn.leftAt - turn.enteredAt));
           if (score <= bar) continue;
           const corners: Quad = [a.corner, b.corner, c.corner, d.corner];
           if (quadArea(corners) < leastArea) continue;

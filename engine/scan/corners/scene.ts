@@ -1,7 +1,9 @@
+import { range } from 'es-toolkit';
+
 import type { Pixels } from '@/engine/image/warp';
 import type { Size } from '@/utils/geometry';
 
-import { planeOf, quantile, withoutMarks, type Plane } from '../plane';
+import { quantile, withoutMarks, type Plane } from '../plane';
 
 /** The search works at about this size, and all its lengths are in such pixels. */
 export const SCENE_SIDE = 320;
@@ -23,37 +25,39 @@ export interface Scene extends Size {
   ink: Plane;
 }
 
-function luma(red: number, green: number, blue: number): number {
-  return (red + green + blue) / 3;
-}
-
 export function sceneOf(photo: Pixels): Scene {
   const scale = Math.max(1, Math.round(Math.max(photo.width, photo.height) / SCENE_SIDE));
   const size = { width: Math.floor(photo.width / scale), height: Math.floor(photo.height / scale) };
-  const [reds, greens, blues, means] = [0, 1, 2, 3].map(() => new Float32Array(size.width * size.height));
+  const [reds, greens, blues, means] = range(4).map(() => new Float32Array(size.width * size.height));
   const { data } = photo;
-  // Each block keeps its lightest value: a mean would turn small print into a grey slab with edges of its own.
-  for (let y = 0; y < size.height * scale; y++) {
-    for (let x = 0; x < size.width * scale; x++) {
-      const from = 4 * (y * photo.width + x);
-      const to = ((y / scale) | 0) * size.width + ((x / scale) | 0);
-      reds[to] = Math.max(reds[to], data[from]);
-      greens[to] = Math.max(greens[to], data[from + 1]);
-      blues[to] = Math.max(blues[to], data[from + 2]);
-      means[to] += luma(data[from], data[from + 1], data[from + 2]) / (scale * scale);
+  // Each block keeps its lightest pixel: a mean would turn small print into a grey slab with edges of its own.
+  for (let block = 0; block < means.length; block++) {
+    const corner = scale * (Math.floor(block / size.width) * photo.width + (block % size.width));
+    let [lightest, total] = [0, 0];
+    for (let row = corner; row < corner + scale * photo.width; row += photo.width) {
+      for (let at = 4 * row; at < 4 * (row + scale); at += 4) {
+        const sum = data[at] + data[at + 1] + data[at + 2];
+        total += sum;
+        if (sum <= lightest) continue;
+        lightest = sum;
+        reds[block] = data[at];
+        greens[block] = data[at + 1];
+        blues[block] = data[at + 2];
+      }
     }
+    means[block] = total / (3 * scale * scale);
   }
 
   const [red, green, blue] = [reds, greens, blues].map((values) => withoutMarks({ ...size, values }, 2).values);
-  const light = planeOf(size, (at) => luma(red[at], green[at], blue[at])).values;
-  const gain = Math.min(MOST_GAIN, WHITE / quantile(light, 0.98));
-  return {
-    ...size,
-    scale,
-    light: planeOf(size, (at) => gain * light[at]),
-    marked: { ...size, values: means },
-    redness: planeOf(size, (at) => gain * (red[at] - green[at])),
-    blueness: planeOf(size, (at) => gain * (blue[at] - (red[at] + green[at]) / 2)),
-    ink: planeOf(size, (at) => (light[at] - means[at]) / (light[at] + 20)),
-  };
+  const sample = range(0, green.length, 37).map((at) => Math.max(red[at], green[at], blue[at]));
+  const gain = Math.min(MOST_GAIN, WHITE / quantile(sample, 0.98));
+  const [light, redness, blueness, ink] = range(4).map(() => ({ ...size, values: new Float32Array(means.length) }));
+  for (let at = 0; at < means.length; at++) {
+    const ground = (red[at] + green[at] + blue[at]) / 3;
+    light.values[at] = gain * ground;
+    redness.values[at] = gain * (red[at] - green[at]);
+    blueness.values[at] = gain * (blue[at] - (red[at] + green[at]) / 2);
+    ink.values[at] = (ground - means[at]) / (ground + 20);
+  }
+  return { ...size, scale, light, marked: { ...size, values: means }, redness, blueness, ink };
 }
