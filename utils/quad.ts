@@ -3,6 +3,9 @@ import type { Point, Rotation, Size } from './geometry';
 /** Top left, top right, bottom right and bottom left. */
 export type Quad = [Point, Point, Point, Point];
 
+/** The size of any picture, for corners that are in fractions of it. */
+export const UNIT: Size = { width: 1, height: 1 };
+
 export function mapQuad(quad: Quad, change: (corner: Point, index: number) => Point): Quad {
   return quad.map(change) as Quad;
 }

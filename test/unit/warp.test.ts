@@ -1,9 +1,8 @@
 import { warp } from '@/engine/image/warp';
-import { frameQuad, isConvex, perspectiveOf, project, turnedQuad, uprightQuad } from '@/utils/quad';
+import { frameQuad, isConvex, perspectiveOf, project, turnedQuad, UNIT, uprightQuad } from '@/utils/quad';
 
 import { fc } from './property';
 
-const UNIT = { width: 1, height: 1 };
 const pictures = fc
   .record({ width: fc.integer({ min: 1, max: 9 }), height: fc.integer({ min: 1, max: 9 }) })
   .chain((size) => {

@@ -34,7 +34,8 @@ interface Seam {
 
 /** How deep the valley along a line is. It is 0 for one that stops short of either edge, as print does. */
 function depthOf({ top, bottom }: Seam, valleys: number[][]): number {
-  const depthIn = (band: number): number => valleys[band][Math.round(top + ((bottom - top) * (band + 0.5)) / BANDS)] ?? 0;
+  const depthIn = (band: number): number =>
+    valleys[band][Math.round(top + ((bottom - top) * (band + 0.5)) / BANDS)] ?? 0;
   const reachesEdges = Math.min(depthIn(0), depthIn(BANDS - 1)) > LEAST_DEPTH / 2;
   return reachesEdges ? quantile(range(BANDS).map(depthIn), 0.2) : 0;
 }
@@ -54,7 +55,9 @@ export function cutAtBinding(outline: Quad, side: number, scene: Scene): Quad {
   const rows = Math.ceil(distance(corners[0], corners[3]) / BANDS);
   const bands = range(BANDS).map((band) =>
     range(width).map((column) => {
-      const places = range(rows).map((row) => project(perspective, { x: column / width, y: (band + row / rows) / BANDS }));
+      const places = range(rows).map((row) =>
+        project(perspective, { x: column / width, y: (band + row / rows) / BANDS }),
+      );
       return mean(places.map(({ x, y }) => scene.marked.values[indexAt(scene, x, y)]));
     }),
   );

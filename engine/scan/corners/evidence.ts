@@ -89,7 +89,11 @@ export function evidenceFor({ corners, onBorder }: Outline, scene: Scene, edges:
     offCentre: Math.hypot((2 * middle.x) / scene.width - 1, (2 * middle.y) / scene.height - 1),
     skew: trueShape(corners, scene).skew,
     plainness: meanBy(inside, likePaper),
-    light: quantile(inside.map((at) => scene.light.values[at]), 0.5) / 255,
+    light:
+      quantile(
+        inside.map((at) => scene.light.values[at]),
+        0.5,
+      ) / 255,
     writing: meanBy(inside, (at) => likePaper(at) * ramp(scene.ink.values[at], 0.04, 0.12)),
   };
 }

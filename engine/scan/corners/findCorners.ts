@@ -13,6 +13,7 @@ import { refineCorners } from './refine';
 import { sceneOf, type Scene } from './scene';
 import { liesOnLargerPage } from './surroundings';
 
+const NARROWEST_PHOTO = 64;
 const CLEAR_RATING = 0.65;
 const LEAST_RATING = 0.45;
 // Print makes thin lines too, so an outline of them counts for less.
@@ -36,7 +37,8 @@ function bestOutline(scene: Scene): Candidate | undefined {
     // White paper on a white desk shows only as a thin line of shadow, which was erased along with the writing.
     for (const thin of candidatesIn(scene, findEdges({ ...scene, light: scene.marked }))) {
       const { sides, plainness, light } = thin.evidence;
-      if (sides.length === 4 && plainness > 0.8 && light > 0.65) candidates.push({ ...thin, rating: thin.rating - THIN_LINE_DOUBT });
+      if (sides.length === 4 && plainness > 0.8 && light > 0.65)
+        candidates.push({ ...thin, rating: thin.rating - THIN_LINE_DOUBT });
     }
   }
   return maxBy(candidates, ({ rating }) => rating);
@@ -44,11 +46,13 @@ function bestOutline(scene: Scene): Candidate | undefined {
 
 /** The corners of the page in a photo of up to about a thousand pixels, or null where it shows none. */
 export function findCorners(photo: Pixels): Quad | null {
+  if (Math.min(photo.width, photo.height) < NARROWEST_PHOTO) return null;
   const scene = sceneOf(photo);
   const best = bestOutline(scene);
   if (!best || best.rating < LEAST_RATING || liesOnLargerPage(best.corners, best.evidence, scene)) return null;
 
-  const leaf = best.evidence.sides.length === 3 ? cutAtBinding(best.corners, best.onBorder.indexOf(true), scene) : best.corners;
+  const leaf =
+    best.evidence.sides.length === 3 ? cutAtBinding(best.corners, best.onBorder.indexOf(true), scene) : best.corners;
   const corners = mapQuad(refineCorners(photo, rescaledQuad(leaf, scene, photo), 3 * scene.scale), ({ x, y }) => ({
     x: clamp(x, 0, photo.width),
     y: clamp(y, 0, photo.height),

@@ -32,5 +32,11 @@ export function rate({ sides, borders, area, offCentre, skew, plainness, light, 
   const mount = ramp(plainness, 0.5, 0.9) * perSide((side) => 1 - side.paperInside);
   const paperLeftOut = perSide((side) => side.paperOutside);
   const looks = (plainness + ramp(writing, 0, 0.1)) / 2 + light;
-  return edges + 0.12 * Math.log(area) + 0.1 * (looks - paperLeftOut) - 0.3 * (overrun + mount + offCentre ** 2) - Math.max(0, skew - 0.04);
+  return (
+    edges +
+    0.12 * Math.log(area) +
+    0.1 * (looks - paperLeftOut) -
+    0.3 * (overrun + mount + offCentre ** 2) -
+    Math.max(0, skew - 0.04)
+  );
 }

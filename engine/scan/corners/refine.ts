@@ -9,6 +9,8 @@ import { crossing, lineThrough, type Line } from './lines';
 
 const STATIONS = range(40).map((step) => 0.06 + (0.88 * step) / 39);
 const PATCH = range(-3, 4);
+// The edge itself is a blend of page and desk, which would show as a dark hairline.
+const TRIM = 1;
 
 /** Slides each end of a side, by half pixels and up to `reach`, to where the colour steps most all along it. */
 function snapped(photo: Pixels, from: Point, to: Point, reach: number): Line {
@@ -40,11 +42,14 @@ function snapped(photo: Pixels, from: Point, to: Point, reach: number): Line {
   let best = { total: 0, line };
   for (let first = 0; first < shifts.length; first++) {
     for (let last = 0; last < shifts.length; last++) {
-      const total = STATIONS.reduce((sum, share, index) => sum + steps[index][Math.round(first + share * (last - first))], 0);
+      const total = STATIONS.reduce(
+        (sum, share, index) => sum + steps[index][Math.round(first + share * (last - first))],
+        0,
+      );
       if (total > best.total) best = { total, line: lineThrough(at(0, shifts[first]), at(1, shifts[last])) };
     }
   }
-  return best.line;
+  return { ...best.line, offset: best.line.offset + TRIM };
 }
 
 /** Fits corners that were found in a small copy to the photo's own pixels. */

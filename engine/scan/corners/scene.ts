@@ -6,7 +6,7 @@ import type { Size } from '@/utils/geometry';
 import { quantile, withoutMarks, type Plane } from '../plane';
 
 /** The search works at about this size, and all its lengths are in such pixels. */
-export const SCENE_SIDE = 320;
+const SCENE_SIDE = 320;
 const WHITE = 240;
 const MOST_GAIN = 3;
 

@@ -1,0 +1,70 @@
+import { range } from 'es-toolkit';
+
+import { stripBounds, type Strip } from '@/engine/image/strips';
+import type { Size } from '@/utils/geometry';
+
+import { filtered, quantile, type Plane } from '../plane';
+import type { Lighting } from './lighting';
+import { grayPixel, lumasOf, stretchedRows } from './tones';
+
+const BLOCK = 4;
+// Shares of the ground's light. Hard pencil takes more than the first, and print that shows through from behind less.
+const FAINTEST_MARK = 0.11;
+// A stroke's edge lies this far from the ground towards its darkest point: under a half, so hairlines stay whole.
+const STROKE_EDGE = 0.42;
+// A wide patch that is darker than this share of the paper is black.
+const SOLID = 0.5;
+const [BLACK, WHITE] = [0, 255].map(grayPixel);
+
+/** The darkest pixel in and around each block. */
+function darkestNearby(lumas: Uint8Array, { width, height }: Size): Plane {
+  const size = { width: Math.ceil(width / BLOCK), height: Math.ceil(height / BLOCK) };
+  const darkest = new Uint8Array(size.width * size.height).fill(255);
+  for (let y = 0, at = 0; y < height; y++) {
+    const row = ((y / BLOCK) | 0) * size.width;
+    for (let x = 0; x < width; x++, at++) {
+      const block = row + ((x / BLOCK) | 0);
+      if (lumas[at] < darkest[block]) darkest[block] = lumas[at];
+    }
+  }
+  return filtered({ ...size, values: new Float32Array(darkest) }, 'min', 1);
+}
+
+/** Roughly the standard deviation of the camera's noise. Most of a page is blank, so the median ignores the writing. */
+function noiseOf(lumas: Uint8Array): number {
+  return quantile(
+    range(0, lumas.length, 997).map((at) => Math.abs(lumas[at] - lumas[Math.max(0, at - BLOCK)])),
+    0.5,
+  );
+}
+
+/** For each block, the level below which a pixel is ink. It follows the nearest stroke, so pencil and print both keep their width. */
+function thresholdsOf(lumas: Uint8Array, size: Size, { ground, paper }: Lighting): Plane {
+  const darkest = darkestNearby(lumas, size);
+  const noise = noiseOf(lumas);
+  const [groundIn, paperIn] = [ground, paper].map((plane) => stretchedRows(plane, darkest));
+  const values = new Float32Array(darkest.values.length);
+  for (let y = 0, at = 0; y < darkest.height; y++) {
+    const [grounds, papers] = [groundIn(y), paperIn(y)];
+    for (let x = 0; x < darkest.width; x++, at++) {
+      const faintest = Math.max(FAINTEST_MARK * grounds[x], 5 * noise);
+      const depth = grounds[x] - darkest.values[at];
+      const edge = depth < faintest ? faintest : Math.max(STROKE_EDGE * depth, 0.7 * faintest);
+      values[at] = Math.max(grounds[x] - edge, SOLID * papers[x]);
+    }
+  }
+  return { ...darkest, values };
+}
+
+export function* blackAndWhite(strips: Iterable<Strip>, size: Size, lighting: Lighting): Generator<Strip> {
+  const lumas = lumasOf(strips, size);
+  const thresholdsIn = stretchedRows(thresholdsOf(lumas, size, lighting), size);
+  for (const { top, width, height } of stripBounds(size)) {
+    const pixels = new Int32Array(width * height);
+    for (let y = 0, at = 0; y < height; y++) {
+      const thresholds = thresholdsIn(top + y);
+      for (let x = 0; x < width; x++, at++) pixels[at] = lumas[top * width + at] < thresholds[x] ? BLACK : WHITE;
+    }
+    yield { top, width, height, data: new Uint8ClampedArray(pixels.buffer) };
+  }
+}

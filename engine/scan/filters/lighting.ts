@@ -1,0 +1,44 @@
+import { filtered, planeOf, quantile, withoutMarks, type Plane } from '../plane';
+
+/** Lighting is measured on a copy of the page with about this many pixels, two to the millimetre on A4. */
+export const LIGHTING_PIXELS = 250_000;
+const BOLDEST_STROKE_RADIUS = 5;
+// As a share of the lit paper. Whatever is darker is print, even where it runs off the page.
+const DEEPEST_SHADOW = 0.22;
+
+export interface Lighting {
+  /** The page without its writing. Pictures and shaded boxes are still there. */
+  ground: Plane;
+  /** How light blank paper would be at each place. */
+  paper: Plane;
+}
+
+/** Raises each hollow to the level at which it would spill over the plane's edge. */
+function filled({ width, height, values }: Plane): Float32Array {
+  const level = values.slice();
+  for (let y = 1; y < height - 1; y++) level.fill(Infinity, y * width + 1, (y + 1) * width - 1);
+  // Two sweeps each way follow a shadow round the few bends that it has.
+  for (const step of [1, -1, 1, -1]) {
+    for (let at = step > 0 ? width : level.length - width - 1; at >= width && at < level.length - width; at += step) {
+      level[at] = Math.max(values[at], Math.min(level[at], level[at - step], level[at - step * width]));
+    }
+  }
+  return level;
+}
+
+/** A shadow comes in from the edge of the page, while a picture has paper all round it. That tells them apart. */
+export function lightingOf(page: Plane): Lighting {
+  const ground = withoutMarks(page, BOLDEST_STROKE_RADIUS);
+  const level = filled(ground);
+  const floor = Math.max(
+    1,
+    DEEPEST_SHADOW *
+      quantile(
+        ground.values.filter((_, at) => at % 37 === 0),
+        0.9,
+      ),
+  );
+  const paper = planeOf(page, (at) => Math.max(floor, level[at]));
+  // Erring towards the dark side of a shadow's edge leaves no line along it.
+  return { ground: filtered(ground, 'min', 1), paper: filtered(paper, 'min', 1) };
+}
