@@ -4,6 +4,7 @@ import type { OcrTasks } from '@/engine/protocol/ocr';
 
 import type { Control } from './control';
 import type { EngineBridge } from './EngineBridge';
+import { resizeImage, type ResizedImage, type ResizeRequest } from './resizeImage';
 
 /** Every call reports progress and can be cancelled. One that fails or is cancelled leaves no output. */
 type Client<Tasks> = {
@@ -12,8 +13,13 @@ type Client<Tasks> = {
     : never;
 };
 
+/** Done outside the engine page, by the phone's own image library. */
+interface ManipulatorTasks {
+  resizeImage(request: ResizeRequest): ResizedImage;
+}
+
 export type PdfEngine = Client<PdfTasks>;
-export type ImageEngine = Client<PictureTasks>;
+export type ImageEngine = Client<PictureTasks & ManipulatorTasks>;
 export type OcrEngine = Client<OcrTasks>;
 export type BackgroundRemover = Client<CutoutTasks>;
 
@@ -24,16 +30,25 @@ export interface Engines extends Pick<EngineBridge, 'warm' | 'release'> {
   backgroundRemover: BackgroundRemover;
 }
 
-function clientOf<Tasks>(bridge: EngineBridge): Client<Tasks> {
-  return new Proxy({} as Client<Tasks>, {
-    get: (_, task: string) => (request: unknown, control?: Control) => bridge.run(task, request, control),
+/** Sends every task but those in `local` to the engine page. */
+function clientOf<Tasks>(bridge: EngineBridge, local: Partial<Client<Tasks>> = {}): Client<Tasks> {
+  return new Proxy(local as Client<Tasks>, {
+    get: (_, task: string & keyof Tasks) =>
+      local[task] ?? ((request: unknown, control?: Control) => bridge.run(task, request, control)),
+  });
+}
+
+function createImageEngine(bridge: EngineBridge): ImageEngine {
+  const means = { storage: bridge.device.storage, finishImage: clientOf<PictureTasks>(bridge).finishImage };
+  return clientOf<PictureTasks & ManipulatorTasks>(bridge, {
+    resizeImage: (request, control) => resizeImage(means, request, control),
   });
 }
 
 export function createEngines(bridge: EngineBridge): Engines {
   return {
     pdf: clientOf<PdfTasks>(bridge),
-    image: clientOf<PictureTasks>(bridge),
+    image: createImageEngine(bridge),
     ocr: clientOf<OcrTasks>(bridge),
     backgroundRemover: clientOf<CutoutTasks>(bridge),
     warm: (workersByTask) => bridge.warm(workersByTask),
