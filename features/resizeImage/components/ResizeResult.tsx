@@ -1,0 +1,33 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/Card';
+import { MenuRow } from '@/components/MenuRow';
+import { OutputPicture } from '@/components/OutputPicture';
+import { useJob, type ResultExtrasProps } from '@/features/job';
+
+import type { ResizeOptions } from '../services/options';
+
+export function ResizeResult({ result, outputs }: ResultExtrasProps): ReactNode {
+  const { job, options } = useJob<ResizeOptions>();
+  const makeCleaner = (): void => {
+    job.adjust();
+    job.setOptions({ cleaner: true });
+    void job.start();
+  };
+  return (
+    <>
+      {result.details.blocky === true && (
+        <Card>
+          <MenuRow
+            label="Make a cleaner version"
+            hint={`The quality went low to fit. With fewer pixels it looks better, and is still under ${options.targetKb} KB.`}
+            icon={Sparkles}
+            onPress={makeCleaner}
+          />
+        </Card>
+      )}
+      {outputs.length === 1 && <OutputPicture file={outputs[0]} />}
+    </>
+  );
+}
