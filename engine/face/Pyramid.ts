@@ -1,0 +1,63 @@
+import { createSurface, pixelsOf, resized, type Picture, type Surface } from '@/engine/image/canvas';
+import { warp } from '@/engine/image/warp';
+import { scaledSize, type Rect, type Size } from '@/utils/geometry';
+import type { Quad } from '@/utils/quad';
+
+import { cornersOf, toPicture, type Pose, type Square } from './pose';
+
+export function surfaceOf(pixels: ImageData): Surface {
+  const surface = createSurface(pixels);
+  surface.putImageData(pixels, 0, 0);
+  return surface;
+}
+
+/** A picture and its halves, from which any part can be drawn at any angle and scale without skipping pixels. */
+export class Pyramid implements Size {
+  readonly width: number;
+  readonly height: number;
+  private readonly levels: ImageBitmap[];
+
+  constructor(picture: ImageBitmap) {
+    this.width = picture.width;
+    this.height = picture.height;
+    this.levels = [picture];
+  }
+
+  /** Transparent past the picture's edge. */
+  part(pose: Pose, rect: Rect, size: Size): ImageData {
+    const surface = createSurface(size);
+    surface.scale(size.width / rect.w, size.height / rect.h);
+    surface.translate(-rect.x, -rect.y);
+    surface.rotate(-pose.angle);
+    surface.drawImage(this.levelFor(size.width / rect.w), -pose.origin.x, -pose.origin.y, this.width, this.height);
+    return pixelsOf(surface);
+  }
+
+  square(square: Square, pixels: number): ImageData {
+    const { side } = square;
+    return this.part(square, { x: -side / 2, y: -side / 2, w: side, h: side }, { width: pixels, height: pixels });
+  }
+
+  /** Opaque, and with the picture's edge repeated past it, so that a model doesn't take that edge for an outline. */
+  seamlessPart(pose: Pose, rect: Rect, size: Size): ImageData {
+    const level = this.levelFor(size.width / rect.w);
+    const corners = cornersOf(rect)
+      .map((corner) => toPicture(pose, corner))
+      .map(({ x, y }) => ({ x: (x * level.width) / this.width, y: (y * level.height) / this.height }));
+    const { data } = warp(pixelsOf(resized(level, level, 'white')), corners as Quad, size);
+    return new ImageData(data, size.width, size.height);
+  }
+
+  close(): void {
+    this.levels.forEach((level) => level.close());
+  }
+
+  private levelFor(scale: number): Picture {
+    const { levels } = this;
+    const depth = Math.max(0, Math.floor(-Math.log2(scale)));
+    for (let last = levels.length - 1; last < depth; last++) {
+      levels.push(resized(levels[last], scaledSize(levels[last], 0.5)).canvas.transferToImageBitmap());
+    }
+    return levels[depth];
+  }
+}
