@@ -1,0 +1,24 @@
+import SquareUser from 'lucide-react-native/icons/square-user';
+
+import { defineTool } from '@/features/job';
+
+import { PassportResult } from './components/PassportResult';
+import { PassportPhotoScreen } from './screens/PassportPhotoScreen';
+import { makePhoto } from './services/makePhoto';
+import { defaultOptions } from './services/options';
+
+export const passportPhoto = defineTool({
+  id: 'passportPhoto',
+  title: 'Passport Photo',
+  line: 'Official sizes, to print or upload',
+  icon: SquareUser,
+  hue: 'photo',
+  accepts: ['image'],
+  minInputs: 1,
+  maxInputs: 1,
+  warms: { inspectImage: 1, measurePortrait: 1, finishImage: 1 },
+  defaultOptions,
+  run: makePhoto,
+  Screen: PassportPhotoScreen,
+  ResultExtras: PassportResult,
+});

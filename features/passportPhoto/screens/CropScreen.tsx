@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { useStepBack } from '@/features/job';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useTheme } from '@/hooks/useTheme';
+
+import { CropButtons } from '../components/CropButtons';
+import { CropStage } from '../components/CropStage';
+import { HeadGauge } from '../components/HeadGauge';
+import type { ReadySitting } from '../hooks/useSitting';
+
+export function CropScreen({ sitting, onDone }: { sitting: ReadySitting; onDone(): void }): ReactNode {
+  const theme = useTheme();
+  const [stage, onLayout] = useLayoutSize();
+  useStepBack(onDone);
+  return (
+    <Screen
+      title="Crop"
+      line="Face in the oval, eyes in the band"
+      scrolls={false}
+      headerEnd={<Button look="plain" label="Reset" onPress={() => sitting.reframe(null)} />}
+      footer={
+        <>
+          <HeadGauge composition={sitting.composition} />
+          <CropButtons sitting={sitting} />
+          <Button label="Done" onPress={onDone} />
+        </>
+      }
+    >
+      <View onLayout={onLayout} style={[styles.stage, { backgroundColor: theme.well }]}>
+        {stage && <CropStage sitting={sitting} stage={stage} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+});
