@@ -1,4 +1,4 @@
-import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFDict, PDFHexString, PDFName, PDFNumber, PDFString, type PDFObject } from 'pdf-lib';
 
 // Real files hold entries of the wrong type. These read such an entry as absent, where pdf-lib's lookups throw.
 
@@ -25,4 +25,27 @@ export function nameAt(dict: PDFDict | undefined, key: string): string | undefin
 export function itemsAt(dict: PDFDict | undefined, key: string): PDFObject[] {
   const value = valueAt(dict, key);
   return value instanceof PDFArray ? value.asArray() : [];
+}
+
+/** The dictionaries among an array's items. */
+export function dictsAt(dict: PDFDict | undefined, key: string): PDFDict[] {
+  return itemsAt(dict, key)
+    .map((item) => dict?.context.lookup(item))
+    .filter((item) => item instanceof PDFDict);
+}
+
+/** Sets each entry, or deletes it where its value is undefined. */
+export function setEntries(dict: PDFDict, entries: Record<string, PDFObject | undefined>): void {
+  for (const [key, value] of Object.entries(entries)) {
+    if (value) dict.set(PDFName.of(key), value);
+    else dict.delete(PDFName.of(key));
+  }
+}
+
+/** A text string, in whichever of PDF's three encodings it is. */
+export function textOf(value: PDFObject | undefined): string | undefined {
+  if (!(value instanceof PDFString || value instanceof PDFHexString)) return undefined;
+  const bytes = value.asBytes();
+  if (bytes[0] === 0xfe && bytes[1] === 0xff) return new TextDecoder('utf-16be').decode(bytes);
+  return bytes[0] === 0xef && bytes[1] === 0xbb ? new TextDecoder().decode(bytes) : value.decodeText();
 }

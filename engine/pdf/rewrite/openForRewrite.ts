@@ -8,6 +8,7 @@ import { LIMITS, pastLimit } from './limits';
 import { newDocument } from './newDocument';
 import { decrypt, type Protection } from './protection';
 import { readPdf, type PdfContents } from './read/readPdf';
+import { removeSignatures } from './removeSignatures';
 import { bytesOf, markStored } from './storedBytes';
 
 export interface OpenedPdf {
@@ -18,9 +19,7 @@ export interface OpenedPdf {
 
 export type OpenedContents = PdfContents & Pick<OpenedPdf, 'protection'>;
 
-interface Repairer {
-  repairPdf(source: PdfSource, task: TaskContext): Promise<Blob>;
-}
+type Repairer = typeof import('../view/pdfium.worker');
 
 /** Reads a file into a context: as it is if it is sound, else as qpdf rewrites it, else as PDFium repairs it. */
 export async function openInto(context: PDFContext, source: PdfSource, task: TaskContext): Promise<OpenedContents> {
@@ -54,11 +53,12 @@ export async function openInto(context: PDFContext, source: PdfSource, task: Tas
     (await readStored()) ??
     (await readNormalised(await bytesOf(await task.delegate<Repairer>().repairPdf({ path, password }))));
   if (!opened) throw failure('unreadable', fault);
+  removeSignatures(opened);
   return opened;
 }
 
 /** Makes an empty document consist of contents that were read into its context. */
-export function fillDocument({ context, catalog }: PDFDocument, contents: Omit<PdfContents, 'objects'>): void {
+export function fillDocument({ context, catalog }: PDFDocument, contents: Omit<PdfContents, 'dicts'>): void {
   for (const [key, value] of contents.catalog.entries()) if (!catalog.has(key)) catalog.set(key, value);
   const pageTree = catalog.get(PDFName.of('Pages')) as PDFRef;
   for (const page of contents.pages) {

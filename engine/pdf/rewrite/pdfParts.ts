@@ -3,22 +3,13 @@ import { PDFArray, PDFRawStream, PDFStream, toHexString, type PDFDocument, type 
 
 import type { OutputPart } from '@/engine/worker/task';
 
-import { valueAt } from './entries';
 import { LazyStream } from './LazyStream';
+import { pdfAPart } from './pdfAPart';
 import { FileBuilder } from './write/FileBuilder';
 import { Serializer } from './write/Serializer';
 
 const BATCH_BYTES = 256 * 1024;
 const OBJECT_STREAMS_SINCE = '1.5';
-
-/** PDF/A-1 forbids object streams. It also forbids compressing the metadata that declares it. */
-function isPdfA1({ catalog }: PDFDocument): boolean {
-  const metadata = valueAt(catalog, 'Metadata');
-  return (
-    metadata instanceof PDFRawStream &&
-    /pdfaid:part\s*(=\s*["']|>\s*)1\b/.test(new TextDecoder().decode(metadata.contents))
-  );
-}
 
 /** Roughly the bytes that an object adds, which is all that progress needs. */
 function weightOf(object: PDFObject): number {
@@ -40,7 +31,8 @@ export async function* pdfParts(
 ): AsyncGenerator<OutputPart> {
   await document.flush();
   const { context } = document;
-  const packsObjects = !isPdfA1(document);
+  // PDF/A-1 forbids object streams.
+  const packsObjects = pdfAPart(document.catalog) !== '1';
   const [stated] = /\d\.\d/.exec(context.header.toString())!;
   const version = packsObjects && stated < OBJECT_STREAMS_SINCE ? OBJECT_STREAMS_SINCE : stated;
   const serializer = new Serializer(context);

@@ -1,9 +1,10 @@
-import { range, uniq } from 'es-toolkit';
-import { arrayAsString, pdfDocEncodingDecode, toHexString } from 'pdf-lib';
+import { uniq } from 'es-toolkit';
+import { arrayAsString, toHexString, typedArrayFor } from 'pdf-lib';
 
 import type { Assets } from '@/engine/worker/task';
 import { failure } from '@/utils/errors';
 
+import { passwordSpellings } from '../view/passwords';
 import { runQpdf, type QpdfJob } from './qpdf';
 
 /** What qpdf needs in order to encrypt a file. It holds a password, so it never leaves the worker. */
@@ -12,26 +13,22 @@ export type Protection = QpdfJob;
 // In hexadecimal, no password can be taken for an option or for the name of an argument file.
 const HEX_PASSWORDS = '--password-mode=hex-bytes';
 const KEEP_STREAMS = '--stream-data=preserve';
-const PDF_DOC_ENCODING = pdfDocEncodingDecode(Uint8Array.from(range(256)));
 
 const hex = (bytes: Iterable<number>): string => Array.from(bytes, toHexString).join('');
 const utf8 = (text: string): Uint8Array => new TextEncoder().encode(text);
 
 /** The bytes that one typed password may be in a file: UTF-8 for AES-256, one byte a character before it. */
 function spellings(password: string): string[] {
-  const characters = [...password.normalize('NFC')];
-  const singleBytes = [
-    characters.map((character) => PDF_DOC_ENCODING.indexOf(character)),
-    characters.map((character) => character.charCodeAt(0)),
-  ].filter((codes) => codes.every((code) => code >= 0 && code < 256));
-  const forms = [password, ...['NFC', 'NFKC', 'NFD'].map((form) => password.normalize(form))];
-  return uniq([...forms.map(utf8), ...singleBytes].map(hex));
+  const texts = passwordSpellings(password);
+  const singleBytes = texts.filter((text) => !/[^\0-\xff]/.test(text)).map(typedArrayFor);
+  return uniq([...texts.map(utf8), ...singleBytes].map(hex));
 }
 
 /** AES-256, revision 6. qpdf draws the file's key from `crypto.getRandomValues`. */
 export function passwordProtection(password: string): Protection {
-  const spelling = hex(utf8(password.normalize('NFC')));
-  return { options: ['--encrypt', spelling, spelling, '256', '--'], files: {} };
+  // The standard has readers fold "²" into "2", and most don't. The file's two passwords serve both kinds.
+  const [user, owner] = ['NFC', 'NFKC'].map((form) => hex(utf8(password.normalize(form))));
+  return { options: ['--encrypt', user, owner, '256', '--'], files: {} };
 }
 
 /**

@@ -8,7 +8,7 @@ import { Scanner, type ObjectHome } from './Scanner';
 
 /** Brings the objects that a file really uses into a context, under numbers that are free there. */
 export class ObjectLoader implements ObjectHome {
-  readonly loaded: PDFObject[] = [];
+  readonly dicts: PDFDict[] = [];
   private readonly refs = new Map<number, PDFRef>();
   private readonly waiting = new Map<PDFRef, number>();
   private readonly containers = new Map<number, { data: Uint8Array; offsets: Map<number, number> }>();
@@ -50,7 +50,6 @@ export class ObjectLoader implements ObjectHome {
     const object =
       'container' in location ? this.readPacked(objectNumber, location.container) : this.readPlain(objectNumber);
     this.context.assign(ref, object);
-    this.loaded.push(object);
     return object;
   }
 

@@ -32,6 +32,8 @@ const TEXT_STEP = 4096;
 /** Where parsed objects go, and what a reference in the file stands for there. */
 export interface ObjectHome {
   context: PDFContext;
+  /** Collects every dictionary, nested ones too. */
+  dicts?: PDFDict[];
   refer(objectNumber: number, generation: number): PDFObject;
 }
 
@@ -95,6 +97,7 @@ export class Scanner {
   dict(depth = 0): PDFDict {
     if (!this.skip('<<')) this.fail('a dictionary');
     const dict = PDFDict.withContext(this.home.context);
+    this.home.dicts?.push(dict);
     while (this.peek() === SLASH) dict.set(this.name(), this.value(depth));
     return this.skip('>>') ? dict : this.fail('a key');
   }

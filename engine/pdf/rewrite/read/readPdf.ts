@@ -14,7 +14,8 @@ export interface PdfContents {
   /** The first half of the file's ID, which stays the same through all its versions. */
   permanentId: PDFObject | undefined;
   pages: PDFRef[];
-  objects: PDFObject[];
+  /** Every dictionary as it was read, nested ones too. To change a page itself, go through `pages`. */
+  dicts: PDFDict[];
 }
 
 /**
@@ -43,6 +44,6 @@ export function readPdf(bytes: Uint8Array, context: PDFContext): PdfContents {
     info: context.lookup(info) instanceof PDFDict ? info : undefined,
     permanentId: id instanceof PDFHexString || id instanceof PDFString ? id : undefined,
     pages: listPages(catalog),
-    objects: loader.loaded,
+    dicts: loader.dicts,
   };
 }
