@@ -1,0 +1,28 @@
+import type { PdfSource, WrittenPdf } from '@/engine/protocol/pdfView';
+import type { Task, TaskContext } from '@/engine/worker/task';
+
+import { openForRewrite } from './openForRewrite';
+import { passwordProtection, type Protection } from './protection';
+import { loadQpdf } from './qpdf';
+import { writePdf } from './writePdf';
+
+export const warm = loadQpdf;
+
+const OPENING_SHARE = 0.2;
+
+async function copyUnder(
+  protection: Protection | null,
+  { output, ...source }: PdfSource & { output: string },
+  task: TaskContext,
+): Promise<WrittenPdf> {
+  task.progress(0, 'Reading');
+  const { document } = await openForRewrite(source, task);
+  return writePdf({ document, protection }, output, task, (fraction) =>
+    task.progress(OPENING_SHARE + (1 - OPENING_SHARE) * fraction, protection ? 'Encrypting' : 'Writing'),
+  );
+}
+
+export const protectPdf: Task<'protectPdf'> = ({ newPassword, ...request }, task) =>
+  copyUnder(passwordProtection(newPassword), request, task);
+
+export const unlockPdf: Task<'unlockPdf'> = (request, task) => copyUnder(null, request, task);

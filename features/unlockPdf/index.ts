@@ -1,0 +1,23 @@
+import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
+
+import { defineTool } from '@/features/job';
+
+import { UnlockScreen } from './screens/UnlockScreen';
+import { refuseUnprotected, runUnlock } from './services/runUnlock';
+
+export const unlockPdf = defineTool<object, 'pdf'>({
+  id: 'unlockPdf',
+  title: 'Unlock PDF',
+  line: 'Remove a password that you know',
+  icon: LockKeyholeOpen,
+  hue: 'send',
+  accepts: ['pdf'],
+  minInputs: 1,
+  maxInputs: 1,
+  protection: 'changed',
+  warms: { inspectPdf: 1, unlockPdf: 1 },
+  defaultOptions: () => ({}),
+  checkInput: refuseUnprotected,
+  run: runUnlock,
+  Screen: UnlockScreen,
+});
