@@ -1,0 +1,33 @@
+import pMap from 'p-map';
+
+import type { Task } from '@/engine/worker/task';
+
+import { newDocument } from '../rewrite/newDocument';
+import { fillDocument, openInto } from '../rewrite/openForRewrite';
+import { writePdf } from '../rewrite/writePdf';
+import { mergeContents } from './mergeContents';
+
+const READING_SHARE = 0.45;
+// While one file is parsed, the next ones are on their way from storage.
+const READ_AHEAD = { concurrency: 3 };
+
+export const mergePdfs: Task<'mergePdfs'> = async ({ sources, protectedLike, output }, task) => {
+  const document = await newDocument();
+  let done = 0;
+  const inputs = await pMap(
+    sources,
+    async ({ bookmark, ...source }) => {
+      task.progress((READING_SHARE * done) / sources.length, `Reading file ${done + 1} of ${sources.length}`);
+      const contents = await openInto(document.context, source, task);
+      done++;
+      return { ...contents, bookmark };
+    },
+    READ_AHEAD,
+  );
+  task.progress(READING_SHARE, 'Merging');
+  fillDocument(document, mergeContents(document.context, inputs));
+  const protection = [inputs[protectedLike], ...inputs].find((input) => input?.protection)?.protection;
+  return writePdf({ document, protection }, output, task, (fraction) =>
+    task.progress(READING_SHARE + (1 - READING_SHARE) * fraction, 'Merging'),
+  );
+};
