@@ -1,0 +1,106 @@
+import { attempt } from 'es-toolkit';
+import { deflateSync } from 'node:zlib';
+import { PDFContext, PDFHexString, PDFName, PDFRawStream, PDFRef } from 'pdf-lib';
+
+import { byteString, byteText } from '@/engine/pdf/merge/trees';
+import { dictsAt, textOf, valueAt } from '@/engine/pdf/rewrite/entries';
+import { readPdf } from '@/engine/pdf/rewrite/read/readPdf';
+import { Scanner } from '@/engine/pdf/rewrite/read/Scanner';
+
+import { numberedPdf } from '../fixtures/basics';
+import { onePage, rawPdf, rawStream, shownText } from '../fixtures/rawPdf';
+import { richPdf } from '../fixtures/richPdf';
+import { fc } from './property';
+
+const context = PDFContext.create();
+const parsed = (text) => new Scanner(Buffer.from(text, 'latin1'), 0, { context, refer: PDFRef.of }).value();
+
+function pagesOf(bytes) {
+  const own = PDFContext.create();
+  return readPdf(bytes, own).pages.map((page) => own.lookup(page));
+}
+
+const contentOf = (page) => Buffer.from(valueAt(page, 'Contents').contents).toString();
+
+const anyBytes = fc.uint8Array({ maxLength: 12 }).map((bytes) => Buffer.from(bytes));
+const { value: anyObject } = fc.letrec((tie) => ({
+  name: anyBytes.map((bytes) => PDFName.of(bytes.toString('latin1'))),
+  value: fc.oneof(
+    { maxDepth: 3 },
+    fc.oneof(fc.integer(), fc.boolean(), fc.constant(null)).map((plain) => context.obj(plain)),
+    fc.integer().map((whole) => context.obj(whole / 1000)),
+    fc.tuple(fc.nat(), fc.nat(9)).map((numbers) => PDFRef.of(...numbers)),
+    tie('name'),
+    anyBytes.map((bytes) => byteString(bytes.toString('latin1'))),
+    anyBytes.map((bytes) => PDFHexString.of(bytes.toString('hex'))),
+    fc.array(tie('value'), { maxLength: 5 }).map((items) => context.obj(items)),
+    fc.dictionary(fc.string(), tie('value'), { maxKeys: 4 }).map((entries) => context.obj(entries)),
+  ),
+}));
+
+test('any object that pdf-lib writes reads back the same', () => {
+  fc.assert(fc.property(anyObject, (object) => void expect(String(parsed(String(object)))).toBe(String(object))));
+});
+
+test('any bytes survive as a string', () => {
+  const anyText = anyBytes.map((bytes) => `${bytes.toString('latin1')}\\)\r(`);
+  fc.assert(fc.property(anyText, (text) => byteText(parsed(String(byteString(text)))) === text));
+});
+
+test('a name keeps its bytes, in whichever case they are escaped', () => {
+  expect(String(parsed('[/Caf#c3#A9 %note\n/A#20b]'))).toBe('[ /Caf#C3#A9 /A#20b ]');
+});
+
+test('an update replaces objects, and what it freed stays gone', () => {
+  const previous = rawPdf({
+    ...onePage('Old'),
+    3: '<</Type/Page/Contents 4 0 R/Annots[6 0 R 7 0 R]>>',
+    6: '<</Contents(deleted)>>',
+    7: '<</Contents(kept)>>',
+  });
+  const [page] = pagesOf(rawPdf({ 4: rawStream(shownText('New')), 6: null }, { previous }));
+  expect(contentOf(page)).toContain('(New)');
+  expect(dictsAt(page, 'Annots').map((note) => textOf(valueAt(note, 'Contents')))).toEqual(['kept']);
+});
+
+test('a stream is as long as an indirect length says, whatever it holds', () => {
+  const [page] = pagesOf(rawPdf({ ...onePage(''), 4: '<</Length 6 0 R>>stream\r\nendstream x\nendstream', 6: '11' }));
+  expect(valueAt(page, 'Contents')).toBeInstanceOf(PDFRawStream);
+  expect(contentOf(page)).toBe('endstream x');
+});
+
+test('a page without a type, listed twice, is two pages with what they inherit', () => {
+  const pages = pagesOf(
+    rawPdf({ ...onePage('A'), 2: '<</Kids[3 0 R 3 0 R]/Rotate 90/MediaBox[0 0 9 9]>>', 3: '<</Contents 4 0 R>>' }),
+  );
+  expect(new Set(pages).size).toBe(2);
+  expect(pages.map((page) => `${page.Rotate()} ${page.MediaBox()}`)).toEqual(Array(2).fill('90 [ 0 0 9 9 ]'));
+});
+
+test.each([
+  ['page tree', rawPdf({ ...onePage(''), 2: '<</Type/Pages/Kids[3 0 R 2 0 R]>>' }), /loops/],
+  ['stream length', rawPdf({ ...onePage(''), 4: '<</Length 4 0 R>>stream\nx\nendstream' }), /a stream/],
+  ['update', rawPdf(onePage(''), { trailer: `/Prev ${rawPdf(onePage('')).indexOf('xref')}` }), /loop/],
+])('a looping %s is refused', (_, bytes, message) => {
+  expect(() => pagesOf(bytes)).toThrow(message);
+});
+
+test('a structure that inflates without end is refused, naming the limit', () => {
+  const bomb = deflateSync(deflateSync(Buffer.alloc(140_000_000), { level: 1 }));
+  const stream = rawStream(bomb, '/Type/XRef/W[1 2 1]/Size 1/Filter[/FlateDecode/FlateDecode]');
+  const bytes = Buffer.from(`%PDF-1.7\n1 0 obj\n${stream}\nendobj\nstartxref\n9\n%%EOF\n`, 'latin1');
+  expect(() => pagesOf(bytes)).toThrow('limit of 128 MB');
+});
+
+test('a damaged file is read with all its pages, or not at all', async () => {
+  const files = [richPdf('A'), await numberedPdf('B', 2)];
+  expect(files.map((file) => pagesOf(file).length)).toEqual([2, 2]);
+  fc.assert(
+    fc.property(fc.constantFrom(...files), fc.nat(), fc.nat(255), fc.boolean(), (file, place, byte, cut) => {
+      const damaged = Uint8Array.from(cut ? file.subarray(0, place % file.length) : file);
+      damaged[place % file.length] = byte;
+      const [error, pages] = attempt(() => pagesOf(damaged));
+      return error !== null || pages.length === 2;
+    }),
+  );
+});
