@@ -1,13 +1,16 @@
 import type { PdfSource, WrittenPdf } from './pdfView';
 
-export interface MergeSource extends PdfSource {
-  /** The title of a bookmark to add at the file's first page. The file's own bookmarks go under it. */
-  bookmark: string | null;
+export interface MergeRequest {
+  sources: (PdfSource & { name: string })[];
+  /** Adds a bookmark at each file's first page, with the file's own bookmarks under it. */
+  bookmarkEachFile: boolean;
+  /** The result takes the protection of the source at this index, or else of the first that has any. */
+  protectedLike: number;
+  output: string;
 }
 
 export interface PdfRewriteTasks {
-  /** The result takes the protection of the source at `protectedLike`, or else of the first that has any. */
-  mergePdfs(request: { sources: MergeSource[]; protectedLike: number; output: string }): WrittenPdf;
+  mergePdfs(request: MergeRequest): WrittenPdf;
   protectPdf(request: PdfSource & { newPassword: string; output: string }): WrittenPdf;
   unlockPdf(request: PdfSource & { output: string }): WrittenPdf;
 }

@@ -77,8 +77,13 @@ test('a page without a type, listed twice, is two pages with what they inherit',
   expect(pages.map((page) => `${page.Rotate()} ${page.MediaBox()}`)).toEqual(Array(2).fill('90 [ 0 0 9 9 ]'));
 });
 
+test('a page tree may loop or end nowhere, but not lose a page', () => {
+  const withCount = (count) => rawPdf({ ...onePage(''), 2: `<</Type/Pages/Count ${count}/Kids[3 0 R 2 0 R 9 0 R]>>` });
+  expect(pagesOf(withCount(1))).toHaveLength(1);
+  expect(() => pagesOf(withCount(2))).toThrow('Pages are missing');
+});
+
 test.each([
-  ['page tree', rawPdf({ ...onePage(''), 2: '<</Type/Pages/Kids[3 0 R 2 0 R]>>' }), /loops/],
   ['stream length', rawPdf({ ...onePage(''), 4: '<</Length 4 0 R>>stream\nx\nendstream' }), /a stream/],
   ['update', rawPdf(onePage(''), { trailer: `/Prev ${rawPdf(onePage('')).indexOf('xref')}` }), /loop/],
 ])('a looping %s is refused', (_, bytes, message) => {

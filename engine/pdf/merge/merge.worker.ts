@@ -1,6 +1,7 @@
 import pMap from 'p-map';
 
 import type { Task } from '@/engine/worker/task';
+import { AppError, toAppError } from '@/utils/errors';
 
 import { newDocument } from '../rewrite/newDocument';
 import { fillDocument, openInto } from '../rewrite/openForRewrite';
@@ -11,16 +12,22 @@ const READING_SHARE = 0.45;
 // While one file is parsed, the next ones are on their way from storage.
 const READ_AHEAD = { concurrency: 3 };
 
-export const mergePdfs: Task<'mergePdfs'> = async ({ sources, protectedLike, output }, task) => {
+function naming(fileName: string, error: AppError): AppError {
+  return error.code === 'unreadable' ? new AppError(error.code, `${error.message}: ${fileName}`, error.detail) : error;
+}
+
+export const mergePdfs: Task<'mergePdfs'> = async ({ sources, bookmarkEachFile, protectedLike, output }, task) => {
   const document = await newDocument();
   let done = 0;
   const inputs = await pMap(
     sources,
-    async ({ bookmark, ...source }) => {
+    async ({ name, ...source }) => {
       task.progress((READING_SHARE * done) / sources.length, `Reading file ${done + 1} of ${sources.length}`);
-      const contents = await openInto(document.context, source, task);
+      const contents = await openInto(document.context, source, task).catch((thrown) => {
+        throw naming(name, toAppError(thrown));
+      });
       done++;
-      return { ...contents, bookmark };
+      return { ...contents, bookmark: bookmarkEachFile ? name.replace(/\.pdf$/i, '') : null };
     },
     READ_AHEAD,
   );

@@ -1,6 +1,5 @@
 import { pdfSource } from '@/services/job/inputs';
 import type { RunContext, ToolOutcome } from '@/services/job/tool';
-import { stemOf } from '@/utils/names';
 
 export interface MergeOptions {
   bookmarkEachFile: boolean;
@@ -13,13 +12,10 @@ export async function runMerge({
   control,
   scratchPath,
 }: RunContext<MergeOptions, 'pdf'>): Promise<ToolOutcome> {
-  const sources = inputs.map((input) => ({
-    ...pdfSource(input),
-    bookmark: options.bookmarkEachFile ? stemOf(input.name, 'pdf') : null,
-  }));
+  const sources = inputs.map((input) => ({ ...pdfSource(input), name: input.name }));
   // A file that needs a password to open outranks one that only restricts, or its pages would lie open.
   const protectedLike = inputs.findIndex(({ facts }) => facts.protection === 'password');
-  const request = { sources, protectedLike, output: scratchPath('pdf') };
+  const request = { ...options, sources, protectedLike, output: scratchPath('pdf') };
   const { path, pageCount } = await engines.pdf.mergePdfs(request, control);
   return { outputs: [{ path, mimeType: 'pdf', pageCount }] };
 }

@@ -1,6 +1,6 @@
 import { PDFDict, PDFName, PDFPageLeaf, PDFRef, type PDFObject } from 'pdf-lib';
 
-import { itemsAt, nameAt } from '../entries';
+import { dictAt, itemsAt, nameAt, numberAt } from '../entries';
 
 const INHERITED = [PDFName.Resources, PDFName.MediaBox, PDFName.CropBox, PDFName.Rotate];
 const KIDS = PDFName.of('Kids');
@@ -8,11 +8,12 @@ const LETTER = [0, 0, 612, 792];
 
 type Attributes = Map<PDFName, PDFObject>;
 
-/** The pages in order, each made to stand without its ancestors. Throws where the tree loops or has lost a page. */
+/** The pages in order, each made to stand without its ancestors. Throws where the tree has lost a page. */
 export function listPages(catalog: PDFDict): PDFRef[] {
   const { context } = catalog;
   const pages = new Set<PDFRef>();
   const branches = new Set<PDFDict>();
+  let damaged = false;
 
   function addPage(entry: PDFObject | undefined, node: PDFDict, inherited: Attributes): void {
     const page = PDFPageLeaf.fromMapWithContext(node.asMap(), context);
@@ -25,9 +26,12 @@ export function listPages(catalog: PDFDict): PDFRef[] {
   }
 
   function visit(entry: PDFObject | undefined, inherited: Attributes): void {
-    const node = context.lookup(entry, PDFDict);
+    const node = context.lookup(entry);
+    if (!(node instanceof PDFDict) || branches.has(node)) {
+      damaged = true;
+      return;
+    }
     if (!node.has(KIDS) && nameAt(node, 'Type') !== 'Pages') return addPage(entry, node, inherited);
-    if (branches.has(node)) throw new Error('The page tree loops');
     branches.add(node);
     const handedDown = new Map(inherited);
     for (const key of INHERITED) {
@@ -41,6 +45,8 @@ export function listPages(catalog: PDFDict): PDFRef[] {
   }
 
   visit(catalog.get(PDFName.of('Pages')), new Map([[PDFName.MediaBox, context.obj(LETTER)]]));
-  if (pages.size === 0) throw new Error('The file has no pages');
+  // A loop or a dead end does no harm if all the pages were found elsewhere.
+  const expected = damaged ? (numberAt(dictAt(catalog, 'Pages'), 'Count') ?? Infinity) : 0;
+  if (pages.size === 0 || pages.size < expected) throw new Error('Pages are missing');
   return [...pages];
 }
