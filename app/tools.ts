@@ -1,9 +1,21 @@
 import { imageToPdf } from '@/features/imageToPdf';
 import type { Tool } from '@/features/job';
+import { mergePdf } from '@/features/mergePdf';
 import { passportPhoto } from '@/features/passportPhoto';
 import { pdfToJpg } from '@/features/pdfToJpg';
+import { protectPdf } from '@/features/protectPdf';
 import { resizeImage } from '@/features/resizeImage';
 import { resizePdf } from '@/features/resizePdf';
+import { unlockPdf } from '@/features/unlockPdf';
 
 /** Every tool, in the order of Home's tiles. */
-export const TOOLS: Tool[] = [imageToPdf, pdfToJpg, resizePdf, resizeImage, passportPhoto];
+export const TOOLS: Tool[] = [
+  imageToPdf,
+  mergePdf,
+  pdfToJpg,
+  resizePdf,
+  protectPdf,
+  unlockPdf,
+  resizeImage,
+  passportPhoto,
+];
