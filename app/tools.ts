@@ -6,10 +6,12 @@ import { pdfToJpg } from '@/features/pdfToJpg';
 import { protectPdf } from '@/features/protectPdf';
 import { resizeImage } from '@/features/resizeImage';
 import { resizePdf } from '@/features/resizePdf';
+import { scan } from '@/features/scan';
 import { unlockPdf } from '@/features/unlockPdf';
 
 /** Every tool, in the order of Home's tiles. */
 export const TOOLS: Tool[] = [
+  scan,
   imageToPdf,
   mergePdf,
   pdfToJpg,
