@@ -1,10 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { COLUMN, SPACE } from '@/constants/theme';
+import { useJob } from '@/features/job';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { PdfInput } from '@/services/job/inputs';
+import { hasEnded } from '@/services/job/Job';
 
 import type { PageSelection } from '../hooks/usePageSelection';
 import { PageTile, TILE_MARGIN } from './PageTile';
@@ -22,6 +25,9 @@ interface Props {
 /** Draws only the thumbnails in view, so a long PDF costs no more than a short one. */
 export function PageGrid({ pdf, selection: { everyPage, selected, toggle }, children }: Props): ReactNode {
   const [size, onLayout] = useLayoutSize();
+  const behindResult = useStore(useJob().job.store, ({ state }) => hasEnded(state));
+  // A hidden list measures its rows as empty, and would draw every page to fill itself.
+  if (behindResult) return null;
   return (
     <View onLayout={onLayout} style={styles.frame}>
       <FlashList
