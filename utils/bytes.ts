@@ -18,6 +18,10 @@ export function bytesIn(bytes: Uint8Array, ranges: ByteRange[]): Uint8Array<Arra
   return joinBytes(ranges.map(({ start, end }) => bytes.subarray(start, end)));
 }
 
+export async function bytesOf(blob: Blob): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
 export function viewOf(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }

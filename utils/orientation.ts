@@ -1,3 +1,4 @@
+import { asciiAt } from './bytes';
 import { turnedSize, type Rotation, type Size } from './geometry';
 import { tiffDirectories, type TiffDirectory } from './tiffDirectories';
 
@@ -45,9 +46,9 @@ export function orientationIn(directory: TiffDirectory): Orientation {
 
 /** Damaged EXIF data counts as none, as it does in every viewer. */
 export function exifOrientation(exif: Uint8Array): Orientation {
-  const labelled = exif[0] === 0x45;
+  const start = asciiAt(exif, 0, 4) === 'Exif' ? 'Exif\0\0'.length : 0;
   try {
-    const [first] = tiffDirectories(exif.subarray(labelled ? 'Exif\0\0'.length : 0));
+    const [first] = tiffDirectories({ length: exif.length - start, at: (offset) => exif[start + offset] });
     return orientationIn(first);
   } catch {
     return 1;

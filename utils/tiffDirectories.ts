@@ -1,4 +1,7 @@
-import { viewOf } from './bytes';
+export interface ByteSource {
+  length: number;
+  at(offset: number): number;
+}
 
 /** The numbers stored under a tag; none where the tag is absent. */
 export type TiffDirectory = (tag: number) => number[];
@@ -7,14 +10,16 @@ const ENTRY_BYTES = 12;
 const BYTES_BY_TYPE: Record<number, number | undefined> = { 1: 1, 3: 2, 4: 4, 5: 8, 7: 1 };
 
 /** The directories of a TIFF, or of EXIF data, which has the same form. Reading past the end throws a RangeError. */
-export function* tiffDirectories(bytes: Uint8Array): Generator<TiffDirectory> {
-  const view = viewOf(bytes);
-  const littleEndian = bytes[0] === 0x49;
+export function* tiffDirectories(bytes: ByteSource): Generator<TiffDirectory> {
+  const littleEndian = bytes.at(0) === 0x49;
 
   function read(offset: number, size: number): number {
-    if (size === 1) return view.getUint8(offset);
+    if (offset + size > bytes.length) throw new RangeError('The directory is cut short');
     if (size === 8) return read(offset, 4) / read(offset + 4, 4);
-    return size === 2 ? view.getUint16(offset, littleEndian) : view.getUint32(offset, littleEndian);
+    let value = 0;
+    for (let byte = 0; byte < size; byte++)
+      value = value * 256 + bytes.at(offset + (littleEndian ? size - 1 - byte : byte));
+    return value;
   }
 
   function valuesOf(entry: number): number[] {

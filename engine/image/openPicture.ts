@@ -9,8 +9,16 @@ import type { StoredPicture } from './formats/storedPicture';
 import { readPictureFile } from './pictureFile';
 import { drawnStrips } from './strips';
 
+/** The decoded picture, and one copy of it. */
+const WORKING_BYTES_PER_PIXEL = 8;
+
+export function waitForRoom({ width, height }: Size, context: TaskContext): Promise<void> {
+  return context.reserveMemory(width * height * WORKING_BYTES_PER_PIXEL);
+}
+
 /** In sRGB, with the pixels as the browser gives them: the page's `orientation` is still to be applied. */
 export async function decodeStored(page: StoredPicture, context: TaskContext): Promise<ImageBitmap> {
+  await waitForRoom(page, context);
   try {
     return await createImageBitmap(await page.decodable());
   } catch (error) {

@@ -24,7 +24,8 @@ export class MemoryBudget {
             earlier?.grant();
             resolve();
           };
-          this.requests.delete(claim);
+          // One that grows queues again, or two that both grew would wait on each other.
+          if (earlier && bytes > earlier.bytes) this.requests.delete(claim);
           this.requests.set(claim, { bytes, grant: once(grant) });
           this.admit();
         }),

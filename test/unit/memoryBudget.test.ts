@@ -27,3 +27,9 @@ test("two tasks that both come to need more don't wait on each other", async () 
   const finished = claims.map((claim) => claim.reserve(400e6).then(claim.release));
   await expect(Promise.all(finished)).resolves.toHaveLength(2);
 });
+
+test('a task that comes to need less keeps its turn, and lets others in', async () => {
+  const { claims, granted } = tasksNeeding(Infinity, 100, 400);
+  await claims[0].reserve(100e6);
+  expect(await granted()).toEqual([0, 1]);
+});

@@ -14,11 +14,18 @@ const FILES = {
 // A PNG's last checksum and a GIF's trailer hold no pixels.
 const SPARE_BYTES = 4;
 
-function read(bytes) {
-  return readPictureFile('picture', {
-    read: async () => ({ arrayBuffer: async () => Uint8Array.from(bytes).buffer, slice() {} }),
-  });
+globalThis.FileReaderSync = class {
+  readAsArrayBuffer = (blob) => blob.buffer;
+};
+
+function blobWith(bytes) {
+  const { buffer } = new Uint8Array(bytes);
+  const slice = (start, end) => blobWith(bytes.subarray(start, end));
+  return { size: bytes.length, buffer, arrayBuffer: async () => buffer, slice };
 }
+
+let filesRead = 0;
+const read = (bytes) => readPictureFile(`picture-${++filesRead}`, { read: async () => blobWith(bytes) });
 
 describe.each(Object.keys(FILES))('%s', (format) => {
   test('is measured from its header, and refused wherever it is cut', async () => {

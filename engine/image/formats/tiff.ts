@@ -1,17 +1,18 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 
 import type { Size } from '@/utils/geometry';
 import { orientationIn } from '@/utils/orientation';
-import { tiffDirectories, type TiffDirectory } from '@/utils/tiffDirectories';
+import { tiffDirectories, type ByteSource, type TiffDirectory } from '@/utils/tiffDirectories';
 
 import { blobOf, deflated, stored } from '../deflate';
 import { encodePng, type PngHeader } from '../encodePng';
 import { profileComponents } from '../iccProfile';
 import { checkPictureSize, MAX_TIFF_PAGES, pastLimit } from '../limits';
-import type { FormatReader, StoredPicture } from './storedPicture';
+import type { StoredPicture } from './storedPicture';
 import { tiffStrips } from './tiffStrips';
 import { COMPRESSION, PHOTOMETRIC, TAG, type TiffTags } from './tiffTags';
 
+const BLOCK_BYTES = 16 * 1024;
 const THUMBNAIL_OR_MASK = 0b101;
 const DEPTHS = [1, 2, 4, 8, 16, 32];
 const UNITS_PER_INCH: Record<number, number> = { 2: 1, 3: 2.54 };
@@ -55,14 +56,14 @@ function withSquarePixels({ width, height }: Size, tags: TiffTags): Size {
   return { width: Math.round(width / Math.min(1, tallness)), height: Math.round(height * Math.max(1, tallness)) };
 }
 
-function pageOf(bytes: Uint8Array<ArrayBuffer>, directory: TiffDirectory): StoredPicture {
+function pageOf(file: Blob, directory: TiffDirectory): StoredPicture {
   const tags = mapValues(TAG, (tag) => directory(tag));
-  checkReadable(tags, bytes.length);
+  checkReadable(tags, file.size);
   const header: PngHeader = { width: tags.width[0], height: tags.height[0], colors: colorsOf(tags) };
   const profile = Uint8Array.from(tags.profile);
   if (header.colors.startsWith('rgb') && profileComponents(profile) === 3) header.profile = profile;
   const asPng = (compress: typeof deflated): Promise<Blob> =>
-    blobOf(encodePng(header, tiffStrips(bytes.buffer, tags), compress));
+    blobOf(encodePng(header, tiffStrips(file, tags), compress));
   return {
     ...withSquarePixels(header, tags),
     orientation: orientationIn(directory),
@@ -75,12 +76,20 @@ function pageOf(bytes: Uint8Array<ArrayBuffer>, directory: TiffDirectory): Store
   };
 }
 
-export const readTiff: FormatReader = (bytes) => {
+/** Directories lie anywhere in a file that may be too large to hold. */
+function readOnDemand(file: Blob): ByteSource {
+  const blockAt = memoize(
+    (start: number) => new Uint8Array(new FileReaderSync().readAsArrayBuffer(file.slice(start, start + BLOCK_BYTES))),
+  );
+  return { length: file.size, at: (offset) => blockAt(offset - (offset % BLOCK_BYTES))[offset % BLOCK_BYTES] };
+}
+
+export function readTiff(file: Blob): StoredPicture[] {
   const directories: TiffDirectory[] = [];
-  for (const directory of tiffDirectories(bytes)) {
+  for (const directory of tiffDirectories(readOnDemand(file))) {
     if (directories.push(directory) > MAX_TIFF_PAGES) throw pastLimit(`${MAX_TIFF_PAGES.toLocaleString('en')} pages`);
   }
   return directories
     .filter((directory) => !(directory(TAG.subfileType)[0] & THUMBNAIL_OR_MASK))
-    .map((directory) => pageOf(bytes, directory));
-};
+    .map((directory) => pageOf(file, directory));
+}

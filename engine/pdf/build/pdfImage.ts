@@ -19,14 +19,17 @@ export interface PdfImage extends Size {
   palette?: Uint8Array;
 }
 
+export function inFile(path: string, ranges: ByteRange[]): OutputPart[] {
+  return ranges.map((range) => ({ path, ...range }));
+}
+
 /** Made of ranges of the file, so the photo is neither decoded nor sent over the bridge. */
 export function jpegImage(path: string, { picture, profile, ...jpeg }: JpegLayout): PdfImage {
-  const inFile = (ranges: ByteRange[]): OutputPart[] => ranges.map((range) => ({ path, ...range }));
   return {
     ...jpeg,
     coding: 'jpeg',
     bitsPerComponent: 8,
-    data: inFile(picture),
-    profile: profile.length > 0 ? inFile(profile) : undefined,
+    data: inFile(path, picture),
+    profile: profile.length > 0 ? inFile(path, profile) : undefined,
   };
 }

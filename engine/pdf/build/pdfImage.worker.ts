@@ -1,12 +1,13 @@
 import { blobOf, deflated } from '@/engine/image/deflate';
 import { encodeJpegStrips } from '@/engine/image/encodeJpegStrips';
 import type { StoredPicture } from '@/engine/image/formats/storedPicture';
-import { decodeStored } from '@/engine/image/openPicture';
+import { decodeStored, waitForRoom } from '@/engine/image/openPicture';
 import { readPictureFile } from '@/engine/image/pictureFile';
 import { pngRows, type Channels } from '@/engine/image/pngRows';
 import { hasTransparency, pictureStrips } from '@/engine/image/strips';
 import type { ImageSource } from '@/engine/protocol/image';
 import type { TaskContext } from '@/engine/worker/task';
+import { bytesOf } from '@/utils/bytes';
 import { toAppError } from '@/utils/errors';
 
 import { jpegImage, type PdfImage } from './pdfImage';
@@ -33,20 +34,16 @@ async function reencoded(stored: StoredPicture, context: TaskContext): Promise<P
   }
 }
 
-async function converted(png: Blob): Promise<Pixels | undefined> {
-  const bytes = new Uint8Array(await png.arrayBuffer());
-  return pngImage(bytes, ({ start, end }) => bytes.subarray(start, end));
-}
-
 export async function preparePdfImage({ path, page = 1 }: ImageSource, context: TaskContext): Promise<PdfImage> {
   const { format, bytes, pages } = await readPictureFile(path, context);
   const stored = pages[page - 1];
   if (stored.jpeg) return jpegImage(path, stored.jpeg);
+  await waitForRoom(stored, context);
   try {
     const unchanged =
       format === 'png'
-        ? await pngImage(bytes, (range) => ({ path, ...range }))
-        : stored.toPng && !stored.lossy && (await converted(await stored.toPng()));
+        ? await pngImage(bytes, path)
+        : stored.toPng && !stored.lossy && (await pngImage(await bytesOf(await stored.toPng())));
     return { ...(unchanged || (await reencoded(stored, context))), orientation: stored.orientation };
   } catch (error) {
     throw toAppError(error, 'unreadable');

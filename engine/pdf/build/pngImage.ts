@@ -2,11 +2,10 @@ import { attempt } from 'es-toolkit';
 
 import { pngLayout, type PngLayout } from '@/engine/image/formats/png';
 import { profileComponents } from '@/engine/image/iccProfile';
-import type { OutputPart } from '@/engine/worker/task';
-import { viewOf, type ByteRange } from '@/utils/bytes';
+import { viewOf } from '@/utils/bytes';
 
 import { inflate } from '../rewrite/inflate';
-import type { PdfImage } from './pdfImage';
+import { inFile, type PdfImage } from './pdfImage';
 import { splitAlpha } from './splitAlpha';
 
 const COLOR_TYPE_BITS = { palette: 1, color: 2, alpha: 4 };
@@ -29,7 +28,7 @@ function hasOwnTones(bytes: Uint8Array, { chunks, depth }: PngLayout): boolean {
 /** A PNG's own rows, at their own depth. Gives nothing for the kinds whose rows a PDF can't read. */
 export async function pngImage(
   bytes: Uint8Array,
-  partAt: (range: ByteRange) => OutputPart,
+  storedAt?: string,
 ): Promise<Omit<PdfImage, 'orientation'> | undefined> {
   const layout = pngLayout(bytes);
   const { width, height, depth, colorType, interlaced, chunks } = layout;
@@ -43,7 +42,7 @@ export async function pngImage(
   const pixels =
     colorType & COLOR_TYPE_BITS.alpha
       ? await splitAlpha(contents('IDAT'), { width, height }, { color: (colors * depth) / 8, alpha: depth / 8 })
-      : { data: chunks.IDAT.map(partAt) };
+      : { data: storedAt ? inFile(storedAt, chunks.IDAT) : contents('IDAT') };
   return {
     ...pixels,
     width,
