@@ -1,14 +1,26 @@
 import type { Rect } from '@/utils/geometry';
 
 import { ColorWindow, WINDOW_PIXELS } from './ColorWindow';
-import { blurredMask, createGrid, mappedMask, sampleGrid, unit, type Grid, type Mask, type Pixels } from './grid';
+import {
+  blurredMask,
+  createGrid,
+  mappedMask,
+  sampleGrid,
+  unit,
+  WHOLE,
+  type Grid,
+  type Mask,
+  type Pixels,
+} from './grid';
 import { spreadColors } from './spreadColors';
-
-export const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
 const NOISE = 5;
 /** A pixel this near to clear or to solid shows the pure colour of its side. */
 const PURE = 0.05;
+
+function cellAt(fraction: number, cells: number): number {
+  return Math.min(cells - 1, (unit(fraction) * cells) | 0);
+}
 
 /** For each cell, opacity as a function of colour: slopes for red, green and blue, then the constant. */
 function fitOpacity(pixels: Pixels, mask: Mask): Grid {
@@ -63,10 +75,11 @@ export class Matte {
     const [fit, subject, background] = [new Float32Array(4), new Float32Array(4), new Float32Array(4)];
     for (let y = 0, at = 0; y < height; y++) {
       const down = part.y + (part.h * (y + 0.5)) / height;
-      const row = Math.floor(down * cover.height) * cover.width;
+      const row = cellAt(down, cover.height) * cover.width;
       for (let x = 0; x < width; x++, at += 4) {
+        if (data[at + 3] === 0) continue;
         const across = part.x + (part.w * (x + 0.5)) / width;
-        let opacity = cover.data[row + Math.floor(across * cover.width)];
+        let opacity = cover.data[row + cellAt(across, cover.width)];
         if (opacity > 0 && opacity < 1) {
           sampleGrid(this.fits, across, down, fit);
           opacity = unit(fit[0] * data[at] + fit[1] * data[at + 1] + fit[2] * data[at + 2] + fit[3]);

@@ -1,4 +1,4 @@
-import type { Size } from '@/utils/geometry';
+import type { Rect, Size } from '@/utils/geometry';
 
 export type Pixels = Pick<ImageData, 'data' | 'width' | 'height'>;
 
@@ -9,6 +9,9 @@ export interface Grid extends Size {
 
 /** One value a cell: 0 for background, 1 for subject. */
 export type Mask = Grid;
+
+/** All of a picture, in fractions of it. */
+export const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
 export function createGrid({ width, height }: Size, channels = 1): Grid {
   return { width, height, data: new Float32Array(width * height * channels) };
@@ -69,4 +72,25 @@ export function mappedMask(mask: Mask, change: (value: number, index: number) =>
   const result = createGrid(mask);
   for (let index = 0; index < mask.data.length; index++) result.data[index] = change(mask.data[index], index);
   return result;
+}
+
+/** Around the cells that count, in fractions of the grid. Null if none does. */
+export function boundsOf({ width, height }: Size, counts: (cell: number) => boolean): Rect | null {
+  let [left, top, right, bottom] = [width, height, 0, 0];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if (!counts(y * width + x)) continue;
+      left = Math.min(left, x);
+      top = Math.min(top, y);
+      right = Math.max(right, x + 1);
+      bottom = y + 1;
+    }
+  }
+  return right ? { x: left / width, y: top / height, w: (right - left) / width, h: (bottom - top) / height } : null;
+}
+
+export function meanOf({ data }: Mask, term: (value: number, index: number) => number | boolean): number {
+  let sum = 0;
+  for (let index = 0; index < data.length; index++) sum += Number(term(data[index], index));
+  return sum / data.length;
 }

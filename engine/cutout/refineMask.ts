@@ -1,18 +1,51 @@
 import { blurredMask, mappedMask, resizedMask, unit, type Mask, type Pixels } from './grid';
 import { solveOpacity } from './solveOpacity';
 
-/** How far a model's outline may be off, as a share of the picture's longer side. */
-const OUTLINE_DOUBT = 0.008;
-const PULL_TO_MODEL = 0.004;
+/** About the models' own resolution. */
+const ROUGH_SIDE = 340;
 
-function stretched(mask: Mask, clipped: number): Mask {
-  return mappedMask(mask, (value) => unit((value - clipped) / (1 - 2 * clipped)));
+interface Pass {
+  /** How far the outline may be off, as a share of the picture's longer side. */
+  doubt: number;
+  pull: number;
+  /** Results this near to clear or to solid become so. */
+  snap: number;
+}
+
+/** The first pass settles the patches that the models left hazy, and the second finds the hairs. */
+const ROUGH: Pass = { doubt: 0.005, pull: 0.02, snap: 0.35 };
+const FINE: Pass = { doubt: 0.006, pull: 0.006, snap: 0.1 };
+
+function snapped(mask: Mask, snap: number): Mask {
+  return mappedMask(mask, (value) => unit((value - snap) / (1 - 2 * snap)));
+}
+
+/** The mean of each block of about `block`×`block` pixels. */
+function reduced(pixels: Pixels, block: number): Pixels {
+  const width = Math.ceil(pixels.width / block);
+  const height = Math.ceil(pixels.height / block);
+  const sums = new Float32Array(width * height * 4);
+  const { data, width: columns, height: rows } = pixels;
+  for (let y = 0, from = 0; y < rows; y++) {
+    const row = Math.floor(((y + 0.5) * height) / rows) * width;
+    for (let x = 0; x < columns; x++, from += 4) {
+      const to = (row + Math.floor(((x + 0.5) * width) / columns)) * 4;
+      for (let channel = 0; channel < 3; channel++) sums[to + channel] += data[from + channel];
+      sums[to + 3]++;
+    }
+  }
+  return { width, height, data: new Uint8ClampedArray(sums.map((sum, at) => sum / sums[at | 3])) };
+}
+
+function matted(pixels: Pixels, mask: Mask, { doubt, pull }: Pass): Mask {
+  const radius = Math.ceil(doubt * Math.max(pixels.width, pixels.height));
+  const unknown = mappedMask(blurredMask(mask, radius), (share) => Number(share > 0.001 && share < 0.999));
+  return solveOpacity(pixels, mask, unknown, pull);
 }
 
 /** Moves a model's coarse outline onto the picture's own edges and hairs. The result has the picture's size. */
 export function refineMask(pixels: Pixels, coarse: Mask): Mask {
-  const guess = stretched(resizedMask(coarse, pixels), 0.3);
-  const radius = Math.ceil(OUTLINE_DOUBT * Math.max(pixels.width, pixels.height));
-  const unknown = mappedMask(blurredMask(guess, radius), (share) => Number(share > 0.001 && share < 0.999));
-  return stretched(solveOpacity(pixels, guess, unknown, PULL_TO_MODEL), 0.08);
+  const small = reduced(pixels, Math.max(1, Math.round(Math.max(pixels.width, pixels.height) / ROUGH_SIDE)));
+  const rough = matted(small, snapped(resizedMask(coarse, small), 0.05), ROUGH);
+  return snapped(matted(pixels, snapped(resizedMask(rough, pixels), ROUGH.snap), FINE), FINE.snap);
 }

@@ -1,0 +1,97 @@
+import { createSurface, pixelsOf, previewOf, type Surface } from '@/engine/image/canvas';
+import { encodeJpegStrips } from '@/engine/image/encodeJpegStrips';
+import { encodePng } from '@/engine/image/encodePng';
+import { openPicture } from '@/engine/image/openPicture';
+import type { Strip } from '@/engine/image/strips';
+import type { BrushStroke, Subject } from '@/engine/protocol/cutout';
+import { keepOpen } from '@/engine/worker/keepOpen';
+import type { Task, TaskContext } from '@/engine/worker/task';
+import { ownFrame, productSquare } from '@/utils/cutoutLayout';
+import { AppError } from '@/utils/errors';
+import { limitedSize, type Rect, type Size } from '@/utils/geometry';
+
+import { mattingCopy, MATTE_SIDE } from './cutOut';
+import { cutStrips, stripsOnColor } from './cutStrips';
+import { boundsOf, resizedMask } from './grid';
+import { readMask, writeMask } from './maskFile';
+import { Matte } from './Matte';
+import { refineMask } from './refineMask';
+
+/** Out of 255. Fainter wisps don't count when the subject is centred. */
+const VISIBLE = 64;
+
+interface OpenSubject {
+  picture: ImageBitmap;
+  matte: Matte;
+}
+
+const lastPreviewed = keepOpen<OpenSubject>(({ picture }) => picture.close());
+
+async function openSubject(
+  { mask, ...source }: Subject & { maxSide?: number },
+  context: TaskContext,
+): Promise<OpenSubject> {
+  const refined = await readMask(mask, context);
+  const picture = await openPicture(source, context);
+  const pixels = mattingCopy(picture);
+  return { picture, matte: new Matte(pixels, resizedMask(refined, pixels)) };
+}
+
+function cutSurface({ picture, matte }: OpenSubject, strokes: BrushStroke[], size: Size): Surface {
+  const surface = createSurface(size);
+  for (const { data, width, top } of cutStrips(picture, matte, strokes, ownFrame(size))) {
+    surface.putImageData(new ImageData(data, width), 0, top);
+  }
+  return surface;
+}
+
+function visibleBounds(surface: Surface): Rect | null {
+  const { data } = pixelsOf(surface);
+  return boundsOf(surface.canvas, (cell) => data[cell * 4 + 3] >= VISIBLE);
+}
+
+function* withProgress(strips: Iterable<Strip>, { height }: Size, context: TaskContext): Generator<Strip> {
+  for (const strip of strips) {
+    context.progress(strip.top / height);
+    yield strip;
+  }
+}
+
+export const refineSubject: Task<'refineSubject'> = async ({ mask, output, ...source }, context) => {
+  const picture = await openPicture(source, context);
+  const pixels = mattingCopy(picture);
+  picture.close();
+  await writeMask(output, refineMask(pixels, await readMask(mask, context)), context);
+  return { ...source, mask: output };
+};
+
+export const previewCutout: Task<'previewCutout'> = async ({ strokes, ...source }, context) => {
+  const subject = await lastPreviewed(`${source.path} ${source.maxSide}`, () => openSubject(source, context));
+  const surface = cutSurface(subject, strokes, subject.picture);
+  return { ...(await previewOf(surface, 'png')), bounds: visibleBounds(surface) };
+};
+
+export const writeCutout: Task<'writeCutout'> = async (request, context) => {
+  const { strokes, background, squarePx, quality, output, ...source } = request;
+  const subject = await openSubject(source, context);
+  const { picture, matte } = subject;
+  try {
+    let layout = ownFrame(picture);
+    if (squarePx || strokes.length > 0) {
+      const bounds = visibleBounds(cutSurface(subject, strokes, limitedSize(picture, MATTE_SIDE)));
+      if (!bounds) throw new AppError('noSubject', 'All of the subject is erased');
+      if (squarePx) layout = productSquare(picture, bounds, squarePx);
+    }
+    const size = { width: layout.width, height: layout.height };
+    const strips = withProgress(cutStrips(picture, matte, strokes, layout), size, context);
+    await context.write(
+      output,
+      background === 'transparent'
+        ? encodePng({ ...size, colors: 'rgba' }, strips)
+        : [await encodeJpegStrips(size, stripsOnColor(strips, background), quality, context)],
+    );
+    return { ...size, path: output };
+  } finally {
+    picture.close();
+  }
+};

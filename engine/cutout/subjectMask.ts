@@ -1,0 +1,89 @@
+import type { Rect } from '@/utils/geometry';
+
+import { blurredMask, boundsOf, mappedMask, meanOf, resizedMask, sampleGrid, unit, WHOLE, type Mask } from './grid';
+import { withoutSpecks } from './withoutSpecks';
+
+interface Model {
+  look(): Promise<Mask>;
+  /** A second opinion on a part, given in fractions of the picture. Its mask covers only that part. */
+  lookAgain(part: Rect): Promise<Mask>;
+}
+
+export type Models = Record<'salient' | 'person', Model>;
+
+const SURE = 0.9;
+/** Shares of the picture. On a wall or a lawn, the models are sure of less than the first. */
+const SMALLEST_SUBJECT = 0.005;
+const SMALL_FRAME = 0.15;
+/** The share of a mask that may be haze before the mask is doubted. */
+const MOST_HAZE = 0.15;
+const FRAME_MARGIN = 0.15;
+/** Where both models see the same outline, U²-Netp's is a little the finer. */
+const SALIENT_WEIGHT = 0.6;
+
+function holdsSubject(mask: Mask): boolean {
+  return meanOf(mask, (value) => value > SURE) >= SMALLEST_SUBJECT;
+}
+
+/** The middles of the patches where `holds` does, leaving out anything as thin as an outline. */
+function patches(mask: Mask, holds: (value: number, cell: number) => boolean): Mask {
+  const cells = mappedMask(mask, (value, cell) => Number(holds(value, cell)));
+  return mappedMask(blurredMask(cells, Math.round(mask.width / 72)), (share) => Number(share > 0.85));
+}
+
+function isClear(mask: Mask): boolean {
+  const haze = patches(mask, (value) => value > 1 - SURE && value < SURE);
+  return holdsSubject(mask) && meanOf(haze, Number) <= MOST_HAZE * meanOf(mask, (value) => value > 1 - SURE);
+}
+
+/** U²-Netp tends to lose clothes, and the person model whatever is held, so a patch that only one of them has stays. */
+function joined(salient: Mask, person: Mask): Mask {
+  const lost = patches(person, (value, cell) => {
+    const other = salient.data[cell];
+    return value - other > 0.3 || (other > SURE && value < 0.5);
+  });
+  const nearLost = blurredMask(lost, Math.round(lost.width / 32)).data;
+  return mappedMask(salient, (value, cell) =>
+    nearLost[cell] > 0
+      ? Math.max(value, person.data[cell])
+      : SALIENT_WEIGHT * value + (1 - SALIENT_WEIGHT) * person.data[cell],
+  );
+}
+
+function frameAround({ x, y, w, h }: Rect): Rect {
+  const left = unit(x - w * FRAME_MARGIN);
+  const top = unit(y - h * FRAME_MARGIN);
+  return { x: left, y: top, w: unit(x + w + w * FRAME_MARGIN) - left, h: unit(y + h + h * FRAME_MARGIN) - top };
+}
+
+/** The mean of the two, on a grid fine enough for the closer one's detail. */
+function withCloserLook(whole: Mask, closer: Mask, part: Rect): Mask {
+  const size = { width: 2 * whole.width, height: 2 * whole.height };
+  const sample = new Float32Array(1);
+  return mappedMask(resizedMask(whole, size), (value, cell) => {
+    const across = (((cell % size.width) + 0.5) / size.width - part.x) / part.w;
+    const down = ((Math.floor(cell / size.width) + 0.5) / size.height - part.y) / part.h;
+    if (across !== unit(across) || down !== unit(down)) return 0;
+    sampleGrid(closer, across, down, sample);
+    return (value + sample[0]) / 2;
+  });
+}
+
+/** A rough mask of the picture's subject, or null if it has none. The slow model runs twice only if it is in doubt. */
+export async function subjectMask(models: Models): Promise<Mask | null> {
+  const salient = await models.salient.look();
+  const [first, second] = [await models.person.look(), await models.person.lookAgain(WHOLE)];
+  const person = resizedMask(
+    mappedMask(first, (value, cell) => (value + second.data[cell]) / 2),
+    salient,
+  );
+
+  // Someone who merely stands behind a product is not the subject.
+  const shared = meanOf(salient, (value, cell) => Math.min(value, person.data[cell]));
+  if (isClear(person) && shared > meanOf(salient, Number) / 2) return withoutSpecks(joined(salient, person));
+  if (!holdsSubject(salient)) return null;
+
+  const frame = frameAround(boundsOf(salient, (cell) => salient.data[cell] > 0.2)!);
+  if (isClear(salient) && frame.w * frame.h > SMALL_FRAME) return withoutSpecks(salient);
+  return withoutSpecks(withCloserLook(salient, await models.salient.lookAgain(frame), frame));
+}
