@@ -1,0 +1,73 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS, SPACE } from '@/constants/theme';
+import type { CutoutLook, CutoutPreview } from '@/engine/protocol/cutout';
+import { useTheme } from '@/hooks/useTheme';
+import { fitInside } from '@/utils/geometry';
+
+import { useCutout } from '../hooks/useCutout';
+import type { Search } from '../hooks/useSubjects';
+import { CutoutView, layoutOf } from './CutoutView';
+
+const PIXELS = 420;
+
+function Thumbnail({ cutout, look }: { cutout: CutoutPreview; look: CutoutLook }): ReactNode {
+  const layout = layoutOf(cutout, look);
+  const { w, h } = fitInside(layout, { width: 100, height: 100 });
+  return (
+    <View style={[styles.thumbnail, { width: `${w}%`, height: `${h}%` }]}>
+      <CutoutView uri={cutout.uri} layout={layout} background={look.background} />
+    </View>
+  );
+}
+
+export function ReviewTile({
+  search,
+  look,
+  onPress,
+}: {
+  search: Search;
+  look: CutoutLook;
+  onPress(): void;
+}): ReactNode {
+  const theme = useTheme();
+  const cutout = useCutout(search, PIXELS);
+  const fault = cutout.status === 'failed' && cutout.error.message;
+  const { name } = search.photo;
+  return (
+    <Touchable aria-label={`${name}: ${fault || (cutout.value ? 'cut out' : 'waiting')}`} onPress={onPress}>
+      <View
+        style={[styles.square, { backgroundColor: fault ? theme.errorTint : theme.well, borderColor: theme.border }]}
+      >
+        {cutout.status === 'loading' && <ActivityIndicator aria-hidden color={theme.brand} />}
+        {cutout.value && <Thumbnail cutout={cutout.value} look={look} />}
+        {fault && <CircleAlert size={28} color={theme.error} />}
+      </View>
+      <Text variant="tag" tone="muted" centered numberOfLines={1} ellipsizeMode="middle">
+        {name}
+      </Text>
+      {fault && (
+        <Text variant="tag" tone="error" centered>
+          {fault}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACE.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  thumbnail: { position: 'absolute' },
+});
