@@ -1,3 +1,4 @@
+import { bgRemove } from '@/features/bgRemove';
 import { imageToPdf } from '@/features/imageToPdf';
 import type { Tool } from '@/features/job';
 import { mergePdf } from '@/features/mergePdf';
@@ -19,5 +20,6 @@ export const TOOLS: Tool[] = [
   protectPdf,
   unlockPdf,
   resizeImage,
+  bgRemove,
   passportPhoto,
 ];
