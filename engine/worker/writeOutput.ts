@@ -1,14 +1,11 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
 import type { WirePart } from '../protocol/bridge';
 import type { OutputPart } from './task';
 
 const MESSAGE_BYTES = 768 * 1024;
 // Copied ranges cost the bridge nothing, but Cancel and progress wait for each message.
 const MESSAGE_RANGE_BYTES = 16 * 1024 * 1024;
-
-function toBase64(bytes: Uint8Array<ArrayBuffer>): string {
-  const url = new FileReaderSync().readAsDataURL(new Blob([bytes]));
-  return url.slice(url.indexOf(',') + 1);
-}
 
 /** Packs parts into bridge-sized messages. One is in flight while the next is made. */
 export async function writeOutput(

@@ -43,7 +43,8 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
   const kinds = outputs.map((file) => FILE_TYPES[file.mimeType].kind);
   const nextTools = useTools().filter((next) => takesAll(next, kinds));
   const outputBytes = sumBy(outputs, (file) => file.sizeBytes);
-  const saving = kinds.includes('text') ? 0 : savingPercent(result.inputBytes, outputBytes);
+  // Two pages as pictures are no saving on a book: only like is compared with like.
+  const saving = takesAll(tool, kinds) ? savingPercent(result.inputBytes, outputBytes) : 0;
 
   const close = (): void => setShowing(undefined);
   const open = (file: OutputFile): void => {
