@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export function NativePdf(props) {
+  return <View testID="native pdf" {...props} />;
+}
