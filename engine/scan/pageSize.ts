@@ -4,8 +4,8 @@ import type { Quad } from '@/utils/quad';
 
 import { trueShape } from './proportions';
 
-// A4 at 240 dpi, at which a full page of text is about 100 KB.
-const BW_PIXELS = 5_500_000;
+// A4 at 220 dpi, at which a full page of print stays under 100 KB.
+const BW_PIXELS = 4_700_000;
 // With one bit a pixel, letters keep their shape only if a small photo is enlarged first.
 const MOST_ENLARGEMENT = 2;
 

@@ -57,6 +57,10 @@ export function quantile(values: ArrayLike<number>, share: number): number {
   return Float32Array.from(values).sort()[Math.round(share * (values.length - 1))];
 }
 
+export function quantileBy<T>(items: T[], share: number, valueOf: (item: T) => number): number {
+  return quantile(items.map(valueOf), share);
+}
+
 /** 0 up to `from`, 1 from `to` on, and a straight line between. */
 export function ramp(value: number, from: number, to: number): number {
   return Math.min(1, Math.max(0, (value - from) / (to - from)));

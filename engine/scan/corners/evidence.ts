@@ -3,7 +3,7 @@ import { mean, meanBy, range } from 'es-toolkit';
 import { distance, type Point } from '@/utils/geometry';
 import { perspectiveOf, project, quadArea } from '@/utils/quad';
 
-import { indexAt, quantile, ramp } from '../plane';
+import { indexAt, quantileBy, ramp } from '../plane';
 import { trueShape } from '../proportions';
 import type { Edges } from './edges';
 import { lineThrough } from './lines';
@@ -50,7 +50,7 @@ function likenessTo({ light, redness, blueness }: Scene, pixels: number[]): (at:
   const shade = (at: number): number => light.values[at] + 20;
   const red = (at: number): number => redness.values[at] / shade(at);
   const blue = (at: number): number => blueness.values[at] / shade(at);
-  const [usualShade, usualRed, usualBlue] = [shade, red, blue].map((of) => quantile(pixels.map(of), 0.5));
+  const [usualShade, usualRed, usualBlue] = [shade, red, blue].map((of) => quantileBy(pixels, 0.5, of));
   return (at) =>
     ramp(shade(at) / usualShade, 0.45, 0.8) *
     ramp(Math.abs(red(at) - usualRed) + Math.abs(blue(at) - usualBlue), 0.25, 0.08);
@@ -89,11 +89,7 @@ export function evidenceFor({ corners, onBorder }: Outline, scene: Scene, edges:
     offCentre: Math.hypot((2 * middle.x) / scene.width - 1, (2 * middle.y) / scene.height - 1),
     skew: trueShape(corners, scene).skew,
     plainness: meanBy(inside, likePaper),
-    light:
-      quantile(
-        inside.map((at) => scene.light.values[at]),
-        0.5,
-      ) / 255,
+    light: quantileBy(inside, 0.5, (at) => scene.light.values[at]) / 255,
     writing: meanBy(inside, (at) => likePaper(at) * ramp(scene.ink.values[at], 0.04, 0.12)),
   };
 }

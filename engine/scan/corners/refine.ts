@@ -10,7 +10,7 @@ import { crossing, lineThrough, type Line } from './lines';
 const STATIONS = range(40).map((step) => 0.06 + (0.88 * step) / 39);
 const PATCH = range(-3, 4);
 // The edge itself is a blend of page and desk, which would show as a dark hairline.
-const TRIM = 1;
+const TRIM = 1.5;
 
 /** Slides each end of a side, by half pixels and up to `reach`, to where the colour steps most all along it. */
 function snapped(photo: Pixels, from: Point, to: Point, reach: number): Line {

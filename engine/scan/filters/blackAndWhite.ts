@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { stripBounds, type Strip } from '@/engine/image/strips';
 import type { Size } from '@/utils/geometry';
 
-import { filtered, quantile, type Plane } from '../plane';
+import { filtered, quantileBy, type Plane } from '../plane';
 import type { Lighting } from './lighting';
 import { grayPixel, lumasOf, stretchedRows } from './tones';
 
@@ -12,12 +12,14 @@ const BLOCK = 4;
 const FAINTEST_MARK = 0.11;
 // A stroke's edge lies this far from the ground towards its darkest point: under a half, so hairlines stay whole.
 const STROKE_EDGE = 0.42;
+// A stroke has clear ground beside it. A stain, a crease or a card's background art fades slowly, and stays white.
+const DEEPEST_STAIN = 0.25;
 // A wide patch that is darker than this share of the paper is black.
 const SOLID = 0.5;
 const [BLACK, WHITE] = [0, 255].map(grayPixel);
 
-/** The darkest pixel in and around each block. */
-function darkestNearby(lumas: Uint8Array, { width, height }: Size): Plane {
+/** The darkest pixel in each block. */
+function darkestByBlock(lumas: Uint8Array, { width, height }: Size): Plane {
   const size = { width: Math.ceil(width / BLOCK), height: Math.ceil(height / BLOCK) };
   const darkest = new Uint8Array(size.width * size.height).fill(255);
   for (let y = 0, at = 0; y < height; y++) {
@@ -27,20 +29,19 @@ function darkestNearby(lumas: Uint8Array, { width, height }: Size): Plane {
       if (lumas[at] < darkest[block]) darkest[block] = lumas[at];
     }
   }
-  return filtered({ ...size, values: new Float32Array(darkest) }, 'min', 1);
+  return { ...size, values: new Float32Array(darkest) };
 }
 
 /** Roughly the standard deviation of the camera's noise. Most of a page is blank, so the median ignores the writing. */
 function noiseOf(lumas: Uint8Array): number {
-  return quantile(
-    range(0, lumas.length, 997).map((at) => Math.abs(lumas[at] - lumas[Math.max(0, at - BLOCK)])),
-    0.5,
-  );
+  return quantileBy(range(0, lumas.length, 997), 0.5, (at) => Math.abs(lumas[at] - lumas[Math.max(0, at - BLOCK)]));
 }
 
 /** For each block, the level below which a pixel is ink. It follows the nearest stroke, so pencil and print both keep their width. */
 function thresholdsOf(lumas: Uint8Array, size: Size, { ground, paper }: Lighting): Plane {
-  const darkest = darkestNearby(lumas, size);
+  const blocks = darkestByBlock(lumas, size);
+  const darkest = filtered(blocks, 'min', 1);
+  const clearest = filtered(blocks, 'max', 3);
   const noise = noiseOf(lumas);
   const [groundIn, paperIn] = [ground, paper].map((plane) => stretchedRows(plane, darkest));
   const values = new Float32Array(darkest.values.length);
@@ -49,7 +50,11 @@ function thresholdsOf(lumas: Uint8Array, size: Size, { ground, paper }: Lighting
     for (let x = 0; x < darkest.width; x++, at++) {
       const faintest = Math.max(FAINTEST_MARK * grounds[x], 5 * noise);
       const depth = grounds[x] - darkest.values[at];
-      const edge = depth < faintest ? faintest : Math.max(STROKE_EDGE * depth, 0.7 * faintest);
+      const isStroke = depth > faintest && clearest.values[at] - darkest.values[at] > 0.7 * depth;
+      const edge = Math.max(
+        STROKE_EDGE * depth,
+        isStroke ? 0.7 * faintest : Math.max(faintest, DEEPEST_STAIN * grounds[x]),
+      );
       values[at] = Math.max(grounds[x] - edge, SOLID * papers[x]);
     }
   }

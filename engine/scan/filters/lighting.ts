@@ -1,4 +1,6 @@
-import { filtered, planeOf, quantile, withoutMarks, type Plane } from '../plane';
+import { range } from 'es-toolkit';
+
+import { filtered, planeOf, quantileBy, withoutMarks, type Plane } from '../plane';
 
 /** Lighting is measured on a copy of the page with about this many pixels, two to the millimetre on A4. */
 export const LIGHTING_PIXELS = 250_000;
@@ -11,6 +13,8 @@ export interface Lighting {
   ground: Plane;
   /** How light blank paper would be at each place. */
   paper: Plane;
+  /** The share of the paper's light that the darkest writing has. */
+  darkestInk: number;
 }
 
 /** Raises each hollow to the level at which it would spill over the plane's edge. */
@@ -30,15 +34,10 @@ function filled({ width, height, values }: Plane): Float32Array {
 export function lightingOf(page: Plane): Lighting {
   const ground = withoutMarks(page, BOLDEST_STROKE_RADIUS);
   const level = filled(ground);
-  const floor = Math.max(
-    1,
-    DEEPEST_SHADOW *
-      quantile(
-        ground.values.filter((_, at) => at % 37 === 0),
-        0.9,
-      ),
-  );
+  const sample = range(0, level.length, 13);
+  const floor = Math.max(1, DEEPEST_SHADOW * quantileBy(sample, 0.9, (at) => ground.values[at]));
   const paper = planeOf(page, (at) => Math.max(floor, level[at]));
+  const darkestInk = quantileBy(sample, 0.003, (at) => page.values[at] / paper.values[at]);
   // Erring towards the dark side of a shadow's edge leaves no line along it.
-  return { ground: filtered(ground, 'min', 1), paper: filtered(paper, 'min', 1) };
+  return { ground: filtered(ground, 'min', 1), paper: filtered(paper, 'min', 1), darkestInk };
 }

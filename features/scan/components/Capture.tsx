@@ -92,7 +92,7 @@ export function Capture({ replacedId, onReview, onGallery, onBroken }: Props): R
         torch={cameraProps.enableTorch}
         onTorch={(lit) => void attempt(() => camera.setTorch(lit))}
       />
-      <View onLayout={onLayout} style={styles.space}>
+      <View role="group" aria-label="Camera preview" onLayout={onLayout} style={styles.space}>
         {preview && (
           <View style={preview}>
             <CameraView

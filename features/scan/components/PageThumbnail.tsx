@@ -1,6 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
@@ -25,11 +25,9 @@ export function PageThumbnail({ input, number, chosen, style }: Props): ReactNod
     <View
       style={[styles.frame, { backgroundColor: theme.well, borderColor: chosen ? theme.brand : theme.border }, style]}
     >
-      {preview.status === 'failed' ? (
-        <FileX size={22} color={theme.error} />
-      ) : (
-        <Picture uri={preview.value?.uri} style={styles.picture} />
-      )}
+      {preview.status === 'loading' && <ActivityIndicator aria-hidden color={theme.muted} />}
+      {preview.status === 'failed' && <FileX size={22} color={theme.error} />}
+      {preview.value && <Picture uri={preview.value.uri} style={styles.picture} />}
       <View style={[styles.badge, chosen && styles.chosenBadge]}>
         <Text variant="tag" centered maxFontSizeMultiplier={1.2} style={styles.number}>
           {number}

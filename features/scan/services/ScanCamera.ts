@@ -57,7 +57,9 @@ export class ScanCamera {
         ? cause
         : new AppError('camera', "The camera didn't take the photo. Try again.", String(cause));
     });
-    return { uri, name: 'Photo' };
+    if (this.view) return { uri, name: 'Photo' };
+    await this.storage.discard(uri);
+    throw failure('cancelled');
   }
 
   /** A change of size may put the torch out, so the size stays at full while it is lit. */

@@ -14,8 +14,8 @@ export interface Tracking {
   outline: Quad | null;
   stillLooks: number;
   missedLooks: number;
-  /** Where the last page was captured, until it has left that place. */
-  captured: Quad | null;
+  /** Where the last page was captured, until it has left that place. The shutter may come before the first look. */
+  captured: Quad | 'unseen' | null;
 }
 
 export const NOT_TRACKING: Tracking = { outline: null, stillLooks: 0, missedLooks: 0, captured: null };
@@ -33,16 +33,17 @@ export function tracked({ outline, stillLooks, missedLooks, captured }: Tracking
       ? { outline, captured, stillLooks: 0, missedLooks: missedLooks + 1 }
       : NOT_TRACKING;
   const moved = outline ? movement(outline, seen) : Infinity;
+  const place = captured === 'unseen' ? seen : captured;
   return {
     outline: moved < JITTER ? outline : seen,
     stillLooks: moved < HAND_TREMOR ? stillLooks + 1 : 0,
     missedLooks: 0,
-    captured: captured && movement(captured, seen) < ANOTHER_PLACE ? captured : null,
+    captured: place && movement(place, seen) < ANOTHER_PLACE ? place : null,
   };
 }
 
 export function afterCapture(tracking: Tracking): Tracking {
-  return { ...tracking, stillLooks: 0, captured: tracking.outline };
+  return { ...tracking, stillLooks: 0, captured: tracking.outline ?? 'unseen' };
 }
 
 export function isReadyToCapture({ stillLooks, captured }: Tracking): boolean {
