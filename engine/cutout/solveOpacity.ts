@@ -2,7 +2,7 @@ import { ColorWindow, WINDOW_PIXELS } from './ColorWindow';
 import { blurredMask, mappedMask, unit, type Mask, type Pixels } from './grid';
 
 const NOISE = 1;
-const STEPS = 50;
+const STEPS = 36;
 // A pixel shares a window with the 5×5 pixels around it.
 const NEIGHBOURS = 25;
 const SELF = 12;
@@ -37,31 +37,46 @@ function laplacian(pixels: Pixels, unknown: Mask, rowOf: Int32Array, rows: numbe
   return weights;
 }
 
+/** Where nearly all the time goes. `values` is shifted, so that a cell's index is that of its first neighbour. */
+function multiply(
+  weights: Float32Array,
+  cells: Int32Array,
+  width: number,
+  values: Float32Array,
+  products: Float32Array,
+): void {
+  for (let row = 0, n = 0; row < cells.length; row++) {
+    let sum = 0;
+    for (let line = 0, at = cells[row]; line < 5; line++, at += width, n += 5) {
+      sum +=
+        weights[n] * values[at] +
+        weights[n + 1] * values[at + 1] +
+        weights[n + 2] * values[at + 2] +
+        weights[n + 3] * values[at + 3] +
+        weights[n + 4] * values[at + 4];
+    }
+    products[row] = sum;
+  }
+}
+
 /**
  * Closed-form matting: gives the `unknown` pixels the opacities that best follow the picture's colours, while `pull`
  * holds them to the guess where colours say nothing. All three are of one size.
  */
 export function solveOpacity(pixels: Pixels, guess: Mask, unknown: Mask, pull: number): Mask {
   const rowOf = new Int32Array(guess.data.length).fill(-1);
-  const cells: number[] = [];
-  for (let cell = 0; cell < rowOf.length; cell++) if (unknown.data[cell]) rowOf[cell] = cells.push(cell) - 1;
+  const listed: number[] = [];
+  for (let cell = 0; cell < rowOf.length; cell++) if (unknown.data[cell]) rowOf[cell] = listed.push(cell) - 1;
+  const cells = Int32Array.from(listed);
   const rows = cells.length;
   const weights = laplacian(pixels, unknown, rowOf, rows);
 
   // The margin lets border pixels read neighbours that don't exist, whose weight is zero.
   const margin = 2 * pixels.width + 2;
-  const reach = Int32Array.from({ length: NEIGHBOURS }, (_, n) => Math.floor(n / 5) * pixels.width + (n % 5));
   const direction = new Float32Array(rowOf.length + 2 * margin);
-  function weighted(row: number): number {
-    const first = row * NEIGHBOURS;
-    const cell = cells[row];
-    let sum = 0;
-    for (let n = 0; n < NEIGHBOURS; n++) sum += weights[first + n] * direction[cell + reach[n]];
-    return sum;
-  }
-
-  direction.set(guess.data, margin);
-  const residual = Float32Array.from(cells, (_, row) => -weighted(row));
+  const residual = new Float32Array(rows);
+  direction.set(mappedMask(guess, (value) => -value).data, margin);
+  multiply(weights, cells, pixels.width, direction, residual);
   direction.fill(0);
 
   // Conjugate gradients, preconditioned by the diagonal.
@@ -76,10 +91,11 @@ export function solveOpacity(pixels: Pixels, guess: Mask, unknown: Mask, pull: n
       const at = margin + cells[row];
       direction[at] = residual[row] * scale[row] + (error / lastError) * direction[at];
     }
+    multiply(weights, cells, pixels.width, direction, response);
     let curvature = 0;
     for (let row = 0; row < rows; row++) {
       const along = direction[margin + cells[row]];
-      response[row] = weighted(row) + pull * along;
+      response[row] += pull * along;
       curvature += along * response[row];
     }
     for (let row = 0; row < rows; row++) {

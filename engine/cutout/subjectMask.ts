@@ -1,3 +1,5 @@
+import { median } from 'es-toolkit';
+
 import type { Rect } from '@/utils/geometry';
 
 import { blurredMask, boundsOf, mappedMask, meanOf, resizedMask, sampleGrid, unit, WHOLE, type Mask } from './grid';
@@ -36,11 +38,16 @@ function isClear(mask: Mask): boolean {
   return holdsSubject(mask) && meanOf(haze, Number) <= MOST_HAZE * meanOf(mask, (value) => value > 1 - SURE);
 }
 
+/** What U²-Netp sees beyond the person: something held, or a piece of the room. */
+function isExtra(salient: number, person: number): boolean {
+  return salient > SURE && person < 0.5;
+}
+
 /** U²-Netp tends to lose clothes, and the person model whatever is held, so a patch that only one of them has stays. */
 function joined(salient: Mask, person: Mask): Mask {
   const lost = patches(person, (value, cell) => {
     const other = salient.data[cell];
-    return value - other > 0.3 || (other > SURE && value < 0.5);
+    return (value > 0.75 && value - other > 0.3) || isExtra(other, value);
   });
   const nearLost = blurredMask(lost, Math.round(lost.width / 32)).data;
   return mappedMask(salient, (value, cell) =>
@@ -48,6 +55,14 @@ function joined(salient: Mask, person: Mask): Mask {
       ? Math.max(value, person.data[cell])
       : SALIENT_WEIGHT * value + (1 - SALIENT_WEIGHT) * person.data[cell],
   );
+}
+
+/** Extras stay only if a second look sees them too. */
+async function withConfirmedExtras(salient: Mask, person: Mask, model: Model): Promise<Mask> {
+  const extras = patches(salient, (value, cell) => isExtra(value, person.data[cell]));
+  if (meanOf(extras, Number) < SMALLEST_SUBJECT) return salient;
+  const again = await model.lookAgain(WHOLE);
+  return mappedMask(salient, (value, cell) => median([value, again.data[cell], person.data[cell]]));
 }
 
 function frameAround({ x, y, w, h }: Rect): Rect {
@@ -80,7 +95,9 @@ export async function subjectMask(models: Models): Promise<Mask | null> {
 
   // Someone who merely stands behind a product is not the subject.
   const shared = meanOf(salient, (value, cell) => Math.min(value, person.data[cell]));
-  if (isClear(person) && shared > meanOf(salient, Number) / 2) return withoutSpecks(joined(salient, person));
+  if (isClear(person) && shared > meanOf(salient, Number) / 2) {
+    return withoutSpecks(joined(await withConfirmedExtras(salient, person, models.salient), person));
+  }
   if (!holdsSubject(salient)) return null;
 
   const frame = frameAround(boundsOf(salient, (cell) => salient.data[cell] > 0.2)!);

@@ -16,6 +16,7 @@ import { UNZOOMED } from '@/utils/zoom';
 
 import { useBrush, type Brush } from '../hooks/useBrush';
 import type { DrawnCutout } from '../hooks/useCutout';
+import { BrushSample } from './BrushSample';
 import { CutoutView } from './CutoutView';
 
 const TINTS = { erase: FIXED.error, restore: FIXED.success };
@@ -83,6 +84,7 @@ export function BrushCanvas({ cutout, originalUri, background, strokes, brush, m
           </>
         )}
       </ZoomView>
+      <BrushSample size={brush.size} color={TINTS[brush.mode]} />
     </View>
   );
 }

@@ -83,7 +83,8 @@ export function LookOptions({ form }: { form: LookForm }): ReactNode {
           name="side"
           label="Side"
           suffix="px"
-          keyboardType="number-pad"
+          inputMode="numeric"
+          returnKeyType="done"
           rules={{ validate: (typed) => parseSquareSide(typed) !== null || SIDE_RULE }}
           onChangeText={(typed) => setOptions({ squarePx: parseSquareSide(typed) ?? options.squarePx })}
         />

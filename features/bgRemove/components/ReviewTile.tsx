@@ -2,11 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { Picture } from '@/components/Picture';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE } from '@/constants/theme';
 import type { CutoutLook, CutoutPreview } from '@/engine/protocol/cutout';
+import { usePreview } from '@/hooks/usePreview';
 import { useTheme } from '@/hooks/useTheme';
+import { isReady } from '@/services/job/inputs';
 import { fitInside } from '@/utils/geometry';
 
 import { useCutout } from '../hooks/useCutout';
@@ -37,7 +40,8 @@ export function ReviewTile({
   const theme = useTheme();
   const cutout = useCutout(search, PIXELS);
   const fault = cutout.status === 'failed' && cutout.error.message;
-  const { name } = search.photo;
+  const { name, path } = search.photo;
+  const missed = usePreview(fault && isReady(search.photo) ? { path, maxSide: PIXELS } : null).value;
   return (
     <Touchable aria-label={`${name}: ${fault || (cutout.value ? 'cut out' : 'waiting')}`} onPress={onPress}>
       <View
@@ -45,6 +49,7 @@ export function ReviewTile({
       >
         {cutout.status === 'loading' && <ActivityIndicator aria-hidden color={theme.brand} />}
         {cutout.value && <Thumbnail cutout={cutout.value} look={look} />}
+        {missed && <Picture uri={missed.uri} contentFit="cover" style={[StyleSheet.absoluteFill, styles.missed]} />}
         {fault && <CircleAlert size={28} color={theme.error} />}
       </View>
       <Text variant="tag" tone="muted" centered numberOfLines={1} ellipsizeMode="middle">
@@ -69,5 +74,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
+  missed: { opacity: 0.35 },
   thumbnail: { position: 'absolute' },
 });
