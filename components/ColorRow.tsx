@@ -18,18 +18,18 @@ export function ColorRow({ label, colors, value, onChange }: Props): ReactNode {
   const theme = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
-      {colors.map((color) => {
-        const chosen = color.value.toLowerCase() === value.toLowerCase();
+      {colors.map(({ value: color, label: name }) => {
+        const chosen = color.toLowerCase() === value.toLowerCase();
         return (
           <Touchable
-            key={color.value}
+            key={color}
             role="radio"
-            aria-label={color.label}
+            aria-label={name}
             aria-checked={chosen}
-            onPress={() => onChange(color.value)}
+            onPress={() => onChange(color)}
             style={[styles.ring, chosen && { borderWidth: 2, borderColor: theme.brand }]}
           >
-            <View style={[styles.swatch, { backgroundColor: color.value, borderColor: theme.outline }]} />
+            <View style={[styles.swatch, { backgroundColor: color, borderColor: theme.outline }]} />
           </Touchable>
         );
       })}
