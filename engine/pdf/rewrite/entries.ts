@@ -27,6 +27,13 @@ export function itemsAt(dict: PDFDict | undefined, key: string): PDFObject[] {
   return value instanceof PDFArray ? value.asArray() : [];
 }
 
+/** An entry that may be one value or an array of them. */
+export function valuesAt(dict: PDFDict, key: string): (PDFObject | undefined)[] {
+  const value = valueAt(dict, key);
+  if (value instanceof PDFArray) return value.asArray().map((item) => dict.context.lookup(item));
+  return value ? [value] : [];
+}
+
 /** The dictionaries among an array's items. */
 export function dictsAt(dict: PDFDict | undefined, key: string): PDFDict[] {
   return itemsAt(dict, key)

@@ -3,10 +3,10 @@ import type { Task, TaskContext } from '@/engine/worker/task';
 
 import { openForRewrite } from './openForRewrite';
 import { passwordProtection, type Protection } from './protection';
-import { loadQpdf } from './qpdf';
+import { startQpdf } from './qpdf';
 import { writePdf } from './writePdf';
 
-export const warm = loadQpdf;
+export const warm = startQpdf;
 
 const OPENING_SHARE = 0.2;
 
@@ -22,7 +22,7 @@ async function copyUnder(
   );
 }
 
-export const protectPdf: Task<'protectPdf'> = ({ newPassword, ...request }, task) =>
-  copyUnder(passwordProtection(newPassword), request, task);
+export const protectPdf: Task<'protectPdf'> = async ({ newPassword, ...request }, task) =>
+  copyUnder(await passwordProtection(newPassword, task), request, task);
 
 export const unlockPdf: Task<'unlockPdf'> = (request, task) => copyUnder(null, request, task);

@@ -1,34 +1,69 @@
+import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { uniq } from 'es-toolkit';
-import { arrayAsString, toHexString, typedArrayFor } from 'pdf-lib';
+import { PDFContext, PDFDict, PDFName, typedArrayFor, type PDFObject, type PDFRef } from 'pdf-lib';
 
 import type { Assets } from '@/engine/worker/task';
 import { failure } from '@/utils/errors';
 
 import { passwordSpellings } from '../view/passwords';
-import { runQpdf, type QpdfJob } from './qpdf';
+import { itemsAt } from './entries';
+import { startQpdf, type Qpdf } from './qpdf';
+import { createUnpacker } from './read/createUnpacker';
+import { ObjectLoader } from './read/ObjectLoader';
+import { readCrossReferences } from './read/readCrossReferences';
 
-/** What qpdf needs in order to encrypt a file. It holds a password, so it never leaves the worker. */
-export type Protection = QpdfJob;
+/** All that the writer needs to encrypt a file. qpdf works it out, and it never leaves the worker. */
+export interface Protection {
+  /** The encryption dictionary, which holds the permissions and turns either password into the key. */
+  dictionary: PDFDict;
+  /** Before AES-256, the key depends on the file's ID too. */
+  permanentId: PDFObject;
+  method: 'RC4' | 'AESv2' | 'AESv3';
+  key: Uint8Array<ArrayBuffer>;
+}
 
 // In hexadecimal, no password can be taken for an option or for the name of an argument file.
 const HEX_PASSWORDS = '--password-mode=hex-bytes';
-const KEEP_STREAMS = '--stream-data=preserve';
-
-const hex = (bytes: Iterable<number>): string => Array.from(bytes, toHexString).join('');
-const utf8 = (text: string): Uint8Array => new TextEncoder().encode(text);
+const SHOW_KEY = ['--json', '--json-key=encrypt', '--show-encryption-key'];
+const PLAINEST = ['--decrypt', '--stream-data=preserve', '--object-streams=disable'];
 
 /** The bytes that one typed password may be in a file: UTF-8 for AES-256, one byte a character before it. */
 function spellings(password: string): string[] {
   const texts = passwordSpellings(password);
   const singleBytes = texts.filter((text) => !/[^\0-\xff]/.test(text)).map(typedArrayFor);
-  return uniq([...texts.map(utf8), ...singleBytes].map(hex));
+  return uniq([...texts.map(utf8ToBytes), ...singleBytes].map(bytesToHex));
 }
 
-/** AES-256, revision 6. qpdf draws the file's key from `crypto.getRandomValues`. */
-export function passwordProtection(password: string): Protection {
+/** Reads the protection off `model`, an empty PDF that qpdf wrote. */
+function protectionOf(model: Uint8Array, spelling: string, qpdf: Qpdf): Protection | null {
+  const unpack = createUnpacker();
+  const { locations, trailers } = readCrossReferences(model, unpack);
+  const stored = trailers[0].get(PDFName.of('Encrypt')) as PDFRef | undefined;
+  if (!stored) return null;
+  const loader = new ObjectLoader(PDFContext.create(), model, locations, unpack);
+  const dictionary = loader.refer(stored.objectNumber, 0);
+  loader.loadAll();
+
+  const report = qpdf([HEX_PASSWORDS, `--password=${spelling}`, ...SHOW_KEY, 'model'], { model });
+  if (!report) throw failure('unreadable', 'The protection could not be copied');
+  const { key, method } = JSON.parse(new TextDecoder().decode(report)).encrypt.parameters;
+  return {
+    dictionary: loader.context.lookup(dictionary, PDFDict),
+    permanentId: itemsAt(trailers[0], 'ID')[0],
+    method,
+    key: hexToBytes(key),
+  };
+}
+
+/** AES-256, revision 6. qpdf draws the key from `crypto.getRandomValues`. */
+export async function passwordProtection(password: string, assets: Assets): Promise<Protection> {
+  const qpdf = await startQpdf(assets);
   // The standard has readers fold "²" into "2", and most don't. The file's two passwords serve both kinds.
-  const [user, owner] = ['NFC', 'NFKC'].map((form) => hex(utf8(password.normalize(form))));
-  return { options: ['--encrypt', user, owner, '256', '--'], files: {} };
+  const [user, owner] = ['NFC', 'NFKC'].map((form) => bytesToHex(utf8ToBytes(password.normalize(form))));
+  const model = qpdf([HEX_PASSWORDS, '--empty', '--encrypt', user, owner, '256', '--']);
+  const protection = model && protectionOf(model, user, qpdf);
+  if (!protection) throw failure('unexpected', 'qpdf made no key');
+  return protection;
 }
 
 /**
@@ -40,27 +75,13 @@ export async function decrypt(
   password: string | null,
   assets: Assets,
 ): Promise<{ plain: Uint8Array; protection: Protection | null } | undefined> {
+  const qpdf = await startQpdf(assets);
   for (const spelling of spellings(password ?? '')) {
-    const copying = ['--copy-encryption=model', `--encryption-file-password=${spelling}`];
-    // An empty file under the same lock carries the protection, so the input needn't stay in memory.
-    const model = await runQpdf({ options: [HEX_PASSWORDS, '--empty', ...copying], files: { model: input } }, assets);
+    const copying = ['--empty', '--copy-encryption=input', `--encryption-file-password=${spelling}`];
+    const model = qpdf([HEX_PASSWORDS, ...copying], { input });
     if (!model) continue;
-    const options = [HEX_PASSWORDS, `--password=${spelling}`, '--decrypt', KEEP_STREAMS, '--object-streams=disable'];
-    const plain = await runQpdf({ options: [...options, 'input'], files: { input } }, assets);
-    const isEncrypted = arrayAsString(model).includes('/Encrypt');
-    return plain && { plain, protection: isEncrypted ? { options: copying, files: { model } } : null };
+    const plain = qpdf([HEX_PASSWORDS, `--password=${spelling}`, ...PLAINEST, 'input'], { input });
+    return plain && { plain, protection: protectionOf(model, spelling, qpdf) };
   }
   return undefined;
-}
-
-export async function encrypt(
-  input: Uint8Array,
-  { options, files }: Protection,
-  assets: Assets,
-  onProgress: (fraction: number) => void,
-): Promise<Uint8Array> {
-  const job = { options: [HEX_PASSWORDS, KEEP_STREAMS, ...options, 'input'], files: { ...files, input } };
-  const encrypted = await runQpdf(job, assets, onProgress);
-  if (!encrypted) throw failure('unexpected', 'qpdf could not encrypt the file');
-  return encrypted;
 }

@@ -25,7 +25,7 @@ export function partSize(part: OutputPart): number {
   return 'path' in part ? part.end - part.start : part.size;
 }
 
-export async function partBytes(part: OutputPart, task: Pick<TaskContext, 'read'>): Promise<Uint8Array> {
-  if (part instanceof Uint8Array) return part;
+export async function partBytes(part: OutputPart, task: Pick<TaskContext, 'read'>): Promise<Uint8Array<ArrayBuffer>> {
+  if (part instanceof Uint8Array) return part as Uint8Array<ArrayBuffer>;
   return bytesOf('path' in part ? (await task.read(part.path)).slice(part.start, part.end) : part);
 }

@@ -1,15 +1,6 @@
-import {
-  PDFArray,
-  PDFBool,
-  PDFDict,
-  PDFHexString,
-  PDFName,
-  PDFNull,
-  PDFNumber,
-  PDFString,
-  type PDFContext,
-  type PDFObject,
-} from 'pdf-lib';
+import { PDFArray, PDFDict, PDFHexString, PDFString, type PDFContext, type PDFName, type PDFObject } from 'pdf-lib';
+
+import { textBetween, wordBetween } from './words';
 
 const code = (character: string): number => character.charCodeAt(0);
 const [OPEN_ANGLE, CLOSE_ANGLE, OPEN_SQUARE, CLOSE_SQUARE, OPEN_ROUND, CLOSE_ROUND] = [...'<>[]()'].map(code);
@@ -20,12 +11,6 @@ const KINDS = new Uint8Array(256);
 for (const character of '\0\t\n\f\r ') KINDS[code(character)] = SPACE;
 for (const character of '()<>[]{}/%') KINDS[code(character)] = DELIMITER;
 
-const NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
-const KEYWORDS = new Map<string, PDFObject>([
-  ['true', PDFBool.True],
-  ['false', PDFBool.False],
-  ['null', PDFNull],
-]);
 const MAX_DEPTH = 500;
 const TEXT_STEP = 4096;
 
@@ -82,7 +67,7 @@ export class Scanner {
     if (depth > MAX_DEPTH) this.fail('less nesting');
     switch (this.peek()) {
       case SLASH:
-        return this.name();
+        return this.word()!;
       case OPEN_SQUARE:
         return this.array(depth + 1);
       case OPEN_ROUND:
@@ -90,7 +75,7 @@ export class Scanner {
       case OPEN_ANGLE:
         return this.bytes[this.position + 1] === OPEN_ANGLE ? this.dict(depth + 1) : this.hexString();
       default:
-        return this.integerOrReference() ?? this.realOrKeyword();
+        return this.reference() ?? this.word() ?? this.fail('a value');
     }
   }
 
@@ -98,7 +83,7 @@ export class Scanner {
     if (!this.skip('<<')) this.fail('a dictionary');
     const dict = PDFDict.withContext(this.home.context);
     this.home.dicts?.push(dict);
-    while (this.peek() === SLASH) dict.set(this.name(), this.value(depth));
+    while (this.peek() === SLASH) dict.set(this.word() as PDFName, this.value(depth));
     return this.skip('>>') ? dict : this.fail('a key');
   }
 
@@ -114,19 +99,11 @@ export class Scanner {
     return -1;
   }
 
-  private text(start: number, end: number): string {
-    let text = '';
-    for (; end - start > TEXT_STEP; start += TEXT_STEP) {
-      text += String.fromCharCode(...this.bytes.subarray(start, start + TEXT_STEP));
-    }
-    while (start < end) text += String.fromCharCode(this.bytes[start++]);
-    return text;
-  }
-
-  private word(): string {
-    const start = this.position;
+  /** A name, a number or a keyword. */
+  private word(): PDFObject | undefined {
+    const start = this.position++;
     while (this.isRegular(this.position)) this.position++;
-    return this.text(start, this.position);
+    return wordBetween(this.bytes, start, this.position);
   }
 
   private isRegular(position: number): boolean {
@@ -144,29 +121,16 @@ export class Scanner {
     return value;
   }
 
-  private integerOrReference(): PDFObject | undefined {
-    const first = this.wholeNumber();
-    if (first === undefined) return undefined;
-    const afterFirst = this.position;
-    const generation = this.wholeNumber();
+  private reference(): PDFObject | undefined {
+    const start = this.position;
+    const objectNumber = this.wholeNumber();
+    const generation = objectNumber === undefined ? undefined : this.wholeNumber();
     if (generation !== undefined && this.peek() === LETTER_R) {
       this.position++;
-      return this.home.refer(first, generation);
+      return this.home.refer(objectNumber!, generation);
     }
-    this.position = afterFirst;
-    return PDFNumber.of(first);
-  }
-
-  private realOrKeyword(): PDFObject {
-    const word = this.word();
-    return NUMBER.test(word) ? PDFNumber.of(Number(word)) : (KEYWORDS.get(word) ?? this.fail('a value'));
-  }
-
-  private name(): PDFName {
-    this.position++;
-    const name = this.word();
-    // pdf-lib decodes only upper-case escapes, and would turn `#c3` into `#23c3`.
-    return PDFName.of(name.includes('#') ? name.replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase()) : name);
+    this.position = start;
+    return undefined;
   }
 
   private array(depth: number): PDFArray {
@@ -179,7 +143,7 @@ export class Scanner {
 
   private hexString(): PDFHexString {
     const end = this.bytes.indexOf(CLOSE_ANGLE, this.position);
-    const digits = this.text(this.position + 1, end).replace(/\s/g, '');
+    const digits = textBetween(this.bytes, this.position + 1, end).replace(/\s/g, '');
     if (end < 0 || /[^\da-f]/i.test(digits)) this.fail('hexadecimal digits');
     this.position = end + 1;
     return PDFHexString.of(digits);
@@ -194,6 +158,6 @@ export class Scanner {
       else if (byte === OPEN_ROUND) open++;
       else if (byte === CLOSE_ROUND) open--;
     }
-    return PDFString.of(this.text(start, this.position - 1));
+    return PDFString.of(textBetween(this.bytes, start, this.position - 1));
   }
 }

@@ -1,6 +1,6 @@
-import { PDFArray, PDFDict, PDFName, type PDFObject } from 'pdf-lib';
+import { PDFDict, PDFName } from 'pdf-lib';
 
-import { numberAt, valueAt } from '../entries';
+import { numberAt, valuesAt } from '../entries';
 import { inflate } from '../inflate';
 import { LIMITS, pastLimit } from '../limits';
 
@@ -8,11 +8,6 @@ export type Unpack = (dict: PDFDict, data: Uint8Array) => Uint8Array;
 
 const FIRST_PNG_PREDICTOR = 10;
 const [ROW_PLAIN, ROW_UP] = [0, 2];
-
-function oneOrMany(value: PDFObject | undefined): (PDFObject | undefined)[] {
-  if (value instanceof PDFArray) return value.asArray().map((_, index) => value.lookup(index));
-  return value ? [value] : [];
-}
 
 /** Only the row filters that writers use for cross-reference streams. */
 function undoPredictor(data: Uint8Array, parameters: PDFDict): Uint8Array {
@@ -35,8 +30,8 @@ function undoPredictor(data: Uint8Array, parameters: PDFDict): Uint8Array {
 export function createUnpacker(): Unpack {
   let allowance = LIMITS.unpackedBytes;
   return (dict, packed) => {
-    const parameters = oneOrMany(valueAt(dict, 'DecodeParms'));
-    return oneOrMany(valueAt(dict, 'Filter')).reduce((data, filter, index) => {
+    const parameters = valuesAt(dict, 'DecodeParms');
+    return valuesAt(dict, 'Filter').reduce((data, filter, index) => {
       if (filter !== PDFName.FlateDecode) throw new Error(`Unusual filter ${filter}`);
       const unpacked = inflate(data, allowance);
       if (!unpacked) throw pastLimit('unpackedBytes');

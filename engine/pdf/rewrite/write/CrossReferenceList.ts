@@ -1,6 +1,9 @@
 const [IN_FILE, IN_OBJECT_STREAM] = [1, 2];
 const ROW_BYTES = 7;
 
+/** How `asStream` lays its rows out. */
+export const STREAM_LAYOUT = { Type: 'XRef', W: [1, 4, 2], DecodeParms: { Predictor: 12, Columns: ROW_BYTES } };
+
 /** Where each written object went. */
 export class CrossReferenceList {
   private readonly rows: [type: number, place: number, index: number][] = [[0, 0, 0xffff]];
@@ -23,7 +26,7 @@ export class CrossReferenceList {
   }
 
   /** Each row is stored as its difference from the row above, which deflates to a fraction. */
-  asStream(): { entries: string; data: Uint8Array<ArrayBuffer> } {
+  asStream(): Uint8Array<ArrayBuffer> {
     const stride = ROW_BYTES + 1;
     const data = new Uint8Array(this.size * stride);
     const view = new DataView(data.buffer);
@@ -35,6 +38,6 @@ export class CrossReferenceList {
     for (let at = data.length - 1; at >= stride; at--) data[at] -= data[at - stride];
     const pngUpFilter = 2;
     for (let at = 0; at < data.length; at += stride) data[at] = pngUpFilter;
-    return { entries: `/Type/XRef/W[1 4 2]/DecodeParms<</Predictor 12/Columns ${ROW_BYTES}>>`, data };
+    return data;
   }
 }

@@ -1,4 +1,4 @@
-import { PDFArray, PDFDict, PDFName, PDFRef, PDFStream, type PDFContext, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFDict, PDFName, PDFNumber, PDFRef, PDFStream, type PDFContext, type PDFObject } from 'pdf-lib';
 
 import type { ByteSink } from '../ByteSink';
 
@@ -24,17 +24,18 @@ export class Serializer {
   }
 
   write(object: PDFObject, sink: ByteSink): void {
-    if (object instanceof PDFName) {
-      sink.addText(object.asString());
+    if (object instanceof PDFNumber || object instanceof PDFName) {
+      sink.addText(object.toString());
     } else if (object instanceof PDFRef || object instanceof PDFStream) {
       sink.addText(this.refer(object));
     } else if (object instanceof PDFDict) {
       sink.addText('<<');
-      for (const [key, value] of object.entries()) {
+      const values = object.values();
+      object.keys().forEach((key, index) => {
         sink.addText(key.asString());
-        if (!(value instanceof PDFName)) sink.addText(' ');
-        this.write(value, sink);
-      }
+        if (!(values[index] instanceof PDFName)) sink.addText(' ');
+        this.write(values[index], sink);
+      });
       sink.addText('>>');
     } else if (object instanceof PDFArray) {
       sink.addText('[');
