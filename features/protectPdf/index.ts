@@ -1,6 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
 import { defineTool } from '@/features/job';
+import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 import { ProtectScreen } from './screens/ProtectScreen';
 import { runProtect, type ProtectOptions } from './services/runProtect';
@@ -17,6 +18,7 @@ export const protectPdf = defineTool<ProtectOptions, 'pdf'>({
   protection: 'changed',
   warms: { inspectPdf: 1, protectPdf: 1 },
   defaultOptions: () => ({ newPassword: '' }),
+  checkInput: ({ sizeBytes }) => requireRewritableSize(sizeBytes),
   run: runProtect,
   Screen: ProtectScreen,
 });

@@ -3,7 +3,7 @@ import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import { defineTool } from '@/features/job';
 
 import { UnlockScreen } from './screens/UnlockScreen';
-import { refuseUnprotected, runUnlock } from './services/runUnlock';
+import { checkUnlockable, runUnlock } from './services/runUnlock';
 
 export const unlockPdf = defineTool<object, 'pdf'>({
   id: 'unlockPdf',
@@ -17,7 +17,7 @@ export const unlockPdf = defineTool<object, 'pdf'>({
   protection: 'changed',
   warms: { inspectPdf: 1, unlockPdf: 1 },
   defaultOptions: () => ({}),
-  checkInput: refuseUnprotected,
+  checkInput: checkUnlockable,
   run: runUnlock,
   Screen: UnlockScreen,
 });

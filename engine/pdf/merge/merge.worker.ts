@@ -6,6 +6,7 @@ import { AppError, toAppError } from '@/utils/errors';
 import { newDocument } from '../rewrite/newDocument';
 import { fillDocument, openInto } from '../rewrite/openForRewrite';
 import { writePdf } from '../rewrite/writePdf';
+import { mergeDuplicates } from '../shrink/mergeDuplicates';
 import { mergeContents } from './mergeContents';
 
 const READING_SHARE = 0.45;
@@ -33,6 +34,8 @@ export const mergePdfs: Task<'mergePdfs'> = async ({ sources, bookmarkEachFile, 
   );
   task.progress(READING_SHARE, 'Merging');
   fillDocument(document, mergeContents(document.context, inputs));
+  // Statements and invoices from one sender repeat the same fonts and logo.
+  mergeDuplicates(document);
   const protection = [inputs[protectedLike], ...inputs].find((input) => input?.protection)?.protection;
   return writePdf({ document, protection }, output, task, (fraction) =>
     task.progress(READING_SHARE + (1 - READING_SHARE) * fraction, 'Merging'),

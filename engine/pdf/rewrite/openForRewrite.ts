@@ -3,8 +3,8 @@ import { PDFHeader, PDFName, type PDFContext, type PDFDocument, type PDFPageLeaf
 import type { PdfSource } from '@/engine/protocol/pdfView';
 import type { TaskContext } from '@/engine/worker/task';
 import { AppError, failure } from '@/utils/errors';
+import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
-import { LIMITS, pastLimit } from './limits';
 import { newDocument } from './newDocument';
 import { decrypt, type Protection } from './protection';
 import { readPdf, type PdfContents } from './read/readPdf';
@@ -43,7 +43,7 @@ export async function openInto(context: PDFContext, source: PdfSource, task: Tas
 
   async function readStored(): Promise<OpenedContents | undefined> {
     const file = await task.read(path);
-    if (file.size > LIMITS.fileBytes) throw pastLimit('fileBytes');
+    requireRewritableSize(file.size);
     const bytes = await bytesOf(file);
     markStored(bytes, path);
     return read(bytes, null) ?? readNormalised(bytes);

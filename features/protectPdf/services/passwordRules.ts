@@ -33,6 +33,6 @@ export function passwordAdvice(password: string): string {
   if (password !== password.trim()) return 'The space at its start or end is part of the password.';
   if (/[^ -~]/.test(password)) return 'Some older PDF readers can’t take accents or emoji.';
   return characterCount(password) < HARD_TO_GUESS_CHARACTERS
-    ? `This works. ${HARD_TO_GUESS_CHARACTERS} or more characters are much harder to guess.`
+    ? `Fine, but ${HARD_TO_GUESS_CHARACTERS} or more characters are safer.`
     : 'That’s a good length.';
 }

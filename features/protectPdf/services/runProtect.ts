@@ -22,6 +22,6 @@ export async function runProtect({
   const { path, pageCount } = await engines.pdf.protectPdf(request, control);
   return {
     outputs: [{ path, mimeType: 'pdf', pageCount }],
-    notes: ['This copy is encrypted with AES-256. Send its password by another route than the file.'],
+    notes: ['This copy is encrypted with AES-256. If you share it, send the password separately.'],
   };
 }

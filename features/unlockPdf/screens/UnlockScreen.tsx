@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { IconBadge } from '@/components/IconBadge';
@@ -14,7 +15,7 @@ export function UnlockScreen(): ReactNode {
       <InputPicker />
       {ready.length > 0 && (
         <Card>
-          <Row>
+          <Row style={styles.accepted}>
             <IconBadge icon={KeyRound} size={42} tone="success" />
             <Titled title="Password accepted" line="Anyone with the new copy can open, print, copy and edit it." />
           </Row>
@@ -23,3 +24,7 @@ export function UnlockScreen(): ReactNode {
     </ToolLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  accepted: { gap: 14 },
+});

@@ -1,0 +1,10 @@
+import { AppError } from './errors';
+import { formatBytes } from './sizes';
+
+/** A rewrite holds its inputs in memory. */
+const MAX_REWRITE_BYTES = 500_000_000;
+
+export function requireRewritableSize(bytes: number): void {
+  if (bytes <= MAX_REWRITE_BYTES) return;
+  throw new AppError('tooLarge', `Too large: the limit is ${formatBytes(MAX_REWRITE_BYTES)} of PDF at a time`);
+}
