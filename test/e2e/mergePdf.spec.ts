@@ -1,4 +1,5 @@
 import { numberedPdf } from '../fixtures/basics';
+import { inflatingPdf } from '../fixtures/inflatingPdf';
 import { protectedPdf } from '../fixtures/protectedPdf';
 import { onePage, rawPdf } from '../fixtures/rawPdf';
 import { richPdf } from '../fixtures/richPdf';
@@ -125,4 +126,13 @@ test('a file that has lost a page is named, and the next job works', async ({ ru
 
   const { outputs } = await runJob({ tool: 'mergePdf', inputs: [whole, whole] });
   expect(await pageTexts(await openPdf(outputs[0]))).toEqual(['Loop', 'Loop']);
+});
+
+test('a structure that inflates without end is refused, naming the limit', async ({ runJob, file }) => {
+  const sound = file('sound.pdf', rawPdf(onePage('Sound')));
+  // Bytes before the header send the second file through qpdf.
+  for (const bytes of [inflatingPdf(), Buffer.concat([Buffer.from('junk\n'), inflatingPdf()])]) {
+    const result = await runJob({ tool: 'mergePdf', inputs: [sound, file('inflating.pdf', bytes)] });
+    expect(result).toMatchObject({ outputs: [], message: expect.stringContaining('limit of 128 MB') });
+  }
 });

@@ -2,9 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import { numberedPdf } from '../fixtures/basics';
 import { CIPHERS, protectedPdf } from '../fixtures/protectedPdf';
+import { onePage, rawPdf, rawStream, shownText } from '../fixtures/rawPdf';
 import { expect, test } from './support';
 import { fileKeyOf } from './support/fileKey';
-import { openPdf, pageTexts } from './support/readers';
+import { colorNameAt, openPdf, pageTexts, renderPage } from './support/readers';
 
 test('a protected copy needs its password, and Unlock takes only that one', async ({ app, file }) => {
   await app.tap('Protect PDF');
@@ -32,6 +33,35 @@ test('a protected copy needs its password, and Unlock takes only that one', asyn
 
   await app.tap('Done');
   await expect.poll(() => app.stored('jobs')).toEqual([]);
+});
+
+test('nothing of a protected copy can be read in the clear, and all of it with the password', async ({
+  runJob,
+  file,
+}) => {
+  const palettePicture = '/Subtype/Image/Width 1/Height 1/BitsPerComponent 8/ColorSpace[/Indexed/DeviceRGB 0<0000ff>]';
+  const input = rawPdf(
+    {
+      ...onePage(''),
+      1: '<</Type/Catalog/Pages 2 0 R/Metadata 7 0 R>>',
+      3: '<</Type/Page/Parent 2 0 R/Contents 4 0 R/Resources<</Font<</F1 5 0 R>>/XObject<</Picture 6 0 R>>>>>>',
+      4: rawStream(`${shownText('Private page')} 200 0 0 140 0 0 cm/Picture Do`, '/Filter/Crypt'),
+      6: rawStream('\0', `${palettePicture}/Caption(Private picture)`),
+      7: rawStream('<pdfaid:part>1</pdfaid:part> Private metadata', '/Type/Metadata/Subtype/XML'),
+      8: '<</Title(Private title)>>',
+    },
+    { trailer: '/Info 8 0 R' },
+  );
+  const { outputs } = await runJob({
+    tool: 'protectPdf',
+    inputs: [file('a.pdf', input)],
+    options: { newPassword: 'abcd1234' },
+  });
+  expect(readFileSync(outputs[0], 'latin1')).not.toMatch(/Private|0000ff/);
+  const pdf = await openPdf(outputs[0], 'abcd1234');
+  expect(await pageTexts(pdf)).toEqual(['Private page']);
+  expect((await pdf.getMetadata()).info.Title).toBe('Private title');
+  expect(await colorNameAt(await renderPage(pdf, 1))).toBe('blue');
 });
 
 test('any password is taken as text', async ({ runJob, file }) => {

@@ -3,13 +3,12 @@ import { PDFHeader, PDFName, type PDFContext, type PDFDocument, type PDFPageLeaf
 import type { PdfSource } from '@/engine/protocol/pdfView';
 import type { TaskContext } from '@/engine/worker/task';
 import { AppError, failure } from '@/utils/errors';
-import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 import { newDocument } from './newDocument';
 import { decrypt, type Protection } from './protection';
 import { readPdf, type PdfContents } from './read/readPdf';
 import { removeSignatures } from './removeSignatures';
-import { bytesOf, markStored } from './storedBytes';
+import { bytesOf, readStored } from './storedBytes';
 
 export interface OpenedPdf {
   /** Its streams are views of the whole file: copy one before changing it or sending it to another worker. */
@@ -36,22 +35,16 @@ export async function openInto(context: PDFContext, source: PdfSource, task: Tas
     }
   }
 
-  async function readNormalised(bytes: Uint8Array): Promise<OpenedContents | undefined> {
+  async function readOrNormalise(bytes: Uint8Array): Promise<OpenedContents | undefined> {
+    const contents = read(bytes, null);
+    if (contents) return contents;
     const decrypted = await decrypt(bytes, password, task);
     return decrypted && read(decrypted.plain, decrypted.protection);
   }
 
-  async function readStored(): Promise<OpenedContents | undefined> {
-    const file = await task.read(path);
-    requireRewritableSize(file.size);
-    const bytes = await bytesOf(file);
-    markStored(bytes, path);
-    return read(bytes, null) ?? readNormalised(bytes);
-  }
-
   const opened =
-    (await readStored()) ??
-    (await readNormalised(await bytesOf(await task.delegate<Repairer>().repairPdf({ path, password }))));
+    (await readOrNormalise(await readStored(path, task))) ??
+    (await readOrNormalise(await bytesOf(await task.delegate<Repairer>().repairPdf({ path, password }))));
   if (!opened) throw failure('unreadable', fault);
   removeSignatures(opened);
   return opened;

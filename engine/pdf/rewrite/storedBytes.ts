@@ -1,4 +1,5 @@
 import type { OutputPart, TaskContext } from '@/engine/worker/task';
+import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 // Below this, asking the device to copy a range costs more than sending the bytes.
 const MIN_RANGE_BYTES = 32 * 1024;
@@ -9,9 +10,13 @@ export async function bytesOf(blob: Blob): Promise<Uint8Array<ArrayBuffer>> {
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-/** Notes that these bytes are the whole of a stored file, so that views of them can be written as ranges of it. */
-export function markStored(bytes: Uint8Array, path: string): void {
+/** The whole of a stored PDF. Views of these bytes can be written as ranges of the file. */
+export async function readStored(path: string, task: Pick<TaskContext, 'read'>): Promise<Uint8Array> {
+  const file = await task.read(path);
+  requireRewritableSize(file.size);
+  const bytes = await bytesOf(file);
   pathsByBuffer.set(bytes.buffer, path);
+  return bytes;
 }
 
 /** A large view of a stored file becomes a range of that file, which never crosses the bridge. */

@@ -12,7 +12,6 @@ for (const character of '\0\t\n\f\r ') KINDS[code(character)] = SPACE;
 for (const character of '()<>[]{}/%') KINDS[code(character)] = DELIMITER;
 
 const MAX_DEPTH = 500;
-const TEXT_STEP = 4096;
 
 /** Where parsed objects go, and what a reference in the file stands for there. */
 export interface ObjectHome {
