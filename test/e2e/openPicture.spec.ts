@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import { locatedPhoto, planarPage, quartered, quarteredBmp, QUARTERS, tiffOf } from '../fixtures/pictureFiles';
 import { plainPicture } from '../fixtures/basics';
+import { locatedPhoto, planarPage, quartered, quarteredBmp, QUARTERS, tiffOf } from '../fixtures/pictureFiles';
 import { expect, test as base } from './support';
 import { quartersOf, store } from './support/pictures';
 import { colorAt } from './support/readers';
@@ -79,4 +79,29 @@ test('one see-through pixel makes a picture transparent, and unused alpha does n
   expect((await open(await sharp(pixels, { raw }).png().toBuffer())).facts.transparent).toBe(false);
   pixels[pixels.length - 1] = 254;
   expect((await open(await sharp(pixels, { raw }).png().toBuffer())).facts.transparent).toBe(true);
+});
+
+test("a scanner's grey TIFFs open, and a kind that would come out wrong is refused", async ({ open }) => {
+  const gray = () => quartered().toColourspace('b-w');
+  const withAlpha = gray().ensureAlpha().toColourspace('grey16').tiff({ compression: 'lzw' });
+  for (const tiff of [gray().tiff({ compression: 'jpeg' }), withAlpha]) {
+    expect(await quartersOf((await open(await tiff.toBuffer())).shown)).toEqual([
+      expect.anything(),
+      'white',
+      'black',
+      'white',
+    ]);
+  }
+  const deep = tiffOf({ tags: { 256: [1], 257: [1], 258: [16], 262: [1] }, strips: [Buffer.from([0x10, 0xc0])] });
+  expect((await colorAt((await open(deep)).shown))[0]).toBeCloseTo(0xc0, -1);
+  const floats = tiffOf({ tags: { 256: [2], 257: [2], 258: [16], 262: [1], 339: [3] }, strips: [Buffer.alloc(8)] });
+  await expect(open(floats)).rejects.toThrow('rare kind of TIFF');
+});
+
+test('a sideways picture too large for one canvas is turned and written whole, in strips', async ({ runJob, file }) => {
+  const webp = await quartered(4203, 4101).withMetadata({ orientation: 6 }).webp({ effort: 0 }).toBuffer();
+  const options = { widthPx: 4100, heightPx: 4202 };
+  const { outputs } = await runJob({ tool: 'resizeImage', inputs: [file('large.webp', webp)], options });
+  expect(await sharp(outputs[0]).metadata()).toMatchObject({ format: 'jpeg', width: 4100, height: 4202 });
+  expect(await quartersOf(await sharp(outputs[0]).resize(100).toBuffer())).toEqual(['blue', 'red', 'yellow', 'lime']);
 });

@@ -1,3 +1,8 @@
+import { mapValues } from 'es-toolkit';
+import type { IFD } from 'utif2';
+
+import type { TiffDirectory } from '@/utils/tiffDirectories';
+
 export const TAG = {
   subfileType: 254,
   width: 256,
@@ -50,3 +55,33 @@ export const COMPRESSION = {
   packBits: 32773,
   oldDeflate: 32946,
 };
+
+/** What the format prescribes for a tag that is absent. */
+const DEFAULTS: Partial<TiffTags> = {
+  bitsPerSample: [1],
+  samplesPerPixel: [1],
+  compression: [COMPRESSION.none],
+  photometric: [PHOTOMETRIC.whiteIsZero],
+  resolutionUnit: [2],
+};
+
+export function tagsIn(directory: TiffDirectory): TiffTags {
+  return mapValues(TAG, (tag, name) => {
+    const values = directory(tag);
+    return values.length > 0 ? values : (DEFAULTS[name] ?? []);
+  });
+}
+
+export function holdsJpeg({ compression }: TiffTags): boolean {
+  return compression[0] === COMPRESSION.jpeg || compression[0] === COMPRESSION.oldJpeg;
+}
+
+export function planeCount(tags: TiffTags): number {
+  return tags.planarConfiguration[0] === 2 ? tags.samplesPerPixel[0] : 1;
+}
+
+/** A copy, since UTIF changes the values that it is given. */
+export function toUtif(tags: TiffTags): IFD {
+  const present = Object.entries(tags).filter(([, values]) => values.length > 0);
+  return Object.fromEntries(present.map(([name, values]) => [`t${TAG[name as keyof TiffTags]}`, [...values]])) as IFD;
+}
