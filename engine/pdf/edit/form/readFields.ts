@@ -1,0 +1,137 @@
+import { PDFArray, PDFDict, PDFName, type PDFDocument, type PDFObject } from 'pdf-lib';
+
+import { DEFAULT_FONT_SIZE } from '@/utils/marks/annotation';
+import type { PdfField } from '@/utils/marks/pdfField';
+
+import { dictAt, nameAt, numberAt, textOf, valueAt } from '../../rewrite/entries';
+import { colorOf, numbersAt, rectOf, resolvedItemsAt, rotationAt } from '../pdfValues';
+
+/** A field's box, with the dictionaries behind it. */
+export interface Widget {
+  field: PdfField;
+  annotation: PDFDict;
+  /** Where the value belongs: the annotation itself, or the nearest ancestor that has a name. */
+  owner: PDFDict;
+  onState: PDFName;
+}
+
+const FIELD_FLAGS = {
+  readOnly: 1,
+  multiline: 13,
+  password: 14,
+  radio: 16,
+  push: 17,
+  combo: 18,
+  edit: 19,
+  several: 22,
+  comb: 25,
+};
+const HIDDEN_OR_NO_VIEW = 2 | 32;
+const ALIGNMENTS = ['start', 'centre', 'right'] as const;
+export const OFF = PDFName.of('Off');
+
+/** Itself first. */
+function ancestorsOf(node: PDFDict): PDFDict[] {
+  const chain = new Set([node]);
+  for (const link of chain) chain.add(dictAt(link, 'Parent') ?? link);
+  return [...chain];
+}
+
+function textsIn(dict: PDFDict, value: PDFObject | undefined): string[] {
+  const items = value instanceof PDFArray ? value.asArray() : [value];
+  return items.flatMap((item) => textOf(dict.context.lookup(item)) ?? []);
+}
+
+function textStyleOf(defaultAppearance = ''): Pick<PdfField, 'color' | 'fontSize'> {
+  const tokens = defaultAppearance.trim().split(/\s+|(?=\/)/);
+  const operands = (operator: string, count: number): number[] =>
+    tokens
+      .slice(0, Math.max(0, tokens.lastIndexOf(operator)))
+      .slice(-count)
+      .map(Number)
+      .filter(Number.isFinite);
+  const [size] = operands('Tf', 1);
+  const color = colorOf(operands('rg', 3)) ?? colorOf(operands('k', 4)) ?? colorOf(operands('g', 1)) ?? '#000000';
+  // Size 0 asks for whatever fits, and any text that doesn't fit is shrunk.
+  return { color, fontSize: size > 0 ? size : DEFAULT_FONT_SIZE };
+}
+
+function frameOf(annotation: PDFDict): Pick<PdfField, 'rect' | 'rotation' | 'background' | 'border'> {
+  const [look, borderStyle] = [dictAt(annotation, 'MK'), dictAt(annotation, 'BS')];
+  const color = colorOf(numbersAt(look, 'BC'));
+  const width = numberAt(borderStyle, 'W') ?? numbersAt(annotation, 'Border')[2] ?? 1;
+  return {
+    rect: rectOf(annotation),
+    rotation: rotationAt(look, 'R'),
+    background: colorOf(numbersAt(look, 'BG')),
+    border: color && width > 0 ? { color, width, underline: nameAt(borderStyle, 'S') === 'U' } : undefined,
+  };
+}
+
+function readWidget(annotation: PDFDict, form: PDFDict | undefined, page: number, index: number): Widget | undefined {
+  const chain = ancestorsOf(annotation);
+  const inherited = <T>(read: (dict: PDFDict | undefined, key: string) => T, key: string): T =>
+    read(chain.find((node) => node.has(PDFName.of(key))) ?? form, key);
+  const flags = inherited(numberAt, 'Ff') ?? 0;
+  const is = (flag: keyof typeof FIELD_FLAGS): boolean => Boolean(flags & (1 << (FIELD_FLAGS[flag] - 1)));
+  const button = is('push') ? 'button' : is('radio') ? 'radio' : 'checkbox';
+  const kinds: Record<string, PdfField['kind']> = { Tx: 'text', Ch: 'choice', Sig: 'signature', Btn: button };
+  const kind = kinds[inherited(nameAt, 'FT') ?? ''];
+  const frame = frameOf(annotation);
+  if (!kind || !(frame.rect.w > 0 && frame.rect.h > 0)) return undefined;
+
+  const names = chain.flatMap((node) => textOf(valueAt(node, 'T')) ?? []);
+  const value = kind === 'button' ? valueAt(dictAt(annotation, 'MK'), 'CA') : inherited(valueAt, 'V');
+  const onState =
+    dictAt(dictAt(annotation, 'AP'), 'N')
+      ?.keys()
+      .find((state) => state !== OFF) ?? PDFName.of('Yes');
+  const maxLength = inherited(numberAt, 'MaxLen') || undefined;
+  const wraps = kind === 'text' ? is('multiline') : kind === 'choice' && !is('combo');
+  const shows = !((numberAt(annotation, 'F') ?? 0) & HIDDEN_OR_NO_VIEW);
+  const options = kind === 'choice' ? inherited(resolvedItemsAt, 'Opt').map((item) => textsIn(annotation, item)) : [];
+  const field: PdfField = {
+    ...frame,
+    ...textStyleOf(textOf(inherited(valueAt, 'DA'))),
+    page,
+    index,
+    kind,
+    name: [...names].reverse().join('.') || `page ${page}, annotation ${index}`,
+    label:
+      textOf(inherited(valueAt, 'TU'))?.trim() || names[0]?.replace(/\[\d+\]$/, '').replaceAll('_', ' ') || 'Field',
+    // What is typed goes into the draft, where no password may be.
+    fillable: shows && !is('readOnly') && !is('password') && kind !== 'button' && !(value instanceof PDFDict),
+    values: is('password') ? [] : textsIn(annotation, value).filter(Boolean),
+    onValue: onState.asString(),
+    options: options.flatMap(([exported, label = exported]) => (exported ? { value: exported, label } : [])),
+    takesSeveral: is('several'),
+    takesOther: is('edit'),
+    maxLength,
+    align: kind === 'button' ? 'centre' : (ALIGNMENTS[inherited(numberAt, 'Q') ?? 0] ?? 'start'),
+    flow: wraps ? 'wrap' : is('comb') && maxLength ? { cells: maxLength } : 'line',
+  };
+  if (kind === 'checkbox' || kind === 'radio') {
+    // Readers show a box's own state, whatever the field's value says.
+    field.values = (valueAt(annotation, 'AS') ?? value) === onState ? [field.onValue] : [];
+  }
+  return { field, annotation, onState, owner: chain.find((node) => node.has(PDFName.of('T'))) ?? annotation };
+}
+
+/** Read from the pages, since some files leave fields out of the form's own list. */
+export function readWidgets(document: PDFDocument): Widget[] {
+  const form = dictAt(document.catalog, 'AcroForm');
+  return document.getPages().flatMap(({ node }, pageIndex) =>
+    resolvedItemsAt(node, 'Annots').flatMap((annotation, index) => {
+      const isWidget = annotation instanceof PDFDict && nameAt(annotation, 'Subtype') === 'Widget';
+      return (isWidget && readWidget(annotation, form, pageIndex + 1, index)) || [];
+    }),
+  );
+}
+
+export function readFields(document: PDFDocument): PdfField[] {
+  const fields = readWidgets(document).map(({ field }) => field);
+  const valuesByName = new Map(
+    fields.filter(({ values }) => values.length > 0).map(({ name, values }) => [name, values]),
+  );
+  return fields.map((field) => ({ ...field, values: valuesByName.get(field.name) ?? [] }));
+}
