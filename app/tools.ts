@@ -1,4 +1,5 @@
 import { bgRemove } from '@/features/bgRemove';
+import { editPdf } from '@/features/editPdf';
 import { imageToPdf } from '@/features/imageToPdf';
 import type { Tool } from '@/features/job';
 import { mergePdf } from '@/features/mergePdf';
@@ -15,6 +16,7 @@ export const TOOLS: Tool[] = [
   scan,
   imageToPdf,
   mergePdf,
+  editPdf,
   pdfToJpg,
   resizePdf,
   protectPdf,

@@ -1,0 +1,98 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+
+import { numberedPdf } from '../fixtures/basics';
+import { contractPdf, CROP, entangledPdf, turnedPagesPdf } from '../fixtures/editable';
+import { expect, test } from './support';
+import { annotationsOn, everythingIn } from './support/editing';
+import { openPdf, pagesOf, pageTexts, renderPage } from './support/readers';
+
+function textBox(page, text, rect, fontSize = 24) {
+  return { id: text, page, type: 'text', rect, text, fontSize, color: '#000000', points: null };
+}
+
+/** The box around all that isn't white, in points from the page's top left. */
+async function inkOn(pdf, number) {
+  const picture = sharp(await renderPage(pdf, number)).trim({ background: 'white' });
+  const { info } = await picture.toBuffer({ resolveWithObject: true });
+  return { left: -info.trimOffsetLeft, top: -info.trimOffsetTop, width: info.width, height: info.height };
+}
+
+test('text reads upright at every rotation, whether it is set or painted', async ({ runJob, file }) => {
+  const inputs = [file('turned.pdf', await turnedPagesPdf())];
+  const rect = { x: CROP.x + 20, y: CROP.y + 20, w: CROP.width - 40, h: CROP.height - 40 };
+  for (const text of ['Привет ₹', 'किराया ₹']) {
+    const annotations = [1, 2, 3, 4].map((page) => textBox(page, text, rect));
+    const pdf = await openPdf((await runJob({ tool: 'editPdf', inputs, options: { annotations } })).outputs[0]);
+    const upright = await inkOn(pdf, 1);
+    expect(Math.max(upright.left, upright.top)).toBeLessThan(32);
+    expect(upright.width).toBeGreaterThan(2 * upright.height);
+    for (const number of [2, 3, 4]) expect(await inkOn(pdf, number)).toEqual(upright);
+  }
+});
+
+test('any script is drawn, and its text is kept as typed', async ({ runJob, file }) => {
+  const texts = ['عقد إيجار', '租赁合同', 'ตกลง 👍', ') Tj ET \\ </script>', 'e\u0301\tx'];
+  const annotations = texts.map((text, index) => textBox(index + 1, text, { x: 72, y: 100, w: 300, h: 60 }));
+  const inputs = [file('five.pdf', await numberedPdf('Sheet', 5))];
+  const pdf = await openPdf((await runJob({ tool: 'editPdf', inputs, options: { annotations } })).outputs[0]);
+  for (const [index, text] of texts.entries()) {
+    expect((await annotationsOn(pdf, index + 1))[0].contentsObj.str).toBe(text);
+    const { top, height } = await inkOn(pdf, index + 1);
+    expect(top + height).toBeGreaterThan(841 - 160);
+  }
+});
+
+test('a form is filled, drawn, and otherwise left as it was', async ({ runJob, file }) => {
+  const fieldValues = [
+    { name: 'Tenant', values: ['Пётр ₹'] },
+    { name: 'Remarks', values: [] },
+    { name: 'Payment', values: ['/1'] },
+  ];
+  const inputs = [file('form.pdf', await contractPdf())];
+  const [output] = (await runJob({ tool: 'editPdf', inputs, options: { fieldValues } })).outputs;
+  const pdf = await openPdf(output);
+  const fields = [...(await annotationsOn(pdf, 1)), ...(await annotationsOn(pdf, 3))];
+  expect(Object.fromEntries(fields.map(({ fieldName, fieldValue }) => [fieldName, fieldValue]))).toEqual({
+    Tenant: 'Пётр ₹',
+    Postcode: '',
+    Term: [],
+    Pets: 'Off',
+    Payment: '1',
+    Remarks: '',
+    'Lowest rent': 'nine hundred',
+  });
+  expect(fields.flatMap(({ textContent }) => textContent ?? [])).toEqual(['Пётр ₹', 'nine hundred']);
+});
+
+test('nothing of a deleted page stays in the file, and the others lose nothing', async ({ runJob, file }) => {
+  const source = file('entangled.pdf', await entangledPdf());
+  const secretsIn = (path) => new Set(everythingIn(readFileSync(path)).match(/SECRET \w+/g));
+  expect(secretsIn(source).size).toBe(8);
+
+  const pages = [
+    { page: 3, turn: 90 },
+    { page: 1, turn: 0 },
+  ];
+  const [output] = (await runJob({ tool: 'editPdf', inputs: [source], options: { pages } })).outputs;
+  expect([...secretsIn(output)]).toEqual([]);
+  expect(everythingIn(readFileSync(output))).toContain('Kept tag');
+
+  const pdf = await openPdf(output);
+  expect(await pageTexts(pdf)).toEqual(['Three', expect.stringMatching(/^Letterhead\s+One$/)]);
+  expect((await pagesOf(pdf)).map(({ rotate }) => rotate)).toEqual([90, 0]);
+  expect(await pdf.getPageLabels()).toEqual(['iii', 'i']);
+  expect(await annotationsOn(pdf, 1)).toMatchObject([{ fieldName: 'initials', fieldValue: 'AB' }]);
+  const ways = [...(await pdf.getOutline()), ...(await annotationsOn(pdf, 2))];
+  expect(await Promise.all(ways.map(({ dest }) => pdf.getPageIndex(dest[0])))).toEqual([0, 0]);
+});
+
+test('a mark on a page that the file lacks is refused', async ({ runJob, file }) => {
+  const annotations = [textBox(3, 'Lost', { x: 0, y: 0, w: 100, h: 40 })];
+  const inputs = [file('two.pdf', await numberedPdf('Sheet', 2))];
+  expect(await runJob({ tool: 'editPdf', inputs, options: { annotations } })).toMatchObject({
+    state: 'failed',
+    message: 'This PDF has no page 3',
+    outputs: [],
+  });
+});
