@@ -17,7 +17,9 @@ import { FieldInPlace } from './FieldInPlace';
 /** Asks for a field's text. Next goes on to the following field with the keyboard still up. */
 export function FieldDialog({ field, onClose }: { field: PdfField; onClose(): void }): ReactNode {
   const editor = useEditor();
-  const next = fieldAfter(field, editor.pdf.known.fields, useKeptPages());
+  const { fields, geometries } = editor.pdf.known;
+  const measuredPages = useKeptPages().filter(({ page }) => page <= geometries.length);
+  const next = fieldAfter(field, fields, measuredPages);
   const valuesFor = (shown: PdfField): { text: string } => ({ text: shownText(filledField(editor.edits, shown)) });
   const { control, getValues, reset, setError } = useForm({ defaultValues: valuesFor(field), mode: 'onChange' });
   const multiline = field.flow === 'wrap';
