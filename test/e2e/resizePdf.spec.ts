@@ -3,6 +3,7 @@ import { PDFDocument, PDFName, PDFRawStream, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 
 import { album, halves, handMadePdf, photoLike, speckles } from '../fixtures/picturePdfs';
+import { protectedPdf } from '../fixtures/protectedPdf';
 import { expect, test } from './support';
 import { colorNameAt, openPdf, pageTexts, renderPage } from './support/readers';
 
@@ -187,19 +188,9 @@ test("a file that can't shrink is kept, and a limit out of reach reports the sma
 });
 
 test('a protected PDF fits under its limit, still protected', async ({ runJob, file }) => {
-  const locked = await runJob({
-    tool: 'protectPdf',
-    inputs: [file('a.pdf', await album(2))],
-    options: { newPassword: 'pässword' },
-  });
-  const {
-    outputs: [output],
-  } = await runJob({
-    tool: 'resizePdf',
-    inputs: locked.outputs,
-    passwords: ['pässword'.normalize('NFD')],
-    options: { targetKb: 150 },
-  });
+  const inputs = [file('a.pdf', await protectedPdf(await album(2), { user: 'pässword' }))];
+  const passwords = ['pässword'.normalize('NFD')];
+  const [output] = (await runJob({ tool: 'resizePdf', inputs, passwords, options: { targetKb: 150 } })).outputs;
   expect(statSync(output).size).toBeLessThanOrEqual(150_000);
   await expect(openPdf(output)).rejects.toThrow(/password/i);
   expect((await openPdf(output, 'pässword')).numPages).toBe(2);

@@ -1,6 +1,6 @@
-import { decodePDFRawStream, PDFArray, PDFName, PDFRawStream, type PDFDict, type PDFObject } from 'pdf-lib';
+import { decodePDFRawStream, PDFArray, PDFRawStream, type PDFDict, type PDFObject } from 'pdf-lib';
 
-import { valueAt } from '../rewrite/entries';
+import { setEntries, valueAt } from '../rewrite/entries';
 import { inflate } from '../rewrite/inflate';
 
 /** An entry that may be one value or an array of them. */
@@ -25,10 +25,7 @@ export function restated(
   entries: Record<string, PDFObject | undefined> = {},
 ): PDFRawStream {
   const copy = dict.clone();
-  for (const [key, value] of Object.entries(entries)) {
-    if (value) copy.set(PDFName.of(key), value);
-    else copy.delete(PDFName.of(key));
-  }
+  setEntries(copy, entries);
   return PDFRawStream.of(copy, contents);
 }
 

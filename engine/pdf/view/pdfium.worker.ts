@@ -1,4 +1,4 @@
-import { discard, encodeJpeg, pixelsOf, previewOf, type Surface } from '@/engine/image/canvas';
+import { createSurface, encodeJpeg, previewOf, type Surface } from '@/engine/image/canvas';
 import type { PdfPageSource, PdfSource } from '@/engine/protocol/pdfView';
 import type { Task, TaskContext } from '@/engine/worker/task';
 import { scaledSize } from '@/utils/geometry';
@@ -9,7 +9,7 @@ import { measurePage, shownSize } from './pageGeometry';
 import { MAX_PAGE_PIXELS, pagePixels, type PagePixels } from './pagePixels';
 import { readPageText } from './pageText';
 import { loadPdfium } from './pdfium';
-import { renderPage, WHOLE_PAGE } from './renderPage';
+import { copyOfPixels, renderPage, WHOLE_PAGE } from './renderPage';
 import { saveCopy } from './saveCopy';
 import { withPdf, withPdfPage } from './withPdf';
 
@@ -19,10 +19,24 @@ const BYTES_PER_PIXEL = 8;
 
 type PageAtDpi = PdfPageSource & { dpi: number };
 
-async function renderAtDpi(source: PageAtDpi, context: TaskContext): Promise<[Surface, PagePixels]> {
+const easel = createSurface({ width: 1, height: 1 });
+
+/** One canvas serves every page, because making a new one takes longer than drawing a page of text. */
+function ontoEasel(pixels: ImageData): Surface {
+  const { width, height } = pixels;
+  if (easel.canvas.width !== width || easel.canvas.height !== height) Object.assign(easel.canvas, { width, height });
+  easel.putImageData(pixels, 0, 0);
+  return easel;
+}
+
+async function renderAtDpi<T>(
+  source: PageAtDpi,
+  context: TaskContext,
+  copy: (pixels: ImageData) => T,
+): Promise<[T, PagePixels]> {
   const pixels = await withPdf(source, context, (document) => pagePixels(shownSize(document, source.page), source.dpi));
   await context.reserveMemory(pixels.width * pixels.height * BYTES_PER_PIXEL);
-  return [await withPdfPage(source, context, (page) => renderPage(page, pixels)), pixels];
+  return [await withPdfPage(source, context, (page) => renderPage(page, pixels, copy)), pixels];
 }
 
 export const warm = loadPdfium;
@@ -39,14 +53,14 @@ export const previewPdfPage: Task<'previewPdfPage'> = async (request, context) =
     const { width, height } = shownSize(page.document, request.page);
     const part = { width: width * region.w, height: height * region.h };
     const scale = Math.min(maxSide, MAX_PREVIEW_SIDE) / Math.max(part.width, part.height);
-    return renderPage(page, scaledSize(part, scale), request);
+    return renderPage(page, scaledSize(part, scale), ontoEasel, request);
   });
-  return previewOf(surface).finally(() => discard(surface));
+  return previewOf(surface);
 };
 
 export const renderPdfPage: Task<'renderPdfPage'> = async ({ quality, output, ...source }, context) => {
-  const [surface, pixels] = await renderAtDpi(source, context);
-  const jpeg = await encodeJpeg(surface, quality).finally(() => discard(surface));
+  const [surface, pixels] = await renderAtDpi(source, context, ontoEasel);
+  const jpeg = await encodeJpeg(surface, quality);
   await context.write(output, [withJpegDpi(new Uint8Array(await jpeg.arrayBuffer()), pixels.dpi)]);
   return { path: output, ...pixels };
 };
@@ -55,9 +69,7 @@ export const readPdfPageText: Task<'readPdfPageText'> = (source, context) => wit
 
 /** For other workers: a page's pixels, so that a protected one never reaches the disk. */
 export async function drawPdfPage(source: PageAtDpi, context: TaskContext): Promise<ImageData> {
-  const [surface] = await renderAtDpi(source, context);
-  const pixels = pixelsOf(surface);
-  discard(surface);
+  const [pixels] = await renderAtDpi(source, context, copyOfPixels);
   return pixels;
 }
 

@@ -1,4 +1,3 @@
-import { createSurface, type Surface } from '@/engine/image/canvas';
 import type { Rect, Size } from '@/utils/geometry';
 
 import type { PdfiumPage } from './PdfiumDocument';
@@ -29,8 +28,16 @@ function hideAnnotation({ lib, handle }: PdfiumPage, index: number): () => void 
   };
 }
 
-/** Draws the page, or a region of it, at that many pixels, with annotations and form values. */
-export function renderPage(page: PdfiumPage, size: Size, options: RenderOptions = {}): Surface {
+/**
+ * Draws the page, or a region of it, at that many pixels, with annotations and form values.
+ * The pixels lie in PDFium's heap, so they last only until `copy` returns.
+ */
+export function renderPage<T>(
+  page: PdfiumPage,
+  size: Size,
+  copy: (pixels: ImageData) => T,
+  options: RenderOptions = {},
+): T {
   const { lib, document, handle } = page;
   const { region = WHOLE_PAGE, hiddenAnnotations = [], transparent } = options;
   const { width, height } = size;
@@ -49,8 +56,11 @@ export function renderPage(page: PdfiumPage, size: Size, options: RenderOptions 
 
   const heap = lib.pdfium.HEAPU8.buffer as ArrayBuffer;
   const pixels = new Uint8ClampedArray(heap, lib.FPDFBitmap_GetBuffer(bitmap), width * height * 4);
-  const surface = createSurface(size);
-  surface.putImageData(new ImageData(pixels, width, height), 0, 0);
+  const copied = copy(new ImageData(pixels, width, height));
   lib.FPDFBitmap_Destroy(bitmap);
-  return surface;
+  return copied;
+}
+
+export function copyOfPixels({ data, width }: ImageData): ImageData {
+  return new ImageData(data.slice(), width);
 }

@@ -1,10 +1,10 @@
-import { discard, pixelsOf, resized, type Surface } from '@/engine/image/canvas';
+import { discard, pixelsOf, resized } from '@/engine/image/canvas';
 import type { Assets } from '@/engine/worker/task';
 import type { Size } from '@/utils/geometry';
 
 import { explainTrap, loadPdfium } from '../../view/pdfium';
 import { PdfiumDocument } from '../../view/PdfiumDocument';
-import { renderPage } from '../../view/renderPage';
+import { copyOfPixels, renderPage } from '../../view/renderPage';
 
 /** A plain JPEG, or a PDF whose only page is the picture. */
 export interface Decodable {
@@ -14,20 +14,23 @@ export interface Decodable {
   pixels: number;
 }
 
-async function drawJpeg(file: Blob, size: Size): Promise<Surface | undefined> {
+async function decodeJpeg(file: Blob, size: Size): Promise<ImageData | undefined> {
   const picture = await createImageBitmap(file).catch(() => undefined);
-  const surface = picture && resized(picture, size);
-  picture?.close();
-  return surface;
+  if (!picture) return undefined;
+  const surface = resized(picture, size);
+  const pixels = pixelsOf(surface);
+  picture.close();
+  discard(surface);
+  return pixels;
 }
 
-async function drawPdf(file: Blob, size: Size, assets: Assets): Promise<Surface> {
+async function decodePdf(file: Blob, size: Size, assets: Assets): Promise<ImageData> {
   const lib = await loadPdfium(assets);
   try {
     const document = new PdfiumDocument(lib, file, null);
-    const surface = document.withPage(1, (page) => renderPage(page, size, { transparent: true }));
+    const pixels = document.withPage(1, (page) => renderPage(page, size, copyOfPixels, { transparent: true }));
     document.close();
-    return surface;
+    return pixels;
   } catch (error) {
     throw explainTrap(error);
   }
@@ -40,10 +43,7 @@ function isOpaque({ data }: ImageData): boolean {
 
 /** The picture stretched to `size`, or undefined if it doesn't decode. */
 export async function decode({ kind, file }: Decodable, size: Size, assets: Assets): Promise<ImageData | undefined> {
-  const surface = await (kind === 'jpeg' ? drawJpeg(file, size) : drawPdf(file, size, assets));
-  if (!surface) return undefined;
-  const pixels = pixelsOf(surface);
-  discard(surface);
-  // PDFium reports no failure: it leaves undrawn what it can't decode.
-  return kind === 'jpeg' || isOpaque(pixels) ? pixels : undefined;
+  const pixels = await (kind === 'jpeg' ? decodeJpeg(file, size) : decodePdf(file, size, assets));
+  // Neither PDFium nor a canvas that is short of memory reports a failure: they leave the picture undrawn.
+  return pixels && isOpaque(pixels) ? pixels : undefined;
 }

@@ -9,8 +9,8 @@ import { encodeGroup4 } from './group4';
 export type Coding = 'colourJpeg' | 'grayJpeg' | 'losslessGray' | 'group4';
 
 const MOZJPEG_SPACES = { grayJpeg: 1, colourJpeg: 3 };
-// Progressive scans would save a few bytes in a hundred, and take twice as long.
-const MOZJPEG_OPTIONS = { progressive: false, auto_subsample: false, chroma_subsample: 2 };
+// Baseline is the JPEG that every printer and portal reads, and the quickest to make.
+const MOZJPEG_OPTIONS = { baseline: true, progressive: false, auto_subsample: false, chroma_subsample: 2 };
 /** A scaled-down pixel turns to ink at this much cover. It is under half, so that thin strokes don't break. */
 const INK_COVER = 0.42;
 
