@@ -1,4 +1,4 @@
-import { groupBy, maxBy, sumBy } from 'es-toolkit';
+import { clamp, groupBy, maxBy, sumBy } from 'es-toolkit';
 import pMap from 'p-map';
 import type { PDFRawStream } from 'pdf-lib';
 
@@ -7,16 +7,26 @@ import type { TaskContext } from '@/engine/worker/task';
 
 import type { OpenedPdf } from '../rewrite/openForRewrite';
 import { writePdf } from '../rewrite/writePdf';
+import { rasterOf, recodedSize } from './rasters';
 import { bytesWithMask, recodePicture } from './recodePicture';
 import type { PlacedPicture } from './tidy';
 
 // More than there are workers, so that each finds its next picture waiting.
-const PICTURES_AT_ONCE = 6;
+const MAX_PICTURES_AT_ONCE = 6;
+// An encoder's heap never shrinks, so large pictures are kept to few workers.
+const MAX_PIXELS_AT_ONCE = 16_000_000;
 
 /** All of a document's pictures under one setting. */
 export interface Edition {
   setting: PictureSetting;
   pictures: (PlacedPicture & { version: PDFRawStream })[];
+}
+
+/** Zero for a picture that will be kept as it is. */
+export function recodedPixels({ original, placement }: PlacedPicture, dpi: number): number {
+  const raster = rasterOf(original);
+  const size = raster && recodedSize(raster, placement, dpi);
+  return size ? size.width * size.height : 0;
 }
 
 export async function makeEdition(
@@ -31,7 +41,9 @@ export async function makeEdition(
     onProgress(++done);
     return { ...picture, version };
   };
-  return { setting, pictures: await pMap(pictures, withVersion, { concurrency: PICTURES_AT_ONCE }) };
+  const largest = pictures.reduce((most, picture) => Math.max(most, recodedPixels(picture, setting.dpi)), 1);
+  const concurrency = clamp(Math.floor(MAX_PIXELS_AT_ONCE / largest), 1, MAX_PICTURES_AT_ONCE);
+  return { setting, pictures: await pMap(pictures, withVersion, { concurrency }) };
 }
 
 function mostChangedPage({ pictures }: Edition): number | undefined {

@@ -6,9 +6,9 @@ import { PAPER } from '@/utils/geometry';
 
 import type { OpenedPdf } from '../rewrite/openForRewrite';
 import { partSize } from '../rewrite/storedBytes';
-import { makeEdition, writeEdition, type Edition } from './edition';
+import { makeEdition, recodedPixels, writeEdition, type Edition } from './edition';
 import { firstRungUnder, LADDER } from './ladder';
-import { rasterOf, recodedSize } from './rasters';
+import { rasterOf } from './rasters';
 import type { PlacedPicture } from './tidy';
 
 /** Encryption is random, so the same document may come out a few bytes longer than it measured. */
@@ -24,13 +24,11 @@ function asIfOnA4(picture: PlacedPicture): PlacedPicture {
 }
 
 /** Rough, from typical photos and scans. It only steers the search. */
-function estimatedBytes({ original, placement }: PlacedPicture, { dpi, quality }: PictureSetting): number {
-  const raster = rasterOf(original);
-  const size = raster && recodedSize(raster, placement, dpi);
-  if (!size) return original.contents.length;
-  const pixels = size.width * size.height;
-  const bytes = raster.samples === 'bilevel' ? 20 * Math.sqrt(pixels) : (9 * pixels ** 0.85) / (100 - quality) ** 0.7;
-  return Math.min(bytes, original.contents.length);
+function estimatedBytes(picture: PlacedPicture, { dpi, quality }: PictureSetting): number {
+  const pixels = recodedPixels(picture, dpi);
+  const bilevel = rasterOf(picture.original)?.samples === 'bilevel';
+  const bytes = bilevel ? 20 * Math.sqrt(pixels) : (9 * pixels ** 0.85) / (100 - quality) ** 0.7;
+  return Math.min(bytes || Infinity, picture.original.contents.length);
 }
 
 const countBytes: TaskContext['write'] = async (_, parts) => {

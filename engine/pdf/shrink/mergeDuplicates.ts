@@ -12,7 +12,10 @@ const MAX_DEPTH = 60;
 const HASHED_TAIL_BYTES = 16 * 1024;
 
 function sameContents(a: PDFObject, b: PDFObject): boolean {
-  return !isStream(a) || !isStream(b) || a.contents.every((byte, index) => byte === b.contents[index]);
+  if (!isStream(a) || !isStream(b)) return true;
+  const [left, right] = [a.contents, b.contents];
+  for (let at = 0; at < left.length; at++) if (left[at] !== right[at]) return false;
+  return true;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { MESSAGES } from '@/constants/messages';
 import { AppError, failure } from '@/utils/errors';
 
 import { blobReader } from './blobReader';
@@ -19,7 +20,10 @@ function loadDocument(lib: Pdfium, fileAccess: number, password: string): number
     if (handle) return handle;
     const error = lib.FPDF_GetLastError();
     if (error === LOAD_ERROR.unknownSecurity) {
-      return new AppError('unknownSecurity', "Can't open this file: it is locked with a certificate or DRM");
+      return new AppError(
+        'unknownSecurity',
+        `${MESSAGES.unreadable}: its lock isn’t a password. It may be a certificate or DRM.`,
+      );
     }
     if (error !== LOAD_ERROR.password) return failure('unreadable', `PDFium error ${error}`);
   }

@@ -54,7 +54,7 @@ async function fitUnder(maxBytes: number, context: Context): Promise<ToolOutcome
     ...smallest,
     fellShort: true,
     message: `Smallest size reached: ${formatBytes(smallestBytes)}`,
-    notes: [`This PDF can’t fit under ${limit} and stay readable.`, ...(smallest.details ? settingNotes(shrunk) : [])],
+    notes: [`This PDF can’t be made to fit under ${limit}.`, ...(smallest.details ? settingNotes(shrunk) : [])],
   };
 }
 
