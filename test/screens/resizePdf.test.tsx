@@ -37,7 +37,7 @@ test("a level's result can be compared, and then fitted under a size without pic
   await tap('Fit under 100 KB');
   expect(engines.pdf.fitPdfUnder.mock.calls[0][0].maxBytes).toBe(100_000);
   expect(await screen.findByText('250 KB → 95 KB · 62% smaller')).toBeVisible();
-  expect(screen.getByText(/quality 40 and up to 72 dpi\. Check/)).toBeVisible();
+  expect(screen.getByText(/quality 40, 72 dpi\. Check/)).toBeVisible();
 });
 
 test('a result that grew gives way to the original', async () => {
