@@ -3,12 +3,12 @@ import { filtered, planeOf, quantile, ramp, withoutMarks } from '@/engine/scan/p
 import { AppError } from '@/utils/errors';
 import { limitedSize, type Rect, type Size } from '@/utils/geometry';
 
-import { inkBounds, type Bounds } from './inkBounds';
+import { inkBounds, longerSide, type Bounds } from './inkBounds';
 
 const SEARCH_SIDE = 1200;
-const PAPER_SIDE = 300;
+const PAPER_SIDE = 240;
 /** Half the widest pen stroke, at `PAPER_SIDE`. */
-const STROKE_RADIUS = 6;
+const STROKE_RADIUS = 12;
 const MARGIN_SHARE = 0.03;
 /** Anything at least this bright, beside its paper, is the paper's own grain. */
 const WHITE_FROM = 0.84;
@@ -31,8 +31,9 @@ function brightness({ data }: ImageData, index: number): number {
   return data[index * 4] + data[index * 4 + 1] + data[index * 4 + 2] + 1;
 }
 
-function withMargin({ left, top, right, bottom }: Bounds, scale: number): Rect {
-  const margin = MARGIN_SHARE * Math.max(right - left, bottom - top);
+function withMargin(bounds: Bounds, scale: number): Rect {
+  const { left, top, right, bottom } = bounds;
+  const margin = MARGIN_SHARE * longerSide(bounds);
   const [x, y, xEnd, yEnd] = [left - margin, top - margin, right + 1 + margin, bottom + 1 + margin].map((edge) =>
     Math.round(edge * scale),
   );

@@ -76,6 +76,20 @@ function gapBetween(a: Bounds, b: Bounds): number {
   return Math.max(a.left - b.right, b.left - a.right, a.top - b.bottom, b.top - a.bottom);
 }
 
+function heightOf({ top, bottom }: Bounds): number {
+  return bottom - top;
+}
+
+export function longerSide(box: Bounds): number {
+  return Math.max(box.right - box.left, heightOf(box));
+}
+
+/** Takes in the marks within `reach`, then those within reach of these, as a name in separate letters needs. */
+function grown(box: Bounds, marks: Bounds[], reach: number): Bounds {
+  const [near, far] = partition(marks, (mark) => gapBetween(mark, box) <= reach);
+  return near.length === 0 ? box : grown(near.reduce(union, box), far, reach);
+}
+
 /**
  * The box around the handwriting, without specks, the paper's edges or the desk. `ink` is each pixel's darkness
  * against its paper, from 0 to 1, and `paper` is that paper's brightness.
@@ -90,13 +104,9 @@ export function inkBounds(ink: Plane, paper: Plane): Bounds | undefined {
   const onPaper = marks.filter(
     ({ weight, ground }) => weight >= SPECK_SHARE * main.weight && ground >= DESK_SHARE * main.ground,
   );
-  const isMajor = (mark: Mark): boolean => mark.weight >= MAJOR_SHARE * main.weight;
-  const isNear = (mark: Mark, box: Bounds): boolean =>
-    gapBetween(mark, box) <= REACH * Math.max(box.right - box.left, box.bottom - box.top);
-
-  const [cut, whole] = partition(onPaper, runsOff);
-  const strokes = whole.filter(isMajor).reduce<Bounds>(union, main);
-  // In a picture that is already trimmed, letters touch the edge.
-  const letters = cut.filter((mark) => isMajor(mark) && isNear(mark, strokes)).reduce(union, strokes);
-  return onPaper.filter((mark) => isNear(mark, letters)).reduce(union, letters);
+  // What runs off the picture is the paper's edge or a ruled line, unless the picture is so tight that letters do.
+  const isLetter = (mark: Mark): boolean => !runsOff(mark) || runsOff(main) || heightOf(main) > ink.height / 2;
+  const strokes = onPaper.filter((mark) => mark.weight >= MAJOR_SHARE * main.weight && isLetter(mark));
+  const core = strokes.reduce<Bounds>(union, main);
+  return grown(core, onPaper, REACH * longerSide(core));
 }
