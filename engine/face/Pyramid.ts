@@ -1,13 +1,13 @@
-import { createSurface, pixelsOf, resized, type Picture, type Surface } from '@/engine/image/canvas';
-import { warp } from '@/engine/image/warp';
+import { createSurface, discard, pixelsOf, resized, type Picture, type Surface } from '@/engine/image/canvas';
+import { warp, type Pixels } from '@/engine/image/warp';
 import { scaledSize, type Rect, type Size } from '@/utils/geometry';
-import type { Quad } from '@/utils/quad';
+import { frameQuad, mapQuad, rescaledQuad } from '@/utils/quad';
 
-import { cornersOf, toPicture, type Pose, type Square } from './pose';
+import { toPicture, type Pose, type Square } from './pose';
 
-export function surfaceOf(pixels: ImageData): Surface {
-  const surface = createSurface(pixels);
-  surface.putImageData(pixels, 0, 0);
+export function surfaceOf({ data, width, height }: Pixels): Surface {
+  const surface = createSurface({ width, height });
+  surface.putImageData(new ImageData(data, width, height), 0, 0);
   return surface;
 }
 
@@ -39,13 +39,15 @@ export class Pyramid implements Size {
   }
 
   /** Opaque, and with the picture's edge repeated past it, so that a model doesn't take that edge for an outline. */
-  seamlessPart(pose: Pose, rect: Rect, size: Size): ImageData {
+  seamlessPart(pose: Pose, rect: Rect, size: Size): Pixels {
     const level = this.levelFor(size.width / rect.w);
-    const corners = cornersOf(rect)
-      .map((corner) => toPicture(pose, corner))
-      .map(({ x, y }) => ({ x: (x * level.width) / this.width, y: (y * level.height) / this.height }));
-    const { data } = warp(pixelsOf(resized(level, level, 'white')), corners as Quad, size);
-    return new ImageData(data, size.width, size.height);
+    const quad = mapQuad(frameQuad({ width: rect.w, height: rect.h }), ({ x, y }) =>
+      toPicture(pose, { x: rect.x + x, y: rect.y + y }),
+    );
+    const opaque = resized(level, level, 'white');
+    const pixels = warp(pixelsOf(opaque), rescaledQuad(quad, this, level), size);
+    discard(opaque);
+    return pixels;
   }
 
   close(): void {

@@ -4,12 +4,13 @@ import type { Portrait } from '@/engine/protocol/face';
 import type { TaskContext } from '@/engine/worker/task';
 import { AppError } from '@/utils/errors';
 import type { Rect, Size } from '@/utils/geometry';
+import { frameQuad } from '@/utils/quad';
 
 import type { Face } from './faceMesh';
 import { findFaces } from './findFaces';
 import { coveredArea, measureHead, reachOf, traceEdge } from './measure';
 import { outlinePerson, type Cover } from './outlinePerson';
-import { cornersOf, fromPicture, type Pose } from './pose';
+import { fromPicture, type Pose } from './pose';
 import { surfaceOf, type Pyramid } from './Pyramid';
 
 function onlyFace(faces: Face[]): Face {
@@ -32,7 +33,7 @@ export class Sitter {
     context.progress(0.1, 'Finding the face');
     const { eyes, chin, middle } = onlyFace(await findFaces(picture, context));
     const chinY = fromPicture(eyes, chin).y;
-    const outline = cornersOf({ x: 0, y: 0, w: picture.width, h: picture.height }).map((at) => fromPicture(eyes, at));
+    const outline = frameQuad(picture).map((corner) => fromPicture(eyes, corner));
     const reach = reachOf(chinY);
     const area = coveredArea(reach, outline);
 

@@ -3,6 +3,7 @@ import { mappedMask, resizedMask, sampleGrid, unit, type Mask } from '@/engine/c
 import { Matte } from '@/engine/cutout/Matte';
 import { personMask } from '@/engine/cutout/personMask';
 import { refineMask } from '@/engine/cutout/refineMask';
+import { withoutSpecks } from '@/engine/cutout/withoutSpecks';
 import type { Assets } from '@/engine/worker/task';
 import { limitedSize, scaledSize, type Point, type Rect } from '@/utils/geometry';
 
@@ -45,6 +46,6 @@ export async function outlinePerson(
     const inside = Math.min(x - head.x, head.x + head.w - x, y - head.y, head.y + head.h - y);
     return inside > 0 ? value + ((close({ x, y }) - value) / 2) * unit(inside / (FADE * head.w)) : value;
   });
-  const mask = refineMask(pixels, coarse);
+  const mask = refineMask(pixels, withoutSpecks(coarse));
   return { cover: coverOf(mask, area), matte: new Matte(pixels, mask) };
 }

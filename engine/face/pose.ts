@@ -1,4 +1,4 @@
-import type { Point, Rect } from '@/utils/geometry';
+import type { Point } from '@/utils/geometry';
 
 /** Axes laid on a picture: where they meet, and how far they are turned clockwise, in radians. */
 export interface Pose {
@@ -31,14 +31,4 @@ export function midpoint(a: Point, b: Point): Point {
 
 export function direction(from: Point, to: Point): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
-}
-
-/** Clockwise from the top left. */
-export function cornersOf({ x, y, w, h }: Rect): [Point, Point, Point, Point] {
-  return [
-    { x, y },
-    { x: x + w, y },
-    { x: x + w, y: y + h },
-    { x, y: y + h },
-  ];
 }
