@@ -9,7 +9,7 @@ import { HEADROOM, headShare, type PhotoFormat } from '../services/framing';
 
 // In heights of the head, and down from its crown.
 const HEAD_WIDTH = 0.72;
-const EYES = { from: 0.41, to: 0.56 };
+const EYES = { from: 0.43, to: 0.6 };
 
 /** An oval for the head and a band for the eyes. Each line is light on dark, so that it shows on any photo. */
 export function FaceGuide({ format, size }: { format: PhotoFormat; size: Size }): ReactNode {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { RADIUS } from '@/constants/theme';
 import { useStepBack } from '@/features/job';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useTheme } from '@/hooks/useTheme';
@@ -19,24 +20,19 @@ export function CropScreen({ sitting, onDone }: { sitting: ReadySitting; onDone(
   return (
     <Screen
       title="Crop"
-      line="Face in the oval, eyes in the band"
-      scrolls={false}
+      line="Keep the eyes in the band"
       headerEnd={<Button look="plain" label="Reset" onPress={() => sitting.reframe(null)} />}
-      footer={
-        <>
-          <HeadGauge composition={sitting.composition} />
-          <CropButtons sitting={sitting} />
-          <Button label="Done" onPress={onDone} />
-        </>
-      }
+      footer={<Button label="Done" onPress={onDone} />}
     >
       <View onLayout={onLayout} style={[styles.stage, { backgroundColor: theme.well }]}>
         {stage && <CropStage sitting={sitting} stage={stage} />}
       </View>
+      <HeadGauge composition={sitting.composition} />
+      <CropButtons sitting={sitting} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
+  stage: { flexGrow: 1, minHeight: 250, borderRadius: RADIUS.card, overflow: 'hidden' },
 });

@@ -9,6 +9,8 @@ import { contains } from '@/utils/imageLayout';
 export const HEADROOM = 0.27;
 /** Where the photo ends soon below the chin, the head sinks this far before it is made larger. */
 const MOST_HEADROOM = 0.35;
+/** Where the photo ends soon above the crown, the head rises this far. */
+const LEAST_HEADROOM = 0.18;
 /** Of the head's range, from its middle to just inside its top. */
 const AUTOMATIC_HEADS = range(10).map((step) => 0.5 + step * 0.053);
 /** The edge is known only at points, so those just beside a crop count too. A share of its width. */
@@ -71,14 +73,18 @@ export function automaticFraming(
   { crownY, chinY }: Marks = portrait,
 ): Framing {
   const head = chinY - crownY;
-  const crops = AUTOMATIC_HEADS.map((ofRange) => {
+  const crops = AUTOMATIC_HEADS.flatMap((ofRange) => {
     const h = head / headShare(format, ofRange);
     const w = (h * format.size.width) / format.size.height;
-    return allowed({ x: portrait.centreX - w / 2, y: crownY - HEADROOM * (h - head), w, h }, portrait);
+    return [HEADROOM, LEAST_HEADROOM].map((room) =>
+      allowed({ x: portrait.centreX - w / 2, y: crownY - room * (h - head), w, h }, portrait),
+    );
   });
   const balanced = crops.filter(({ y, h }) => crownY - y <= MOST_HEADROOM * (h - head));
   const whole = balanced.find((crop) => visibleEdge(portrait, crop, cutOut).length === 0);
-  return { crownY, chinY, crop: whole ?? balanced[0] ?? crops[crops.length - 1] };
+  // Around a kept background, blank margins show, and the tightest crop has the least of them.
+  const fallback = cutOut && balanced.length > 0 ? balanced[0] : crops[crops.length - 1];
+  return { crownY, chinY, crop: whole ?? fallback };
 }
 
 /** Enlarges the photo about `focus`, then shifts it. Both points are in fractions of the crop. */
