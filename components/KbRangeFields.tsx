@@ -15,7 +15,7 @@ export function KbRangeFields({ form }: { form: NumberForm<keyof KbRange, KbRang
         <FormField label="Target size" placeholder="None" {...form.field('targetKb', 'KB')} />
       </FieldPair>
       <Text variant="caption" tone="muted">
-        For a form that asks for “under 200 KB” or “20–50 KB”.
+        For “20–50 KB”, enter 20 and 50. For “under 200 KB”, only the target.
       </Text>
     </>
   );

@@ -37,7 +37,7 @@ function PixelFields({ form, outcome }: Omit<Props, 'children'>): ReactNode {
     <>
       <SwitchRow
         label="Lock ratio"
-        hint={locked ? 'Turn off for an exact size, such as 200×230' : 'Every picture gets exactly this size'}
+        hint={locked ? 'Turn off to set both sides' : 'Both sides are exactly as typed'}
         value={locked}
         onChange={(lock) => form.setSizing(lock ? 'locked' : 'exact')}
       />

@@ -22,7 +22,8 @@ export async function resizeAll(context: RunContext<ResizeOptions, 'image'>): Pr
   const pictures = inputs.flatMap((input) =>
     input.facts.pages.map(({ width, height }, index) => ({ input, page: index + 1, pixels: width * height })),
   );
-  const largest = Math.max(...pictures.map(({ pixels }) => pixels), (options.widthPx ?? options.heightPx ?? 0) ** 2);
+  const typedSide = Math.max(options.widthPx ?? 0, options.heightPx ?? 0);
+  const largest = pictures.reduce((most, { pixels }) => Math.max(most, pixels), typedSide ** 2);
   const concurrency = clamp(Math.floor(PIXELS_AT_ONCE / largest), 1, MOST_AT_ONCE);
 
   const leftOut: { name: string; error: AppError }[] = [];

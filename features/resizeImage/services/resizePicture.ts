@@ -51,7 +51,7 @@ function keepableFormat({ facts: { format }, wasHeic }: ImageInput, options: Res
 
 export async function resizePicture(
   { input, page }: Picked,
-  { options, engines: { image }, scratchPath, control }: RunContext<ResizeOptions, 'image'>,
+  { options, engines: { image }, storage, scratchPath, control }: RunContext<ResizeOptions, 'image'>,
 ): Promise<Resized> {
   const { signature } = options;
   const rotation = options.rotations[input.id] ?? 0;
@@ -69,11 +69,12 @@ export async function resizePicture(
   // Only a JPEG or our own PNG opens alike in every phone's manipulator, and it can neither flatten nor pad.
   const opensAlike = signature || input.facts.format === 'jpeg';
   const needsEngine = !opensAlike || !isSameSize(layout.size, layout.frame);
-  const redraw = (): Promise<WrittenImage> =>
-    image.redrawImage({ ...source, ...layout, opaque, output: scratchPath('png') }, stage(control, 0.2, 0.3));
+  const redrawn =
+    needsEngine &&
+    (await image.redrawImage({ ...source, ...layout, opaque, output: scratchPath('png') }, stage(control, 0.2, 0.3)));
   const resized = await image.resizeImage(
     {
-      ...(needsEngine ? { source: await redraw() } : { source, crop: layout.crop, size: layout.size }),
+      ...(redrawn ? { source: redrawn } : { source, crop: layout.crop, size: layout.size }),
       ...byteBoundsOf(options),
       rotation,
       format,
@@ -82,6 +83,8 @@ export async function resizePicture(
     },
     stage(control, 0.3, 1),
   );
+  // Fifty of these would outgrow the free space that the job was checked for.
+  if (redrawn) await storage.remove(redrawn.path);
 
   const onlyCompresses = isSameSize(layout.frame, source) && !rotation && !signature && !options.minKb;
   const grew = onlyCompresses && resized.sizeBytes >= input.sizeBytes;
