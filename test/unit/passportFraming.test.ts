@@ -89,6 +89,7 @@ test.each([
   [{ above: 180 }, {}, 'too tight at the top'],
   [{ above: 215 }, { background: 'original' }, 'too tight at the top'],
   [{ below: 250 }, {}, 'too tight below the chin'],
+  [{ below: 360 }, { country: 'CA' }, 'too tight below the chin'],
   [{}, { country: 'custom', customWidth: 100, customHeight: 130 }, 'too few pixels'],
 ])('a photo with %j and options %j is %s', (photo, options, advice) => {
   expect(retakeAdvice(composed(options, photo))).toEqual([expect.stringContaining(advice)]);

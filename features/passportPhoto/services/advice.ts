@@ -19,14 +19,19 @@ export function headReading({ framing, format }: Composition): { inRange: boolea
   return { inRange: relation === 'within', text: `Head ${head.toFixed(1)} mm, ${relation} ${min}–${max} mm` };
 }
 
+/** Whether the head sits below the middle because the crop has met the photo's bottom edge. */
+function isPushedDown({ portrait, framing: { crop, crownY, chinY } }: Composition): boolean {
+  const deeper = visibleEdge(portrait, { ...crop, h: 1.05 * crop.h }, true);
+  return crownY - crop.y > crop.y + crop.h - chinY && deeper.some(({ side }) => side === 'bottom');
+}
+
 /** What a retake would mend. None of it blocks saving. */
-export function retakeAdvice({ portrait, framing: { crop }, format, cutOut }: Composition): string[] {
-  const edge = visibleEdge(portrait, crop, cutOut);
+export function retakeAdvice(composition: Composition): string[] {
+  const { portrait, framing, format, cutOut } = composition;
+  const edge = visibleEdge(portrait, framing.crop, cutOut);
   const tight = (['top', 'side', 'bottom'] as const).find((side) => edge.some((point) => point.side === side));
-  const sunk = crop.y + crop.h - portrait.chinY < (portrait.crownY - crop.y) / 2;
-  const endsBelow = sunk && portrait.area.y + portrait.area.h < 1.5 * portrait.chinY;
   return [
-    ...(tight || endsBelow ? [TOO_TIGHT[tight ?? 'bottom']] : []),
-    ...(format.size.height / crop.h > MOST_ENLARGEMENT ? [TOO_SMALL] : []),
+    ...(tight || isPushedDown(composition) ? [TOO_TIGHT[tight ?? 'bottom']] : []),
+    ...(format.size.height / framing.crop.h > MOST_ENLARGEMENT ? [TOO_SMALL] : []),
   ];
 }
