@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Gray } from './gray';
 
 /** A word or a character, between two columns of a line's picture. */
@@ -19,9 +21,17 @@ export interface TextModels {
   mapText(picture: Gray): Promise<Gray>;
   /** Tesseract: quick, and knows the language's words and accents. */
   readWords(line: Gray): Promise<WordReading[]>;
+  /** Whether Tesseract's dictionary of the language holds it. */
+  isWord(text: string): Promise<boolean>;
   /** Paddle: slower, without most accents and careless of spaces, but better on worn or unusual type. */
   readCharacters(line: Gray): Promise<Reading[]>;
 }
 
 /** Of the pictures that both readers take. */
 export const LINE_HEIGHT = 48;
+
+/** The mean over the words' characters. */
+export function confidenceOf(words: Reading[]): number {
+  const characters = sumBy(words, ({ text }) => text.length);
+  return sumBy(words, ({ text, confidence }) => text.length * confidence) / Math.max(1, characters);
+}

@@ -30,6 +30,7 @@ function modelsFor(language: OcrLanguage, context: TaskContext): TextModels {
     mapText: (picture) => inTurn(() => paddle.mapText(picture)),
     readCharacters: (line) => inTurn(() => paddle.readCharacters(line)),
     readWords: (line) => tesseract.readWords({ line, language }),
+    isWord: (text) => tesseract.isWord({ text, language }),
   };
 }
 

@@ -17,6 +17,7 @@ declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
     SetImageFile(exifOrientation: number, angle: number): number;
     Recognize(monitor: null): number;
     GetIterator(): ResultIterator;
+    IsValidWord(word: string): number;
   }
 
   export interface TesseractModule {

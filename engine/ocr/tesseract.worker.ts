@@ -35,7 +35,10 @@ export function warm(assets: Assets): Promise<Tesseract> {
   return (started ??= start(assets));
 }
 
-async function loadLanguage(tesseract: Tesseract, language: OcrLanguage, assets: Assets): Promise<void> {
+async function tesseractFor(language: OcrLanguage, assets: Assets): Promise<Tesseract> {
+  const tesseract = await warm(assets);
+  if (tesseract.language === language) return tesseract;
+
   const { core, api } = tesseract;
   const packed = await (await assets.asset(`tesseract-${language}.gz`)).arrayBuffer();
   const file = `${language}.traineddata`;
@@ -46,6 +49,7 @@ async function loadLanguage(tesseract: Tesseract, language: OcrLanguage, assets:
   // Lines arrive dark on light, so a second, inverted try would only cost time.
   api.SetVariable('tessedit_do_invert', '0');
   tesseract.language = language;
+  return tesseract;
 }
 
 function asPgm({ data, width, height }: Gray): Uint8Array {
@@ -60,9 +64,7 @@ export async function readWords(
   { line, language }: { line: Gray; language: OcrLanguage },
   assets: Assets,
 ): Promise<WordReading[]> {
-  const tesseract = await warm(assets);
-  if (tesseract.language !== language) await loadLanguage(tesseract, language, assets);
-  const { core, api } = tesseract;
+  const { core, api } = await tesseractFor(language, assets);
   core.FS.writeFile('/input', asPgm(line));
   api.SetImageFile(1, 0);
   api.Recognize(null);
@@ -83,4 +85,11 @@ export async function readWords(
   } while (cursor.Next(WORD));
   core.destroy(cursor);
   return words.filter(({ text }) => text);
+}
+
+export async function isWord(
+  { text, language }: { text: string; language: OcrLanguage },
+  assets: Assets,
+): Promise<boolean> {
+  return (await tesseractFor(language, assets)).api.IsValidWord(text) > 0;
 }

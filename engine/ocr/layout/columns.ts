@@ -5,11 +5,23 @@ import type { Phrase } from './phrases';
 import { isProse, rowsOf, type Row } from './rows';
 
 const MIN_ROWS = 3;
+// The spaces of a few rows can line up by chance.
+const MIN_ROWS_BY_NARROW_GUTTER = 7;
+// How many phrases before and after one may be level with it.
+const NEIGHBOURS = 12;
 // A gutter leans where the page is photographed at an angle. In steps across for each step down.
 const LEANS = [0, -0.03, 0.03, -0.06, 0.06, -0.1, 0.1];
 
-/** Two columns, with what lies above and below them. */
-type Split = [above: Phrase[], left: Phrase[], right: Phrase[], below: Phrase[]];
+interface Section {
+  /** From top to bottom. */
+  phrases: Phrase[];
+  enclosed: Phrase[][];
+  /** Of its usual line. */
+  height: number;
+}
+
+/** Two columns, with what lies above, between and below them. */
+type Split = [above: Phrase[], left: Phrase[], right: Phrase[], insets: Phrase[], below: Phrase[]];
 
 function shareOf(rows: Row[], test: (row: Row) => boolean): number {
   return rows.filter(test).length / rows.length;
@@ -23,11 +35,11 @@ function isRunningText(rows: Row[]): boolean {
 }
 
 /** Columns are read one after the other. The sides of a table, a form or a receipt are read across. */
-function areColumns(left: Row[], right: Row[]): boolean {
+function areColumns(left: Row[], right: Row[], minRows: number): boolean {
   const [fewer, more] = left.length < right.length ? [left, right] : [right, left];
   const [top, bottom] = [more[0], more[more.length - 1]];
   const beside = fewer.filter(({ y }) => y > top.y - top.height && y < bottom.y + bottom.height);
-  if (beside.length < MIN_ROWS - 1 || more.length < MIN_ROWS) return false;
+  if (beside.length < minRows - 1 || more.length < minRows) return false;
   if (isRunningText(left) && isRunningText(right)) return true;
 
   const isWordy = (rows: Row[]): boolean => shareOf(rows, ({ text }) => /\p{L}{4}/u.test(text)) >= 0.7;
@@ -42,21 +54,35 @@ function withoutMargins(run: Phrase[], height: number): Phrase[] {
   return bands.filter((band, index) => (index > 0 && index < bands.length - 1) || !isOneRow(band)).flat();
 }
 
-/** `phrases` run from top to bottom. Each phrase's left edge is tried as the side of a gutter. */
-function* splitsOf(phrases: Phrase[], lean: number): Generator<Split> {
-  const height = medianBy(phrases, (phrase) => phrase.height);
-  const starts = phrases.filter(({ words }) => words.length > 1).map(({ left, y }) => left - lean * y - height / 3);
-  for (const gutter of uniqBy(starts, (x) => Math.round((3 * x) / height))) {
-    const isLeft = ({ right, y }: Phrase): boolean => right - lean * y < gutter;
-    const crosses = (phrase: Phrase): boolean => !isLeft(phrase) && phrase.left - lean * phrase.y < gutter;
-    for (const run of splitWhere(phrases, (before, phrase) => crosses(before) || crosses(phrase))) {
-      if (run.length < 2 * MIN_ROWS - 1) continue;
-      const body = withoutMargins(run, height);
-      const [left, right] = partition(body, isLeft);
-      if (left.length === 0 || right.length === 0 || !areColumns(rowsOf(left), rowsOf(right))) continue;
-      const first = phrases.indexOf(body[0]);
-      yield [phrases.slice(0, first), left, right, phrases.slice(first + body.length)];
-    }
+/** A phrase and its close neighbours, if other text stands apart from them on both sides. */
+function enclosedAt(downwards: Phrase[], index: number, height: number): Phrase[] {
+  const phrase = downwards[index];
+  const level = downwards
+    .slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS)
+    .filter(({ y }) => Math.abs(y - phrase.y) < 0.6 * height)
+    .sort((a, b) => a.left - b.left);
+  const groups = splitWhere(level, (before, { left }) => left - before.right > height);
+  return groups.slice(1, -1).find((group) => group.includes(phrase)) ?? [];
+}
+
+/** `gutterAt` gives the gutter's place at each level. */
+function* splitsAlong({ phrases, enclosed, height }: Section, gutterAt: (y: number) => number): Generator<Split> {
+  const clearanceOf = ({ left, right, y }: Phrase): number => Math.max(gutterAt(y) - right, left - gutterAt(y));
+  // The columns flow around an inset, such as a caption, while anything else across the gutter ends them.
+  const crossing = enclosed.filter((group) => clearanceOf({ ...group[0], right: group[group.length - 1].right }) <= 0);
+  const inInset = new Set(crossing.flat());
+  const endsColumns = (phrase: Phrase): boolean => clearanceOf(phrase) <= 0 && !inInset.has(phrase);
+
+  for (const run of splitWhere(phrases, (before, phrase) => endsColumns(before) || endsColumns(phrase))) {
+    const body = withoutMargins(run, height);
+    const [insets, flowing] = partition(body, (phrase) => inInset.has(phrase));
+    const [left, right] = partition(flowing, (phrase) => phrase.right < gutterAt(phrase.y));
+    if (Math.min(left.length, right.length) <= 3 * insets.length) continue;
+
+    const width = Math.min(...left.map(clearanceOf)) + Math.min(...right.map(clearanceOf));
+    if (!areColumns(rowsOf(left), rowsOf(right), width > 1.2 * height ? MIN_ROWS : MIN_ROWS_BY_NARROW_GUTTER)) continue;
+    const first = phrases.indexOf(body[0]);
+    yield [phrases.slice(0, first), left, right, insets, phrases.slice(first + body.length)];
   }
 }
 
@@ -64,7 +90,13 @@ function* splitsOf(phrases: Phrase[], lean: number): Generator<Split> {
 export function blocksOf(phrases: Phrase[]): Row[][] {
   if (phrases.length === 0) return [];
   const downwards = [...phrases].sort((a, b) => a.y - b.y);
-  const splits = LEANS.flatMap((lean) => [...splitsOf(downwards, lean)]);
+  const height = medianBy(phrases, (phrase) => phrase.height);
+  const enclosed = downwards.map((_, index) => enclosedAt(downwards, index, height)).filter(({ length }) => length > 0);
+  const splits = LEANS.flatMap((lean) => {
+    const beforePhrases = phrases.map(({ left, y }) => left - lean * y - height / 3);
+    const gutters = uniqBy(beforePhrases, (x) => Math.round((4 * x) / height));
+    return gutters.flatMap((x) => [...splitsAlong({ phrases: downwards, enclosed, height }, (y) => x + lean * y)]);
+  });
   const tallest = maxBy(splits, ([, left, right]) => left.length + right.length);
   return tallest ? tallest.flatMap(blocksOf) : [rowsOf(phrases)];
 }

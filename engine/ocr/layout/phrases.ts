@@ -9,7 +9,7 @@ import type { ReadLine } from '../reading/readLines';
 import { splitWhere } from '../splitWhere';
 
 // In line heights. The detector sometimes runs a line across a gutter, or from one cell into the next.
-const WIDE_GAP = 1;
+const WIDE_GAP = 0.6;
 
 /** Words that stand close together on one line, placed on the levelled page. */
 export interface Phrase {
@@ -23,7 +23,7 @@ export interface Phrase {
 
 function wordOn(shape: LineShape, { text, start, end }: Reading, picture: Size): RecognizedWord {
   const corner = (along: number, side: number): Point => {
-    const { x, y } = pointOn(shape, along, (side * shape.height * 0.8) / 2);
+    const { x, y } = pointOn(shape, along, (side * shape.height) / 2);
     return { x: x / picture.width, y: y / picture.height };
   };
   return {

@@ -1,8 +1,9 @@
 import type { Sampler } from '../gray';
 import type { TextModels } from '../models';
 import { cutOut } from './cutOut';
-import { mainAngle, pointOn, rotated, turnBetween, typical, upended, type LineShape } from './lineShape';
+import { areaAround, covers, mainAngle, pointOn, turnBetween, typical, upended, type LineShape } from './lineShape';
 import { GRID, mapInTiles } from './mapInTiles';
+import { withBreaksMended } from './mendBreaks';
 import { traceLines } from './traceLines';
 
 const FIRST_LOOK_PIXELS = 700_000;
@@ -11,6 +12,8 @@ const MAX_ENLARGEMENT = 2;
 // In the detector's pixels: lines under the first height get lost or run together, and it does best near the second.
 const SMALL_LINE = 13;
 const CLEAR_LINE = 20;
+// Taller ones fall apart at the edge of a tile.
+const HUGE_LINE = 80;
 const MAX_SKEW = (5 * Math.PI) / 180;
 // In heights. A shorter line's own angle is less sure than the page's.
 const STEADY_LENGTH = 4;
@@ -29,18 +32,6 @@ async function look(sampler: Sampler, area: LineShape, scale: number, models: Te
   }));
 }
 
-function areaAround(lines: LineShape[], angle: number, margin: number): LineShape {
-  const corners = lines.flatMap((line) =>
-    [-0.5, 0.5].flatMap((x) =>
-      [-0.5, 0.5].map((y) => rotated(pointOn(line, x * line.length, y * line.height), -angle)),
-    ),
-  );
-  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
-  const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
-  const centre = rotated({ x: (left + right) / 2, y: (top + bottom) / 2 }, angle);
-  return { centre, angle, length: right - left + 2 * margin, height: bottom - top + 2 * margin, sag: 0 };
-}
-
 function facingOneWay(lines: LineShape[]): LineShape[] {
   const angle = mainAngle(lines);
   return lines.map((line) => {
@@ -50,9 +41,13 @@ function facingOneWay(lines: LineShape[]): LineShape[] {
   });
 }
 
+function tidied(lines: LineShape[]): LineShape[] {
+  return withBreaksMended(facingOneWay(lines));
+}
+
 /**
- * Every line of text, though perhaps all upside down. A first look takes in the whole picture. Where that shows turned
- * or small text, a second goes over the text alone, levelled and at a size that suits it.
+ * Every line of text, though perhaps all upside down. A first look takes in the whole picture. Where that shows turned,
+ * small or huge text, a second is taken at the angle and the size that suit it.
  */
 export async function findLines(sampler: Sampler, models: TextModels): Promise<LineShape[]> {
   const { width, height } = sampler.picture;
@@ -63,7 +58,12 @@ export async function findLines(sampler: Sampler, models: TextModels): Promise<L
 
   const angle = mainAngle(lines);
   const lineHeight = typical(lines, (line) => line.height);
-  if (Math.abs(angle) <= MAX_SKEW && lineHeight * scale >= SMALL_LINE) return facingOneWay(lines);
+  if (lineHeight * scale > HUGE_LINE) {
+    const large = await look(sampler, whole, (2 * CLEAR_LINE) / lineHeight, models);
+    const finePrint = lines.filter(({ centre }) => !large.some((line) => covers(line, centre)));
+    return tidied([...large, ...finePrint]);
+  }
+  if (Math.abs(angle) <= MAX_SKEW && lineHeight * scale >= SMALL_LINE) return tidied(lines);
 
   const area = areaAround(lines, angle, 4 * lineHeight);
   const affordable = Math.sqrt(CLOSE_LOOK_PIXELS / (area.length * area.height));
@@ -73,5 +73,5 @@ export async function findLines(sampler: Sampler, models: TextModels): Promise<L
     Math.min(Math.max(scale, CLEAR_LINE / lineHeight), MAX_ENLARGEMENT, affordable),
     models,
   );
-  return facingOneWay(closer.length > 0 ? closer : lines);
+  return tidied(closer.length > 0 ? closer : lines);
 }

@@ -9,17 +9,17 @@ import { pointOn, type LineShape } from './lineShape';
 const SEARCHED_HEIGHT = 1.6;
 const LEAST_HEIGHT = 0.5;
 // In heights of the ink: the paper that is kept above and below it, and added at both ends.
-const MARGIN = 0.17;
+const MARGIN = 0.26;
 const END_MARGIN = 0.2;
 const MAX_WIDTH = 8000;
-const STRETCH = 1;
 // The shares of a line's pixels that turn fully black and fully white.
-const BLACK_SHARE = 0.02;
-const WHITE_SHARE = 0.4;
-const GAMMA = 1;
+const BLACK_SHARE = 0.005;
+const WHITE_SHARE = 0.3;
+// Darkens faint strokes and decimal points.
+const GAMMA = 1.4;
 
-function straightened(sampler: Sampler, line: LineShape): Gray {
-  const width = clamp(Math.round((STRETCH * line.length * LINE_HEIGHT) / line.height), LINE_HEIGHT / 3, MAX_WIDTH);
+function straightened(sampler: Sampler, line: LineShape, stretch = 1): Gray {
+  const width = clamp(Math.round((stretch * line.length * LINE_HEIGHT) / line.height), LINE_HEIGHT / 3, MAX_WIDTH);
   return cutOut(sampler, line, { width, height: LINE_HEIGHT });
 }
 
@@ -82,8 +82,8 @@ function toneAt(counts: Uint32Array, share: number): number {
 }
 
 /** A line as the readers want it: straight, evenly lit, and black on white. */
-export function linePicture(sampler: Sampler, line: LineShape): Gray {
-  const picture = straightened(sampler, line);
+export function linePicture(sampler: Sampler, line: LineShape, stretch: number): Gray {
+  const picture = straightened(sampler, line, stretch);
   const { data, width } = picture;
   if (isLightOnDark(picture)) for (let at = 0; at < data.length; at++) data[at] = 255 - data[at];
 

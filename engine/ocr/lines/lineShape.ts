@@ -25,6 +25,11 @@ export function pointOn({ centre, angle, length, sag }: LineShape, along: number
   return { x: centre.x + x, y: centre.y + y };
 }
 
+export function covers({ centre, angle, length, height }: LineShape, point: Point): boolean {
+  const { x, y } = rotated({ x: point.x - centre.x, y: point.y - centre.y }, -angle);
+  return Math.abs(x) <= length / 2 && Math.abs(y) <= height / 2;
+}
+
 /** The same place, read from the other end. */
 export function upended(line: LineShape): LineShape {
   return { ...line, angle: line.angle + Math.PI, sag: -line.sag };
@@ -47,4 +52,17 @@ export function mainAngle(lines: LineShape[]): number {
   const total = (part: (angle: number) => number): number => sumBy(lines, (line) => line.length * part(2 * line.angle));
   const rough = Math.atan2(total(Math.sin), total(Math.cos)) / 2;
   return rough + typical(lines, ({ angle }) => turnBetween(rough, angle));
+}
+
+/** The box around some lines, turned by `angle`. */
+export function areaAround(lines: LineShape[], angle: number, margin: number): LineShape {
+  const corners = lines.flatMap((line) =>
+    [-0.5, 0.5].flatMap((x) =>
+      [-0.5, 0.5].map((y) => rotated(pointOn(line, x * line.length, y * line.height), -angle)),
+    ),
+  );
+  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
+  const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
+  const centre = rotated({ x: (left + right) / 2, y: (top + bottom) / 2 }, angle);
+  return { centre, angle, length: right - left + 2 * margin, height: bottom - top + 2 * margin, sag: 0 };
 }

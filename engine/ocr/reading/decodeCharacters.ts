@@ -2,6 +2,9 @@ import { maxBy, sumBy } from 'es-toolkit';
 
 import type { Reading } from '../models';
 
+// Paddle passes over spaces and decimal points too readily.
+const BLANK_WEIGHT = 0.4;
+
 /** A character, and the places among Paddle's scores that stand for it. The empty one means "nothing new here". */
 export interface CharacterClass {
   text: string;
@@ -29,7 +32,7 @@ export function decodeCharacters(
   for (let step = 0; step < steps; step++) {
     const offset = (step * scores.length) / steps;
     const scoreOf = ({ indexes }: CharacterClass): number => sumBy(indexes, (index) => scores[offset + index]);
-    const best = maxBy(classes, scoreOf)!;
+    const best = maxBy(classes, (each) => scoreOf(each) * (each.text ? 1 : BLANK_WEIGHT))!;
     const end = ((step + 1) * width) / steps;
     const last = runs[runs.length - 1];
     if (last?.text === best.text) Object.assign(last, { end, confidence: Math.max(last.confidence, scoreOf(best)) });

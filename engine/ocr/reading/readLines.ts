@@ -1,10 +1,12 @@
 import { partition, sumBy } from 'es-toolkit';
 import pMap from 'p-map';
 
-import type { Gray, Sampler } from '../gray';
-import { fittedToInk, linePicture } from '../lines/linePicture';
+import type { Sampler } from '../gray';
 import { mainAngle, turnBetween, upended, type LineShape } from '../lines/lineShape';
-import type { Reading, TextModels, WordReading } from '../models';
+import { confidenceOf, type Reading, type TextModels } from '../models';
+import { withBullet } from './bullets';
+import { firstReading, type FirstReading } from './firstReading';
+import { withLookalikesMended } from './lookalikes';
 import { withSecondOpinion } from './secondOpinion';
 
 // Enough to keep the workers of both readers busy, while few lines' pictures are held at once.
@@ -15,6 +17,8 @@ const UPRIGHT_ADVANTAGE = 0.08;
 // Fur, leaves and logos read as a few unsure characters, so a short line must be surer than a long one.
 const SHORT_LINE = { characters: 3, confidence: 0.7 };
 const MIN_CONFIDENCE = 0.45;
+// Of the height of a line's picture. The rest is margin.
+const TYPE_SHARE = 0.78;
 
 /** Its words start and end at distances along the line from its centre. */
 export interface ReadLine {
@@ -22,18 +26,7 @@ export interface ReadLine {
   words: Reading[];
 }
 
-interface Attempt {
-  shape: LineShape;
-  picture: Gray;
-  words: WordReading[];
-}
-
-function confidenceOf(words: Reading[]): number {
-  const characters = sumBy(words, ({ text }) => text.length);
-  return sumBy(words, ({ text, confidence }) => text.length * confidence) / Math.max(1, characters);
-}
-
-function isText({ words }: ReadLine): boolean {
+function isText(words: Reading[]): boolean {
   const characters = sumBy(words, ({ text }) => text.match(/[\p{L}\p{N}]/gu)?.length ?? 0);
   const needed = characters > SHORT_LINE.characters ? MIN_CONFIDENCE : SHORT_LINE.confidence;
   return characters > 0 && confidenceOf(words) >= needed;
@@ -48,23 +41,31 @@ export async function readLines(
 ): Promise<ReadLine[]> {
   let done = 0;
 
-  async function attempt(found: LineShape, upend: boolean): Promise<Attempt> {
-    const shape = fittedToInk(sampler, upend ? upended(found) : found);
-    const picture = linePicture(sampler, shape);
-    return { shape, picture, words: await models.readWords(picture) };
-  }
+  const attempt = (shape: LineShape, upend: boolean): Promise<FirstReading> =>
+    firstReading(sampler, upend ? upended(shape) : shape, models);
 
-  async function finish({ shape, picture, words }: Attempt): Promise<ReadLine> {
+  async function finish({ shape, picture, words }: FirstReading): Promise<ReadLine> {
     const settled = await withSecondOpinion(picture, words, models);
     const along = (column: number): number => (column / picture.width - 0.5) * shape.length;
     onProgress(++done / shapes.length);
-    return { shape, words: settled.map((word) => ({ ...word, start: along(word.start), end: along(word.end) })) };
+    const placed = settled.map(({ text, start, end, confidence }) => ({
+      text: withLookalikesMended(text),
+      start: along(start),
+      end: along(end),
+      confidence,
+    }));
+    return {
+      shape: { ...shape, height: shape.height * TYPE_SHARE },
+      words: isText(placed) ? withBullet(sampler, shape, placed) : [],
+    };
   }
 
   /** Lines that run the same way are the same way up, so the longest few decide for all. */
   async function readAlike(alike: LineShape[]): Promise<ReadLine[]> {
     const longestFirst = [...alike].sort((a, b) => b.length / b.height - a.length / a.height);
-    const trySample = async (upend: boolean): Promise<{ upend: boolean; attempts: Attempt[]; confidence: number }> => {
+    const trySample = async (
+      upend: boolean,
+    ): Promise<{ upend: boolean; attempts: FirstReading[]; confidence: number }> => {
       const attempts = await pMap(longestFirst.slice(0, SAMPLE_LINES), (shape) => attempt(shape, upend));
       return { upend, attempts, confidence: confidenceOf(attempts.flatMap(({ words }) => words)) };
     };
@@ -79,5 +80,5 @@ export async function readLines(
   const angle = mainAngle(shapes);
   const [level, crosswise] = partition(shapes, (shape) => Math.abs(turnBetween(angle, shape.angle)) < Math.PI / 4);
   const upwards = crosswise.map((shape) => (Math.sin(shape.angle - angle) > 0 ? upended(shape) : shape));
-  return (await Promise.all([level, upwards].map(readAlike))).flat().filter(isText);
+  return (await Promise.all([level, upwards].map(readAlike))).flat().filter(({ words }) => words.length > 0);
 }
