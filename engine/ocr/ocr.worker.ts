@@ -1,6 +1,7 @@
 import { Semaphore } from 'es-toolkit';
 
 import type { OcrLanguage } from '@/constants/ocrLanguages';
+import { OCR_WORKERS } from '@/constants/ocrWorkers';
 import { openPicture } from '@/engine/image/openPicture';
 import { drawnStrips } from '@/engine/image/strips';
 import type { RequestOf } from '@/engine/protocol';
@@ -14,23 +15,26 @@ import { recognize } from './recognize';
 // Small print on a whole page is sharp at this size.
 const MAX_PIXELS = 16e6;
 const PDF_DPI = 250;
-// Each holds over 100 MB.
-const PADDLE_WORKERS = 2;
+
+/** A pool starts a worker for each call at once, so holding calls back is what keeps it small. */
+function atMost(count: number): <T>(call: () => Promise<T>) => Promise<T> {
+  const turns = new Semaphore(count);
+  return async (call) => {
+    await turns.acquire();
+    return call().finally(() => turns.release());
+  };
+}
 
 function modelsFor(language: OcrLanguage, context: TaskContext): TextModels {
   const paddle = context.delegate<typeof import('./paddle.worker')>();
   const tesseract = context.delegate<typeof import('./tesseract.worker')>();
-  const paddleWorkers = new Semaphore(PADDLE_WORKERS);
-  const inTurn = <T>(work: () => Promise<T>): Promise<T> =>
-    paddleWorkers
-      .acquire()
-      .then(work)
-      .finally(() => paddleWorkers.release());
+  const askPaddle = atMost(OCR_WORKERS.paddle);
+  const askTesseract = atMost(OCR_WORKERS.tesseract);
   return {
-    mapText: (picture) => inTurn(() => paddle.mapText(picture)),
-    readCharacters: (line) => inTurn(() => paddle.readCharacters(line)),
-    readWords: (line) => tesseract.readWords({ line, language }),
-    isWord: (text) => tesseract.isWord({ text, language }),
+    mapText: (picture) => askPaddle(() => paddle.mapText(picture)),
+    readCharacters: (line) => askPaddle(() => paddle.readCharacters(line)),
+    readWords: (line) => askTesseract(() => tesseract.readWords({ line, language })),
+    isWord: (text) => askTesseract(() => tesseract.isWord({ text, language })),
   };
 }
 

@@ -11,6 +11,8 @@ const LEAST_HEIGHT = 0.5;
 // In heights of the ink: the paper that is kept above and below it, and added at both ends.
 const MARGIN = 0.26;
 const END_MARGIN = 0.2;
+// A row with less than this share of the busiest row's strokes holds no ink.
+const QUIET_SHARE = 0.015;
 const MAX_WIDTH = 8000;
 // The shares of a line's pixels that turn fully black and fully white.
 const BLACK_SHARE = 0.005;
@@ -36,7 +38,7 @@ function strokesByRow({ data, width, height }: Gray): number[] {
 function inkReach(strokes: number[], peak: number): number {
   const least = Math.round((strokes.length * LEAST_HEIGHT) / SEARCHED_HEIGHT);
   const quietest = Math.min(...strokes.slice(least));
-  return strokes.findIndex((value, row) => row >= least && value <= quietest + 0.015 * (peak - quietest));
+  return strokes.findIndex((value, row) => row >= least && value <= quietest + QUIET_SHARE * (peak - quietest));
 }
 
 /** The detector's outline is rough: it cuts accents off, or takes in the next line. This one follows the ink. */

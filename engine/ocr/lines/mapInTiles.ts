@@ -4,8 +4,8 @@ import type { TextModels } from '../models';
 /** The detector takes sides that are multiples of this. */
 export const GRID = 32;
 // Its memory grows by about 200 bytes a pixel, and is never given back.
-const TILE_PIXELS = 420_000;
-const TILE_WIDTH = 1280;
+const TILE_PIXELS = 200_000;
+const TILE_WIDTH = 832;
 
 /** A tile's own stretch of one side, and the wider one that the detector sees. */
 interface Span {

@@ -57,6 +57,7 @@ export function rivalsOf(words: WordReading[], characters: Reading[]): Contest[]
     }));
   });
   const placed = rivals.map((rival) => ({ rival, plain: plain(rival.text), x: (rival.start + rival.end) / 2 }));
+  // Distance counts too, so that a letter pairs with the same letter nearby and not with one in another word.
   const pairs = align(
     letters,
     placed,
