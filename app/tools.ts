@@ -3,6 +3,7 @@ import { editPdf } from '@/features/editPdf';
 import { imageToPdf } from '@/features/imageToPdf';
 import type { Tool } from '@/features/job';
 import { mergePdf } from '@/features/mergePdf';
+import { ocr } from '@/features/ocr';
 import { passportPhoto } from '@/features/passportPhoto';
 import { pdfToJpg } from '@/features/pdfToJpg';
 import { protectPdf } from '@/features/protectPdf';
@@ -18,6 +19,7 @@ export const TOOLS: Tool[] = [
   mergePdf,
   editPdf,
   pdfToJpg,
+  ocr,
   resizePdf,
   protectPdf,
   unlockPdf,
