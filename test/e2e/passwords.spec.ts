@@ -107,6 +107,14 @@ for (const cipher of Object.keys(CIPHERS)) {
   });
 }
 
+test('a key length that the input left unsaid is stated rightly', async ({ runJob, file }) => {
+  const bytes = await protectedPdf(await numberedPdf('Deed', 1));
+  bytes.write('/Unused 128', bytes.indexOf('/Length 128 /O'));
+  const input = file('deed.pdf', bytes);
+  const { outputs } = await runJob({ tool: 'mergePdf', inputs: [input, input], passwords: ['secret', 'secret'] });
+  expect(readFileSync(outputs[0], 'latin1')).toContain('/Standard/Length 128');
+});
+
 test('restrictions are not lifted without a password that the file has', async ({ runJob, file }) => {
   const inputs = [file('deed.pdf', await protectedPdf(await numberedPdf('Deed', 1), { user: '' }))];
   for (const tool of ['unlockPdf', 'protectPdf']) {

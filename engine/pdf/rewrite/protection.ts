@@ -1,6 +1,6 @@
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { uniq } from 'es-toolkit';
-import { PDFContext, PDFDict, PDFName, typedArrayFor, type PDFObject, type PDFRef } from 'pdf-lib';
+import { PDFContext, PDFDict, PDFName, PDFNumber, typedArrayFor, type PDFObject, type PDFRef } from 'pdf-lib';
 
 import type { Assets } from '@/engine/worker/task';
 import { failure } from '@/utils/errors';
@@ -41,18 +41,16 @@ function protectionOf(model: Uint8Array, spelling: string, qpdf: Qpdf): Protecti
   const stored = trailers[0].get(PDFName.of('Encrypt')) as PDFRef | undefined;
   if (!stored) return null;
   const loader = new ObjectLoader(PDFContext.create(), model, locations, unpack);
-  const dictionary = loader.refer(stored.objectNumber, 0);
+  const ref = loader.refer(stored.objectNumber, 0);
   loader.loadAll();
+  const dictionary = loader.context.lookup(ref, PDFDict);
 
   const report = qpdf([HEX_PASSWORDS, `--password=${spelling}`, ...SHOW_KEY, 'model'], { model });
   if (!report) throw failure('unreadable', 'The protection could not be copied');
   const { key, method } = JSON.parse(new TextDecoder().decode(report)).encrypt.parameters;
-  return {
-    dictionary: loader.context.lookup(dictionary, PDFDict),
-    permanentId: itemsAt(trailers[0], 'ID')[0],
-    method,
-    key: hexToBytes(key),
-  };
+  // Where the input left the key's length out, qpdf writes 0, which some readers refuse.
+  dictionary.set(PDFName.Length, PDFNumber.of(key.length * 4));
+  return { dictionary, permanentId: itemsAt(trailers[0], 'ID')[0], method, key: hexToBytes(key) };
 }
 
 /** AES-256, revision 6. qpdf draws the key from `crypto.getRandomValues`. */
