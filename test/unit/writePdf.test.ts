@@ -57,14 +57,16 @@ test.each([
   expect(pdf.getPageCount()).toBe(1);
 });
 
-test('a signature is removed, and its field stays', async () => {
+test('a signature is removed, and its look stays as a stamp', async () => {
   const { pdf } = await rewritten({
     ...onePage('A'),
     1: '<</Type/Catalog/Pages 2 0 R/Perms<</DocMDP 7 0 R>>/AcroForm<</SigFlags 3/Fields[6 0 R]>>>>',
-    6: '<</FT/Sig/T(signer)/V 7 0 R>>',
+    6: '<</FT/Sig/T(signer)/V 7 0 R/Subtype/Widget/AP<</N 4 0 R>>>>',
     7: '<</Type/Sig/ByteRange[0 1 2 3]/Contents<00>>>',
   });
-  expect(dictsAt(dictAt(pdf.catalog, 'AcroForm'), 'Fields').map((field) => field.keys().join())).toEqual(['/FT,/T']);
+  const [field] = dictsAt(dictAt(pdf.catalog, 'AcroForm'), 'Fields');
+  expect(valueAt(field, 'V')).toBeUndefined();
+  expect(valueAt(field, 'Subtype')).toBe(PDFName.of('Stamp'));
   expect(valueAt(pdf.catalog, 'Perms')).toBeUndefined();
 });
 
