@@ -58,6 +58,12 @@ test.each([
   expect(errorIn(scene)).toBeLessThan(6);
 });
 
+test('a folded letter keeps the corner that its bent side leads to', () => {
+  const flap = (u, v) => (v > 0.55 && v < 1 && u < 0.5 && u > 0.2 * (0.55 - v) ? PAPER : null);
+  const { x, y } = findCorners(photograph({ ...SMALL, desk: beside(flap) }))[3];
+  expect(onSheet(x, y)[0]).toBeLessThan(-0.04);
+});
+
 test('a ruled page that runs out of the photo is not cut at a ruled line', () => {
   const ruled = (u) => ((u * 16) % 1 < 0.15 ? [120, 130, 170] : PAPER);
   const corners = findCorners(

@@ -6,7 +6,7 @@ import { perspectiveOf, project, quadArea } from '@/utils/quad';
 import { indexAt, quantileBy, ramp } from '../plane';
 import { trueShape } from '../proportions';
 import type { Edges } from './edges';
-import { lineThrough } from './lines';
+import { between, lineThrough } from './lines';
 import type { Outline } from './outlines';
 import type { Scene } from './scene';
 import { supportAt } from './support';
@@ -65,7 +65,7 @@ export function evidenceFor({ corners, onBorder }: Outline, scene: Scene, edges:
   const sideFrom = (from: Point, to: Point): SideEvidence => {
     const line = lineThrough(from, to);
     const length = distance(from, to);
-    const at = (share: number): Point => ({ x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) });
+    const at = (share: number): Point => between(from, to, share);
     const support = ({ x, y }: Point): number => supportAt(edges, line, x, y);
     const stations = ALONG.map(at);
     const supports = stations.map(support);

@@ -3,6 +3,7 @@ import { clamp, maxBy } from 'es-toolkit';
 import type { Pixels } from '@/engine/image/warp';
 import { isConvex, mapQuad, rescaledQuad, uprightQuad, type Quad } from '@/utils/quad';
 
+import { followBends } from './bends';
 import { cutAtBinding } from './binding';
 import { findEdges, type Edges } from './edges';
 import { evidenceFor, type Evidence } from './evidence';
@@ -31,8 +32,8 @@ function candidatesIn(scene: Scene, edges: Edges): Candidate[] {
   });
 }
 
-function bestOutline(scene: Scene): Candidate | undefined {
-  const candidates = candidatesIn(scene, findEdges(scene));
+function bestOutline(scene: Scene, edges: Edges): Candidate | undefined {
+  const candidates = candidatesIn(scene, edges);
   if (!candidates.some(({ rating }) => rating > CLEAR_RATING)) {
     // White paper on a white desk shows only as a thin line of shadow, which was erased along with the writing.
     for (const thin of candidatesIn(scene, findEdges({ ...scene, light: scene.marked }))) {
@@ -48,11 +49,12 @@ function bestOutline(scene: Scene): Candidate | undefined {
 export function findCorners(photo: Pixels): Quad | null {
   if (Math.min(photo.width, photo.height) < NARROWEST_PHOTO) return null;
   const scene = sceneOf(photo);
-  const best = bestOutline(scene);
+  const edges = findEdges(scene);
+  const best = bestOutline(scene, edges);
   if (!best || best.rating < LEAST_RATING || liesOnLargerPage(best.corners, best.evidence, scene)) return null;
 
-  const leaf =
-    best.evidence.sides.length === 3 ? cutAtBinding(best.corners, best.onBorder.indexOf(true), scene) : best.corners;
+  const sheet = followBends(best.corners, edges);
+  const leaf = best.evidence.borders.length === 1 ? cutAtBinding(sheet, best.onBorder.indexOf(true), scene) : sheet;
   const corners = mapQuad(refineCorners(photo, rescaledQuad(leaf, scene, photo), 3 * scene.scale), ({ x, y }) => ({
     x: clamp(x, 0, photo.width),
     y: clamp(y, 0, photo.height),

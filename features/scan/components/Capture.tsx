@@ -75,7 +75,8 @@ export function Capture({ replacedId, onReview, onGallery, onBroken }: Props): R
   };
 
   useLooks(camera, { active: canShoot, portrait }, (corners, geometry) => {
-    const next = tracked(geometry.rotation === frame?.rotation ? tracking : NOT_TRACKING, corners);
+    const phoneTurned = frame && frame.rotation !== geometry.rotation;
+    const next = tracked(phoneTurned ? NOT_TRACKING : tracking, corners);
     setFrame(geometry);
     setTracking(next);
     if (options.autoCapture && isReadyToCapture(next)) void shoot();

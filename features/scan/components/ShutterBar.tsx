@@ -13,10 +13,10 @@ import { PageThumbnail } from './PageThumbnail';
 function SideButton({ text, children, ...props }: TouchableProps & { text: string }): ReactNode {
   return (
     <Touchable aria-label={text} {...props} style={styles.sideButton}>
-      {children}
       <Text variant="tag" maxFontSizeMultiplier={1.3} style={styles.text}>
         {text}
       </Text>
+      {children}
     </Touchable>
   );
 }
@@ -67,7 +67,7 @@ export function ShutterBar({ shutterOnly, canShoot, shooting, onShoot, onGallery
 const styles = StyleSheet.create({
   bar: { ...COLUMN, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.md },
   side: { flex: 1, alignItems: 'center' },
-  sideButton: { alignItems: 'center', gap: SPACE.xs },
+  sideButton: { flexDirection: 'column-reverse', alignItems: 'center', gap: SPACE.xs },
   text: { color: FIXED.white },
   tile: { width: 52, height: 52 },
   gallery: {

@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
+import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,7 +12,7 @@ import { Button } from '@/components/Button';
 import { Choice, type Option } from '@/components/Choice';
 import { Dialog } from '@/components/Dialog';
 import { Text } from '@/components/Text';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import type { ScanFilter } from '@/engine/protocol/scan';
 import { ToolLayout, useJob } from '@/features/job';
 import { isReady, type JobInput } from '@/services/job/inputs';
@@ -69,22 +70,17 @@ export function PagesScreen({ shown, onShow, onOpen }: Props): ReactNode {
   return (
     <ToolLayout
       title={`Page ${index + 1} of ${inputs.length}`}
-      line={editable && !corners ? 'No edges found, so the whole photo is kept' : 'This is how it will be saved'}
+      line={editable && !corners ? 'No edges found: whole photo kept' : 'Check each page, then finish'}
       action="Finish"
       onAction={() => onOpen('save')}
       footer={<ActionBar actions={actions} />}
     >
       <View style={styles.page}>
         <PageView key={shown.id} input={shown} label={`Page ${index + 1}`} />
-        {filtersDiffer && (
-          <Button
-            look="secondary"
-            label="Apply filter to all"
-            onPress={() => filterAll(filter)}
-            style={styles.applyAll}
-          />
-        )}
       </View>
+      {filtersDiffer && (
+        <Button look="secondary" icon={Layers} label="Apply filter to all" onPress={() => filterAll(filter)} />
+      )}
       <Choice
         hideLabel
         label="Filter"
@@ -106,6 +102,5 @@ export function PagesScreen({ shown, onShow, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, minHeight: 200, borderRadius: RADIUS.card, overflow: 'hidden' },
-  applyAll: { position: 'absolute', left: SPACE.sm, bottom: SPACE.sm },
+  page: { flexGrow: 1, minHeight: 170, borderRadius: RADIUS.card, overflow: 'hidden' },
 });
