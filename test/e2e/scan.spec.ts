@@ -26,7 +26,7 @@ test.beforeAll(async () => {
 
 const shownPage = (app, number) => app.page.getByRole('img', { name: `Page ${number}` });
 
-test('the outline follows a tilted page, and the captured pages are saved straight', async ({ app, page }) => {
+test('with no network, the outline follows a tilted page and its pages are saved straight', async ({ app, page }) => {
   await app.tap('Scan');
   const outline = page.getByRole('img', { name: 'Outline of the page' });
   await expect(outline).toBeVisible();

@@ -28,7 +28,7 @@ function slid(edges: Edges, corner: Point, straight: Point, bent: Point): Point 
   return fit(best) > fit(corner) + CLEAR_GAIN && supportAlong(edges, corner, best) > 2 * CLEAR_GAIN ? best : corner;
 }
 
-/** A sheet that was folded has bent sides, and a line along one half of such a side cuts into the other half's writing. */
+/** A folded sheet has bent sides, and a line along one half of a side cuts into the other half's writing. */
 export function followBends(corners: Quad, edges: Edges): Quad {
   return mapQuad(corners, (corner, index) => {
     const [before, after] = [corners[(index + 3) % 4], corners[(index + 1) % 4]];

@@ -47,7 +47,7 @@ function standsAlone(seam: Seam, valleys: number[][]): boolean {
   return others.every((other) => depthOf(other, valleys) < limit);
 }
 
-/** An open book's outline takes in what shows of the facing page. This moves `side` in to the binding, if there is one. */
+/** An open book's outline takes in what shows of the facing page. This moves `side` in to any binding. */
 export function cutAtBinding(outline: Quad, side: number, scene: Scene): Quad {
   const corners = turnedQuad(outline, ((3 - side) * 90) as Rotation);
   const perspective = perspectiveOf(corners);

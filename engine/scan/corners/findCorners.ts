@@ -38,8 +38,8 @@ function bestOutline(scene: Scene, edges: Edges): Candidate | undefined {
     // White paper on a white desk shows only as a thin line of shadow, which was erased along with the writing.
     for (const thin of candidatesIn(scene, findEdges({ ...scene, light: scene.marked }))) {
       const { sides, plainness, light } = thin.evidence;
-      if (sides.length === 4 && plainness > 0.8 && light > 0.65)
-        candidates.push({ ...thin, rating: thin.rating - THIN_LINE_DOUBT });
+      const isWholeSheet = sides.length === 4 && plainness > 0.8 && light > 0.65;
+      if (isWholeSheet) candidates.push({ ...thin, rating: thin.rating - THIN_LINE_DOUBT });
     }
   }
   return maxBy(candidates, ({ rating }) => rating);

@@ -102,7 +102,7 @@ export function findOutlines(edges: Edges, lines: Line[]): Outline[] {
           if (c.onto < first || !d) continue;
           const support = stretch(a, b) + stretch(b, c) + stretch(c, d) + stretch(d, a);
           if (support <= 0) continue;
-          // Between a total, under which floorboards would crowd out a card, and a mean, under which any small box would win.
+          // By the total, floorboards would crowd out a card; by the mean, any small box would win.
           const score = support / Math.sqrt(sumBy([a, b, c, d], (turn) => turn.leftAt - turn.enteredAt));
           if (score <= bar) continue;
           const corners: Quad = [a.corner, b.corner, c.corner, d.corner];

@@ -19,7 +19,7 @@ export function isCredible({ sides, area, offCentre, skew, plainness, light, wri
   return standsOut && plainness > 0.65 && light > 0.5 && writing > 0.02;
 }
 
-/** Higher for the outline that is likelier to be the page. Four perfect sides earn 1, and the rest settles close calls. */
+/** How likely an outline is to be the page. Its edges count most, and the rest settles close calls. */
 export function rate({ sides, borders, area, offCentre, skew, plainness, light, writing }: Evidence): number {
   const supports = sides.map(supportOf);
   const perSide = (of: (side: SideEvidence) => number): number => sumBy(sides, of) / 4;

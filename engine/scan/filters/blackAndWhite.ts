@@ -37,7 +37,7 @@ function noiseOf(lumas: Uint8Array): number {
   return quantileBy(range(0, lumas.length, 997), 0.5, (at) => Math.abs(lumas[at] - lumas[Math.max(0, at - BLOCK)]));
 }
 
-/** For each block, the level below which a pixel is ink. It follows the nearest stroke, so pencil and print both keep their width. */
+/** The level below which a pixel is ink. It follows the nearest stroke, so pencil and print both keep their width. */
 function thresholdsOf(lumas: Uint8Array, size: Size, { ground, paper }: Lighting): Plane {
   const blocks = darkestByBlock(lumas, size);
   const darkest = filtered(blocks, 'min', 1);

@@ -67,6 +67,7 @@ export function ShutterBar({ shutterOnly, canShoot, shooting, onShoot, onGallery
 const styles = StyleSheet.create({
   bar: { ...COLUMN, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.md },
   side: { flex: 1, alignItems: 'center' },
+  // The text comes first, so that it is read in the order of the button's label.
   sideButton: { flexDirection: 'column-reverse', alignItems: 'center', gap: SPACE.xs },
   text: { color: FIXED.white },
   tile: { width: 52, height: 52 },

@@ -13,8 +13,8 @@ const PICTURE_SIZES = Platform.select({
   ios: { looking: '640x480', shooting: 'Photo' },
   default: { looking: '3264x2448', shooting: '3264x2448' },
 });
-// No event says that a new size has taken effect, and that focus and exposure have caught up.
-const SIZE_CHANGE_MS = 700;
+// No event says that a new size or the torch has taken effect, and that focus and exposure have caught up.
+const SETTLE_MS = 700;
 // Android never answers a request that its camera closed on.
 const ANSWER_MS = 10_000;
 
@@ -67,6 +67,7 @@ export class ScanCamera {
     return this.inTurn(async () => {
       await this.changeSize(PICTURE_SIZES.shooting);
       this.store.setState({ enableTorch });
+      await delay(SETTLE_MS);
       await this.rest();
     });
   }
@@ -78,7 +79,7 @@ export class ScanCamera {
   private async changeSize(pictureSize: string): Promise<void> {
     if (pictureSize === this.store.getState().pictureSize) return;
     this.store.setState({ pictureSize });
-    await delay(SIZE_CHANGE_MS);
+    await delay(SETTLE_MS);
   }
 
   /** The camera stops while the app is away, and expo-camera doesn't check that before it asks for a photo. */

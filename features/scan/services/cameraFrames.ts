@@ -48,6 +48,7 @@ async function shrunk(still: PictureRef, storage: Storage): Promise<string> {
 /** expo-camera has no frame callback, so a frame is a silent still, shrunk. */
 export async function takeFrame(camera: CameraView, posture: Posture, storage: Storage): Promise<Frame> {
   if (Platform.OS === 'web') {
+    // A browser's still is already small, and its preview is mirrored unless the camera faces away.
     const { uri, width, height, exif } = await camera.takePictureAsync({ imageType: 'jpg', quality: FRAME_QUALITY });
     const mirrored = exif.facingMode !== 'environment';
     return { base64: uri.split(',')[1], geometry: { width, height, rotation: 0, mirrored } };
