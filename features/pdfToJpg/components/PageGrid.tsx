@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PageCheckbox, pageColumns, TILE_MARGIN } from '@/components/PageCheckbox';
 import { COLUMN, SPACE } from '@/constants/theme';
 import { useJob } from '@/features/job';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -10,10 +11,7 @@ import type { PdfInput } from '@/services/job/inputs';
 import { hasEnded } from '@/services/job/Job';
 
 import type { PageSelection } from '../hooks/usePageSelection';
-import { PageTile, TILE_MARGIN } from './PageTile';
-
-const MIN_COLUMNS = 3;
-const TILE_WIDTH = 130;
+import { PageThumbnail } from './PageThumbnail';
 
 interface Props {
   pdf: PdfInput;
@@ -34,13 +32,15 @@ export function PageGrid({ pdf, selection: { everyPage, selected, toggle }, chil
         data={everyPage}
         extraData={selected}
         keyExtractor={String}
-        numColumns={Math.max(MIN_COLUMNS, Math.floor((size?.width ?? 0) / TILE_WIDTH))}
+        numColumns={pageColumns(size?.width ?? 0)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<View style={styles.header}>{children}</View>}
         renderItem={({ item: page }) => (
-          <PageTile pdf={pdf} page={page} selected={selected.has(page)} onPress={() => toggle(page)} />
+          <PageCheckbox page={page} selected={selected.has(page)} onPress={() => toggle(page)}>
+            <PageThumbnail pdf={pdf} page={page} />
+          </PageCheckbox>
         )}
       />
     </View>
