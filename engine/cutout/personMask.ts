@@ -1,4 +1,4 @@
-import { pixelsOf, resized } from '@/engine/image/canvas';
+import { pixelsOf, resized, type Picture } from '@/engine/image/canvas';
 import { interleavedInput } from '@/engine/models/modelInput';
 import { tfliteModel, type TfliteModel } from '@/engine/models/tflite';
 import type { Assets } from '@/engine/worker/task';
@@ -12,7 +12,7 @@ export function loadPersonModel(assets: Assets): Promise<TfliteModel> {
 }
 
 /** The people in an upright picture, in a few hundredths of a second. It is best when they fill much of the frame. */
-export async function personMask(picture: ImageBitmap | OffscreenCanvas, assets: Assets): Promise<Mask> {
+export async function personMask(picture: Picture, assets: Assets): Promise<Mask> {
   const model = await loadPersonModel(assets);
   const [data] = await model(interleavedInput(pixelsOf(resized(picture, PERSON_SIZE, 'white'))));
   return { ...PERSON_SIZE, data };

@@ -1,4 +1,4 @@
-import { pixelsOf, resized } from '@/engine/image/canvas';
+import { pixelsOf, resized, type Picture } from '@/engine/image/canvas';
 import { imageNetInput } from '@/engine/models/modelInput';
 import { onnxModel, type OnnxModel } from '@/engine/models/onnx';
 import type { Assets } from '@/engine/worker/task';
@@ -12,7 +12,7 @@ export function loadSalientModel(assets: Assets): Promise<OnnxModel> {
 }
 
 /** Whatever stands out in the picture, by one pass of U²-Netp: a couple of seconds, and a heap of over 200 MB. */
-export async function salientMask(picture: ImageBitmap | OffscreenCanvas, assets: Assets): Promise<Mask> {
+export async function salientMask(picture: Picture, assets: Assets): Promise<Mask> {
   const model = await loadSalientModel(assets);
   const input = imageNetInput(pixelsOf(resized(picture, SALIENT_SIZE, 'white')));
   const { data } = await model(input, [1, 3, SALIENT_SIZE.height, SALIENT_SIZE.width]);

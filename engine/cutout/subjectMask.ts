@@ -14,8 +14,9 @@ interface Model {
 export type Models = Record<'salient' | 'person', Model>;
 
 const SURE = 0.9;
-/** Shares of the picture. On a wall or a lawn, the models are sure of less than the first. */
+/** On a wall or a lawn, a model is sure of a smaller share of the picture than this. */
 const SMALLEST_SUBJECT = 0.005;
+/** In a smaller share of the picture, a subject gets too few cells for a good outline. */
 const SMALL_FRAME = 0.15;
 /** The share of a mask that may be haze before the mask is doubted. */
 const MOST_HAZE = 0.15;
@@ -38,6 +39,10 @@ function isClear(mask: Mask): boolean {
   return holdsSubject(mask) && meanOf(haze, Number) <= MOST_HAZE * meanOf(mask, (value) => value > 1 - SURE);
 }
 
+function isOverlooked(salient: number, person: number): boolean {
+  return person > 0.75 && person - salient > 0.3;
+}
+
 /** What U²-Netp sees beyond the person: something held, or a piece of the room. */
 function isExtra(salient: number, person: number): boolean {
   return salient > SURE && person < 0.5;
@@ -47,7 +52,7 @@ function isExtra(salient: number, person: number): boolean {
 function joined(salient: Mask, person: Mask): Mask {
   const lost = patches(person, (value, cell) => {
     const other = salient.data[cell];
-    return (value > 0.75 && value - other > 0.3) || isExtra(other, value);
+    return isOverlooked(other, value) || isExtra(other, value);
   });
   const nearLost = blurredMask(lost, Math.round(lost.width / 32)).data;
   return mappedMask(salient, (value, cell) =>
@@ -87,6 +92,8 @@ function withCloserLook(whole: Mask, closer: Mask, part: Rect): Mask {
 /** A rough mask of the picture's subject, or null if it has none. The slow model runs twice only if it is in doubt. */
 export async function subjectMask(models: Models): Promise<Mask | null> {
   const salient = await models.salient.look();
+  if (!holdsSubject(salient)) return null;
+
   const [first, second] = [await models.person.look(), await models.person.lookAgain(WHOLE)];
   const person = resizedMask(
     mappedMask(first, (value, cell) => (value + second.data[cell]) / 2),
@@ -98,7 +105,6 @@ export async function subjectMask(models: Models): Promise<Mask | null> {
   if (isClear(person) && shared > meanOf(salient, Number) / 2) {
     return withoutSpecks(joined(await withConfirmedExtras(salient, person, models.salient), person));
   }
-  if (!holdsSubject(salient)) return null;
 
   const frame = frameAround(boundsOf(salient, (cell) => salient.data[cell] > 0.2)!);
   if (isClear(salient) && frame.w * frame.h > SMALL_FRAME) return withoutSpecks(salient);
