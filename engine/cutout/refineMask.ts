@@ -7,14 +7,15 @@ const ROUGH_SIDE = 340;
 interface Pass {
   /** How far the outline may be off, as a share of the picture's longer side. */
   doubt: number;
-  pull: number;
+  /** How far a correction spreads through flat colour, as such a share too. */
+  spread: number;
   /** Results this near to clear or to solid become so. */
   snap: number;
 }
 
 /** The first pass settles the patches that the models left hazy, and the second finds the hairs. */
-const ROUGH: Pass = { doubt: 0.005, pull: 0.02, snap: 0.35 };
-const FINE: Pass = { doubt: 0.006, pull: 0.006, snap: 0.1 };
+const ROUGH: Pass = { doubt: 0.005, spread: 0.015, snap: 0.35 };
+const FINE: Pass = { doubt: 0.006, spread: 0.011, snap: 0.1 };
 
 function snapped(mask: Mask, snap: number): Mask {
   return mappedMask(mask, (value) => unit((value - snap) / (1 - 2 * snap)));
@@ -37,10 +38,11 @@ function reduced(pixels: Pixels, block: number): Pixels {
   return { width, height, data: new Uint8ClampedArray(sums.map((sum, at) => sum / sums[at | 3])) };
 }
 
-function matted(pixels: Pixels, mask: Mask, { doubt, pull }: Pass): Mask {
-  const radius = Math.ceil(doubt * Math.max(pixels.width, pixels.height));
+function matted(pixels: Pixels, mask: Mask, { doubt, spread }: Pass): Mask {
+  const side = Math.max(pixels.width, pixels.height);
+  const radius = Math.ceil(doubt * side);
   const unknown = mappedMask(blurredMask(mask, radius), (share) => Number(share > 0.001 && share < 0.999));
-  return solveOpacity(pixels, mask, unknown, pull);
+  return solveOpacity(pixels, mask, unknown, 1 / (spread * side) ** 2);
 }
 
 /** Moves a model's coarse outline onto the picture's own edges and hairs. The result has the picture's size. */

@@ -5,7 +5,7 @@ import type { Assets } from '@/engine/worker/task';
 
 import type { Mask } from './grid';
 
-export const SALIENT_SIZE = { width: 320, height: 320 };
+const SALIENT_SIZE = { width: 320, height: 320 };
 
 export function loadSalientModel(assets: Assets): Promise<OnnxModel> {
   return onnxModel('u2netp.onnx', assets);

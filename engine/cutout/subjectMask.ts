@@ -18,8 +18,9 @@ const SURE = 0.9;
 const SMALLEST_SUBJECT = 0.005;
 /** In a smaller share of the picture, a subject gets too few cells for a good outline. */
 const SMALL_FRAME = 0.15;
-/** The share of a mask that may be haze before the mask is doubted. */
-const MOST_HAZE = 0.15;
+/** The most haze, as a share of the mask, that a mask of each kind has. */
+const CLEAR = 0.15;
+const CRISP = 0.03;
 const FRAME_MARGIN = 0.15;
 /** Where both models see the same outline, U²-Netp's is a little the finer. */
 const SALIENT_WEIGHT = 0.6;
@@ -34,9 +35,13 @@ function patches(mask: Mask, holds: (value: number, cell: number) => boolean): M
   return mappedMask(blurredMask(cells, Math.round(mask.width / 72)), (share) => Number(share > 0.85));
 }
 
-function isClear(mask: Mask): boolean {
+function hazeOf(mask: Mask): number {
   const haze = patches(mask, (value) => value > 1 - SURE && value < SURE);
-  return holdsSubject(mask) && meanOf(haze, Number) <= MOST_HAZE * meanOf(mask, (value) => value > 1 - SURE);
+  return meanOf(haze, Number) / meanOf(mask, (value) => value > 1 - SURE);
+}
+
+function isClear(mask: Mask): boolean {
+  return holdsSubject(mask) && hazeOf(mask) <= CLEAR;
 }
 
 function isOverlooked(salient: number, person: number): boolean {
@@ -62,12 +67,17 @@ function joined(salient: Mask, person: Mask): Mask {
   );
 }
 
-/** Extras stay only if a second look sees them too. */
-async function withConfirmedExtras(salient: Mask, person: Mask, model: Model): Promise<Mask> {
-  const extras = patches(salient, (value, cell) => isExtra(value, person.data[cell]));
-  if (meanOf(extras, Number) < SMALLEST_SUBJECT) return salient;
+/** Where U²-Netp is sure of itself and the person model disagrees, a second look has the casting vote. */
+async function settled(salient: Mask, person: Mask, model: Model): Promise<Mask> {
+  const crisp = hazeOf(salient) <= CRISP;
+  const disputed = patches(
+    salient,
+    (value, cell) => isExtra(value, person.data[cell]) || (crisp && isOverlooked(value, person.data[cell])),
+  );
+  if (meanOf(disputed, Number) < SMALLEST_SUBJECT) return joined(salient, person);
   const again = await model.lookAgain(WHOLE);
-  return mappedMask(salient, (value, cell) => median([value, again.data[cell], person.data[cell]]));
+  const voted = mappedMask(salient, (value, cell) => median([value, again.data[cell], person.data[cell]]));
+  return crisp ? voted : joined(voted, person);
 }
 
 function frameAround({ x, y, w, h }: Rect): Rect {
@@ -103,7 +113,7 @@ export async function subjectMask(models: Models): Promise<Mask | null> {
   // Someone who merely stands behind a product is not the subject.
   const shared = meanOf(salient, (value, cell) => Math.min(value, person.data[cell]));
   if (isClear(person) && shared > meanOf(salient, Number) / 2) {
-    return withoutSpecks(joined(await withConfirmedExtras(salient, person, models.salient), person));
+    return withoutSpecks(await settled(salient, person, models.salient));
   }
 
   const frame = frameAround(boundsOf(salient, (cell) => salient.data[cell] > 0.2)!);

@@ -11,15 +11,14 @@ export function interleavedInput({ data }: Pick<ImageData, 'data'>, low: 0 | -1 
   return input;
 }
 
-/** [channel, height, width], normalised as for ImageNet. */
-export function imageNetInput({ data }: Pick<ImageData, 'data'>, order: 'rgb' | 'bgr' = 'rgb'): Float32Array {
+/** [RGB, height, width], normalised as for ImageNet. */
+export function imageNetInput({ data }: Pick<ImageData, 'data'>): Float32Array {
   const count = data.length / 4;
   const input = new Float32Array(count * 3);
-  for (let plane = 0; plane < 3; plane++) {
-    const channel = order === 'rgb' ? plane : 2 - plane;
+  for (let channel = 0; channel < 3; channel++) {
     for (let pixel = 0; pixel < count; pixel++) {
-      input[plane * count + pixel] =
-        (data[pixel * 4 + channel] / 255 - IMAGENET_MEAN[plane]) / IMAGENET_DEVIATION[plane];
+      input[channel * count + pixel] =
+        (data[pixel * 4 + channel] / 255 - IMAGENET_MEAN[channel]) / IMAGENET_DEVIATION[channel];
     }
   }
   return input;

@@ -55,11 +55,18 @@ describe('choosing the subject', () => {
       [10, 20, 80, 80],
     ],
     ['a product, not the bystander', [[10, 20, 60, 80]], [[70, 0, 100, 100]], [10, 20, 60, 80]],
-    ['the clothes that only the person model sees', [[30, 10, 70, 50]], [[30, 10, 70, 100]], [30, 10, 70, 100]],
   ])('one slow pass finds %s', async (_, salient, person, expected) => {
     const models = { salient: model(boxes(...salient)), person: model(boxes(...person)) };
     expect(extent(await subjectMask(models))).toEqual(expected);
     expect(models.salient.lookAgain).not.toHaveBeenCalled();
+  });
+
+  test('the person model fills in clothes that fade out, but adds to a crisp outline only with a second vote', async () => {
+    const person = model(boxes([30, 10, 70, 100]));
+    const head = boxes([30, 10, 70, 50]);
+    const fading = boxes([30, 10, 70, 50], [30, 50, 70, 60, 0.4]);
+    expect(extent(await subjectMask({ salient: model(fading), person }))).toEqual([30, 10, 70, 100]);
+    expect(extent(await subjectMask({ salient: model(head), person }))).toEqual([30, 10, 70, 50]);
   });
 
   test('a thing beside a person stays only if a second look sees it too', async () => {
