@@ -1,6 +1,9 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import { globSync } from 'tinyglobby';
+
+import { shipsGzipped } from '@/engine/page/packing';
 
 /** An entry of an `assets.json` under engine/, keyed by the name that tasks load it by. */
 interface AssetEntry {
@@ -19,6 +22,6 @@ export function readEngineAssets(): [name: string, bytes: Uint8Array][] {
       const bytes = readFileSync(`node_modules/${from}`).subarray(...range);
       const actual = createHash('sha256').update(bytes).digest('hex');
       if (actual !== sha256) throw new Error(`${from} has SHA-256 ${actual}, not the pinned ${sha256}`);
-      return [name, bytes];
+      return [name, shipsGzipped(name) ? gzipSync(bytes, { level: 3 }) : bytes];
     });
 }

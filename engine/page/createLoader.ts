@@ -4,6 +4,7 @@ import type { Peer } from '@/utils/rpc';
 
 import type { AppFunctions } from '../protocol/bridge';
 import type { Assets } from '../worker/task';
+import { unpacked } from './packing';
 
 export interface Loader extends Assets {
   read(path: string): Promise<Blob>;
@@ -26,7 +27,7 @@ function download(url: string): Promise<Blob> {
 }
 
 export function createLoader(app: Peer<AppFunctions>): Loader {
-  const asset = async (name: string): Promise<Blob> => download(await app.locateAsset(name));
+  const asset = async (name: string): Promise<Blob> => unpacked(name, await download(await app.locateAsset(name)));
   // Only the latest file is kept: several workers share one PDF, while photos are read once each.
   const files = new Map<string, Promise<Blob>>();
   const readFile = remembered(async (path) => download(await app.locateFile(path)), files);
