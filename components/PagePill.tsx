@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FIXED, SPACE } from '@/constants/theme';
-import { AppError } from '@/utils/errors';
-import { parseTypedNumber } from '@/utils/typedNumber';
+import { parsePageNumber } from '@/utils/pageNumber';
 
 import { PromptDialog } from './PromptDialog';
 import { Text } from './Text';
@@ -18,17 +17,10 @@ interface Props {
 /** Floats over a viewer, says which page shows, and asks for another when tapped. */
 export function PagePill({ page, pageCount, onJump }: Props): ReactNode {
   const [asking, setAsking] = useState(false);
-  const jump = (typed: string): void => {
-    const wanted = parseTypedNumber(typed) ?? 0;
-    if (!Number.isInteger(wanted) || wanted < 1 || wanted > pageCount) {
-      throw new AppError('badPage', `Enter a page from 1 to ${pageCount}`);
-    }
-    onJump(wanted);
-  };
   return (
     <>
       <Touchable
-        aria-label={`Page ${page} of ${pageCount}. Go to page`}
+        aria-label={`${page} / ${pageCount}. Go to page`}
         onPress={() => setAsking(true)}
         style={styles.target}
       >
@@ -41,7 +33,7 @@ export function PagePill({ page, pageCount, onJump }: Props): ReactNode {
           title="Go to page"
           field={{ label: 'Page', inputMode: 'numeric' }}
           action="Go"
-          onSubmit={jump}
+          onSubmit={(typed) => onJump(parsePageNumber(typed, pageCount))}
           onClose={() => setAsking(false)}
         />
       )}

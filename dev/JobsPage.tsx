@@ -28,7 +28,7 @@ export interface PageJobResult {
 }
 
 declare global {
-  var jobs: { services: Services; run(job: PageJob): Promise<PageJobResult> };
+  var jobs: { services: Services; latest?: Job; run(job: PageJob): Promise<PageJobResult> };
 }
 
 /** Does what a tool's screen does, in the same order. */
@@ -36,6 +36,7 @@ async function run(services: Services, { tool: toolId, sources, passwords, optio
   const tool = TOOLS.find(({ id }) => id === toolId);
   if (!tool) throw new Error(`There is no tool named ${toolId}`);
   const job = new Job(services, tool, options);
+  window.jobs.latest = job;
   const [copied] = await Promise.all([job.inputs.copyIn(sources), services.engines.warm(tool.warms)]);
 
   const start = performance.now();

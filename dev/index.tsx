@@ -5,6 +5,7 @@ import type { Device } from '@/services/Device';
 
 import { openBrowserDevice } from './device';
 import { JobsPage } from './JobsPage';
+import { offerSamples } from './samples';
 
 declare global {
   /** For tests and the console. */
@@ -12,6 +13,8 @@ declare global {
 }
 
 const Root = location.search === '?jobs' ? JobsPage : App;
+
+offerSamples(document.getElementById('samples')!);
 
 void openBrowserDevice().then((opened) => {
   window.device = opened;

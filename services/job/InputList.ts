@@ -10,8 +10,7 @@ import type { InputFile, InputSource, JobInput } from './inputs';
 import { copyIn, openInput } from './openInput';
 import type { ToolLogic } from './tool';
 
-// A HEIC is decoded at full size to be converted, so only a few files open at once.
-const AT_ONCE = { concurrency: 3 };
+const AT_ONCE = { concurrency: 6 };
 
 /** A job's inputs, in the user's order. Each is copied in and opened by itself, so a bad one blocks no other. */
 export class InputList {
