@@ -2,6 +2,7 @@ import { PDFContext, PDFName } from 'pdf-lib';
 
 import { decodeStyle } from '@/engine/pdf/edit/marks/savedStyle';
 import { namesInContent } from '@/engine/pdf/edit/pages/namesInContent';
+import { pruneResources } from '@/engine/pdf/edit/pages/pruneResources';
 
 import { fc } from './property';
 
@@ -25,4 +26,14 @@ test('every name in a content stream is found, whatever ends it and wherever it 
 
 test('content that can’t be unpacked is not taken for content that uses nothing', () => {
   expect(namesInContent(PDFContext.create().stream('/Photo Do', { Filter: 'FlateDecode' }))).toBeUndefined();
+});
+
+test('a damaged page keeps its own pictures, but stops the deletion of a page that it may share one with', () => {
+  const context = PDFContext.create();
+  const listing = () => context.obj({ XObject: { Photo: context.register(context.stream('pixels')) } });
+  const Resources = listing();
+  const damaged = context.obj({ Resources, Contents: context.stream('cut short', { Filter: 'FlateDecode' }) });
+  pruneResources([damaged], [context.obj({ Resources: listing() })], undefined);
+  expect(String(Resources)).toContain('/Photo');
+  expect(() => pruneResources([damaged], [context.obj({ Resources })], undefined)).toThrow('can’t be deleted safely');
 });

@@ -75,6 +75,7 @@ export function useViewerGesture({ strip, camera, fingers, tool, selected }: Set
       scheduleOnRN(touch, numberOfTouches);
     })
     .onChange(({ x, y, changeX, changeY }) => {
+      glidesFast.set(false);
       const from = origin.get();
       if (from) scheduleOnRN(drag, from, viewToStrip(strip, camera.get(), { x, y }), camera.get().scale);
       else move(1, STILL, { x: changeX, y: changeY });

@@ -28,6 +28,6 @@ export function erasePages(catalog: PDFDict, deleted: PDFDict[], kept: PDFDict[]
   pruneFields(form, gone);
   pruneNavigation(catalog, kept, gone);
   pruneTags(dictAt(catalog, 'StructTreeRoot'), gone);
-  pruneResources(kept, dictAt(form, 'DR'));
+  pruneResources(kept, deleted, dictAt(form, 'DR'));
   erase(catalog.context, gone);
 }

@@ -1,11 +1,16 @@
-import { PDFDict, PDFStream, type PDFName, type PDFObject } from 'pdf-lib';
+import { uniq } from 'es-toolkit';
+import { PDFDict, PDFRawStream, type PDFName, type PDFObject } from 'pdf-lib';
 
-import { dictAt, dictsAt, nameAt, valueAt } from '../../rewrite/entries';
-import { resolvedItemsAt } from '../pdfValues';
+import { AppError } from '@/utils/errors';
+
+import { dictAt, dictsAt, nameAt, valueAt, valuesAt } from '../../rewrite/entries';
+import { xObjectsOf } from '../../shrink/contents';
 import { namesInContent } from './namesInContent';
 
 // Colour spaces hold no content, and some apply without being named.
 const KINDS = ['XObject', 'Font', 'Pattern', 'Shading', 'ExtGState', 'Properties'];
+
+const MAY_SHARE_PICTURES = 'These pages can’t be deleted safely: a damaged page that stays may share their pictures.';
 
 /** `anything` stands for content that can't be read, and so may use every resource. */
 type Wanted = PDFName | 'anything';
@@ -16,7 +21,7 @@ function valuesOf(object: PDFObject | undefined): (PDFObject | undefined)[] {
 
 function wantedBy(contents: (PDFObject | undefined)[]): Wanted[] {
   return contents.flatMap((stream): Wanted[] =>
-    stream instanceof PDFStream ? (namesInContent(stream) ?? ['anything']) : [],
+    stream instanceof PDFRawStream ? (namesInContent(stream) ?? ['anything']) : [],
   );
 }
 
@@ -24,7 +29,8 @@ function wantedBy(contents: (PDFObject | undefined)[]): Wanted[] {
  * Many files give every page one list of all pictures and fonts, which would keep a deleted page's in the file.
  * This leaves in each list only what the remaining pages draw.
  */
-export function pruneResources(pages: PDFDict[], formResources: PDFDict | undefined): void {
+export function pruneResources(pages: PDFDict[], deleted: PDFDict[], formResources: PDFDict | undefined): void {
+  const deletedPictures = new Set(uniq(deleted.flatMap((page) => xObjectsOf(page) ?? [])).flatMap(valuesOf));
   const usedByList = new Map<PDFDict, Set<PDFName>>();
   const borrowedByResource = new Map<PDFObject | undefined, Wanted[]>();
 
@@ -36,6 +42,10 @@ export function pruneResources(pages: PDFDict[], formResources: PDFDict | undefi
     const wanted = new Set(names);
     for (const name of wanted) {
       if (name === 'anything') {
+        // Keeping such a picture might leak it, and dropping it might spoil a page.
+        if (valuesOf(dictAt(resources, 'XObject')).some((picture) => deletedPictures.has(picture))) {
+          throw new AppError('damagedPage', MAY_SHARE_PICTURES);
+        }
         lists.flatMap((list) => list.keys()).forEach((key) => wanted.add(key));
         if (!resources) lacking.push(name);
         continue;
@@ -57,7 +67,7 @@ export function pruneResources(pages: PDFDict[], formResources: PDFDict | undefi
     borrowedByResource.set(resource, []);
     let borrowed: Wanted[] = [];
     if (
-      resource instanceof PDFStream &&
+      resource instanceof PDFRawStream &&
       (nameAt(resource.dict, 'Subtype') === 'Form' || valueAt(resource.dict, 'BBox'))
     ) {
       borrowed = note(wantedBy([resource]), dictAt(resource.dict, 'Resources'));
@@ -75,8 +85,7 @@ export function pruneResources(pages: PDFDict[], formResources: PDFDict | undefi
   for (const page of pages) {
     const appearances = dictsAt(page, 'Annots').flatMap((annotation) => valuesOf(dictAt(annotation, 'AP')));
     const borrowed = appearances.flatMap(valuesOf).flatMap(borrowedBy);
-    const contents = [valueAt(page, 'Contents'), ...resolvedItemsAt(page, 'Contents')];
-    note([...wantedBy(contents), ...borrowed], dictAt(page, 'Resources'));
+    note([...wantedBy(valuesAt(page, 'Contents')), ...borrowed], dictAt(page, 'Resources'));
     note(borrowed, formResources);
   }
   // A field may be filled later, in any of the form's fonts.
