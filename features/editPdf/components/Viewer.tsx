@@ -70,7 +70,9 @@ export function Viewer({ view }: { view: Size }): ReactNode {
 
   const { camera, inView, resting } = useCamera(strip);
   const selected = selectedMark && markOnStrip(editor, strip, pages, selectedMark);
-  const gesture = useViewerGesture({ strip, camera, fingers, tool, selected });
+  const { gesture, twoFingers } = useViewerGesture({ strip, camera, fingers, tool, selected });
+  // On iOS the pad goes on drawing while two fingers move the page, and a view at opacity 0 takes no touches.
+  const padShown = useAnimatedStyle(() => ({ opacity: twoFingers.get() ? 0.02 : 1 }));
   const seen = rectInView(strip, resting);
   const current = sheetOf(editor, strip, pages, inView.current);
 
@@ -96,11 +98,13 @@ export function Viewer({ view }: { view: Size }): ReactNode {
             );
           })}
           {tool === 'ink' && current && (
-            <InkPad
-              color={inkColor}
-              strokeWidth={(lineWidth * pageUnit(current.page) * resting.scale) / current.pointsPerUnit}
-              onStroke={addStroke}
-            />
+            <Animated.View style={[StyleSheet.absoluteFill, padShown]}>
+              <InkPad
+                color={inkColor}
+                strokeWidth={(lineWidth * pageUnit(current.page) * resting.scale) / current.pointsPerUnit}
+                onStroke={addStroke}
+              />
+            </Animated.View>
           )}
         </View>
       </GestureDetector>

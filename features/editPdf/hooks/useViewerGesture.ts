@@ -28,11 +28,17 @@ interface Setup {
   selected: Rect | undefined;
 }
 
+interface ViewerGesture {
+  gesture: ComposedGesture;
+  twoFingers: SharedValue<boolean>;
+}
+
 /** One finger scrolls, unless a tool is chosen or it holds the selected mark. Two always move and zoom the page. */
-export function useViewerGesture({ strip, camera, fingers, tool, selected }: Setup): ComposedGesture {
+export function useViewerGesture({ strip, camera, fingers, tool, selected }: Setup): ViewerGesture {
   const { touch, drag, drop } = fingers;
   // Where on the strip the finger came down, for as long as it is marking.
   const origin = useSharedValue<Point | null>(null);
+  const twoFingers = useSharedValue(false);
   const glide = useSharedValue(0);
   const heading = useSharedValue(STILL);
   const glidesFast = useSharedValue(false);
@@ -69,6 +75,7 @@ export function useViewerGesture({ strip, camera, fingers, tool, selected }: Set
     .enableTrackpadTwoFingerGesture(true)
     .onTouchesDown(({ numberOfTouches, changedTouches }) => {
       cancelAnimation(glide);
+      twoFingers.set(numberOfTouches > 1);
       const point = viewToStrip(strip, camera.get(), changedTouches[0]);
       const holdsMark = selected && distanceToRect(point, selected) * camera.get().scale < FRAME_GAP + HANDLE_REACH;
       origin.set(numberOfTouches === 1 && (tool || holdsMark) ? point : null);
@@ -89,7 +96,10 @@ export function useViewerGesture({ strip, camera, fingers, tool, selected }: Set
         glide.set(withDecay({ velocity }));
       }
     })
-    .onFinalize(() => origin.set(null));
+    .onFinalize(() => {
+      origin.set(null);
+      twoFingers.set(false);
+    });
 
   const press = Gesture.Tap()
     .enabled(tool !== 'ink')
@@ -101,5 +111,5 @@ export function useViewerGesture({ strip, camera, fingers, tool, selected }: Set
       glidesFast.set(false);
     });
 
-  return Gesture.Race(Gesture.Simultaneous(pinch, pan), press);
+  return { gesture: Gesture.Race(Gesture.Simultaneous(pinch, pan), press), twoFingers };
 }
