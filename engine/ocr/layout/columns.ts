@@ -1,6 +1,7 @@
-import { maxBy, medianBy, partition, uniqBy } from 'es-toolkit';
+import { maxBy, medianBy, partition } from 'es-toolkit';
 
 import { splitWhere } from '../splitWhere';
+import { likelyGutters, type Gutter } from './gutters';
 import type { Phrase } from './phrases';
 import { isProse, rowsOf, type Row } from './rows';
 
@@ -9,8 +10,6 @@ const MIN_ROWS = 3;
 const MIN_ROWS_BY_NARROW_GUTTER = 7;
 // How many phrases before and after one may be level with it.
 const NEIGHBOURS = 12;
-// A gutter leans where the page is photographed at an angle. In steps across for each step down.
-const LEANS = [0, -0.03, 0.03, -0.06, 0.06, -0.1, 0.1];
 
 interface Section {
   /** From top to bottom. */
@@ -65,8 +64,7 @@ function enclosedAt(downwards: Phrase[], index: number, height: number): Phrase[
   return groups.slice(1, -1).find((group) => group.includes(phrase)) ?? [];
 }
 
-/** `gutterAt` gives the gutter's place at each level. */
-function* splitsAlong({ phrases, enclosed, height }: Section, gutterAt: (y: number) => number): Generator<Split> {
+function* splitsAlong({ phrases, enclosed, height }: Section, gutterAt: Gutter): Generator<Split> {
   const clearanceOf = ({ left, right, y }: Phrase): number => Math.max(gutterAt(y) - right, left - gutterAt(y));
   // The columns flow around an inset, such as a caption, while anything else across the gutter ends them.
   const crossing = enclosed.filter((group) => clearanceOf({ ...group[0], right: group[group.length - 1].right }) <= 0);
@@ -92,11 +90,8 @@ export function blocksOf(phrases: Phrase[]): Row[][] {
   const downwards = [...phrases].sort((a, b) => a.y - b.y);
   const height = medianBy(phrases, (phrase) => phrase.height);
   const enclosed = downwards.map((_, index) => enclosedAt(downwards, index, height)).filter(({ length }) => length > 0);
-  const splits = LEANS.flatMap((lean) => {
-    const beforePhrases = phrases.map(({ left, y }) => left - lean * y - height / 3);
-    const gutters = uniqBy(beforePhrases, (x) => Math.round((4 * x) / height));
-    return gutters.flatMap((x) => [...splitsAlong({ phrases: downwards, enclosed, height }, (y) => x + lean * y)]);
-  });
+  const section = { phrases: downwards, enclosed, height };
+  const splits = likelyGutters(phrases, height).flatMap((gutter) => [...splitsAlong(section, gutter)]);
   const tallest = maxBy(splits, ([, left, right]) => left.length + right.length);
   return tallest ? tallest.flatMap(blocksOf) : [rowsOf(phrases)];
 }
