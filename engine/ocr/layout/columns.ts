@@ -58,7 +58,7 @@ function enclosedAt(downwards: Phrase[], index: number, height: number): Phrase[
   const phrase = downwards[index];
   const level = downwards
     .slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS)
-    .filter(({ y }) => Math.abs(y - phrase.y) < 0.6 * height)
+    .filter(({ y }) => Math.abs(y - phrase.y) < 0.8 * height)
     .sort((a, b) => a.left - b.left);
   const groups = splitWhere(level, (before, { left }) => left - before.right > height);
   return groups.slice(1, -1).find((group) => group.includes(phrase)) ?? [];
