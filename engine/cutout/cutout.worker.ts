@@ -10,11 +10,11 @@ import { ownFrame, productSquare } from '@/utils/cutoutLayout';
 import { AppError } from '@/utils/errors';
 import { limitedSize, type Rect, type Size } from '@/utils/geometry';
 
-import { mattingCopy, MATTE_SIDE } from './cutOut';
 import { cutStrips, stripsOnColor } from './cutStrips';
 import { boundsOf, resizedMask } from './grid';
 import { readMask, writeMask } from './maskFile';
 import { Matte } from './Matte';
+import { MATTE_SIDE, mattingCopy } from './mattingCopy';
 import { refineMask } from './refineMask';
 
 /** Out of 255. Fainter wisps don't count when the subject is centred. */

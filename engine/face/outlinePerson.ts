@@ -1,4 +1,4 @@
-import { MATTE_SIDE } from '@/engine/cutout/cutOut';
+import { MATTE_SIDE } from '@/engine/cutout/mattingCopy';
 import { mappedMask, resizedMask, sampleGrid, unit, type Mask } from '@/engine/cutout/grid';
 import { Matte } from '@/engine/cutout/Matte';
 import { personMask } from '@/engine/cutout/personMask';
