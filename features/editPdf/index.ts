@@ -19,7 +19,7 @@ export const editPdf = defineTool<PdfEdits, 'pdf'>({
   minInputs: 1,
   maxInputs: 1,
   protection: 'kept',
-  warms: { inspectPdf: 2, readPdfPageMarks: 1, previewTextBlock: 1, editPdf: 1 },
+  warms: { inspectPdf: 4, previewTextBlock: 1, editPdf: 1 },
   defaultOptions: () => NO_EDITS,
   checkInput: refuseDynamicXfa,
   hasUnsavedWork: (inputs, edits) => inputs.length > 0 && hasEdits(edits),

@@ -4,6 +4,7 @@ import type { Task, TaskContext } from '@/engine/worker/task';
 import { scaledSize } from '@/utils/geometry';
 import { withJpegDpi } from '@/utils/jpegSegments';
 
+import { readMarks } from '../edit/marks/readMarks';
 import { documentFacts } from './documentFacts';
 import { measurePage, shownSize } from './pageGeometry';
 import { MAX_PAGE_PIXELS, pagePixels, type PagePixels } from './pagePixels';
@@ -64,6 +65,9 @@ export const renderPdfPage: Task<'renderPdfPage'> = async ({ quality, output, ..
   await context.write(output, [withJpegDpi(new Uint8Array(await jpeg.arrayBuffer()), pixels.dpi)]);
   return { path: output, ...pixels };
 };
+
+export const readPdfPageMarks: Task<'readPdfPageMarks'> = (source, context) =>
+  withPdfPage(source, context, (page) => readMarks(page, source.page));
 
 export const readPdfPageText: Task<'readPdfPageText'> = (source, context) => withPdfPage(source, context, readPageText);
 
