@@ -13,6 +13,9 @@ export interface Rect extends Point {
   h: number;
 }
 
+/** All of a picture or a page, in fractions of it. */
+export const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 };
+
 /** Degrees clockwise. */
 export type Rotation = 0 | 90 | 180 | 270;
 
@@ -57,4 +60,8 @@ export function limitedSize(size: Size, maxSide: number): Size {
 
 export function distance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+export function between(from: Point, to: Point, share: number): Point {
+  return { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) };
 }

@@ -43,3 +43,8 @@ export function createNamer(existing: string[]): (stem: string, type: OutputType
     return name;
   };
 }
+
+/** Padded, so that the names sort in page order. */
+export function pageSuffix(page: number, pageCount: number): string {
+  return `_p${String(page).padStart(String(pageCount).length, '0')}`;
+}

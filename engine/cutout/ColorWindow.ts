@@ -1,4 +1,4 @@
-import type { Pixels } from './grid';
+import type { Pixels } from '@/engine/pixels/grid';
 
 export const WINDOW_PIXELS = 9;
 

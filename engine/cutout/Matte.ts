@@ -1,17 +1,9 @@
-import type { Rect } from '@/utils/geometry';
+import { blurred } from '@/engine/pixels/filters';
+import { createGrid, mappedMask, sampleGrid, type Grid, type Mask, type Pixels } from '@/engine/pixels/grid';
+import { unit } from '@/engine/pixels/numbers';
+import { WHOLE, type Rect } from '@/utils/geometry';
 
 import { ColorWindow, WINDOW_PIXELS } from './ColorWindow';
-import {
-  blurredMask,
-  createGrid,
-  mappedMask,
-  sampleGrid,
-  unit,
-  WHOLE,
-  type Grid,
-  type Mask,
-  type Pixels,
-} from './grid';
 import { spreadColors } from './spreadColors';
 
 const NOISE = 5;
@@ -29,7 +21,7 @@ function cellAt(fraction: number, cells: number): number {
 function fitOpacity(pixels: Pixels, mask: Mask): Grid {
   const { width, height } = mask;
   const fits = createGrid(mask, 4);
-  const means = blurredMask(mask, 1).data;
+  const means = blurred(mask, 1).data;
   const window = new ColorWindow(pixels, NOISE);
   for (let y = 0, cell = 0; y < height; y++) {
     for (let x = 0; x < width; x++, cell++) {
@@ -86,7 +78,7 @@ export class Matte {
   };
 
   constructor(pixels: Pixels, mask: Mask) {
-    this.cover = blurredMask(mask, RIM_CELLS);
+    this.cover = blurred(mask, RIM_CELLS);
     this.fits = fitOpacity(pixels, mask);
     const solid = purity(mask, this.cover, (opacity) => opacity);
     const clear = purity(mask, this.cover, (opacity) => 1 - opacity);

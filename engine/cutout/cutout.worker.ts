@@ -3,6 +3,7 @@ import { encodeJpegStrips } from '@/engine/image/encodeJpegStrips';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
 import type { Strip } from '@/engine/image/strips';
+import { boundsOf, resizedMask } from '@/engine/pixels/grid';
 import type { BrushStroke, Subject } from '@/engine/protocol/cutout';
 import { keepOpen } from '@/engine/worker/keepOpen';
 import type { Task, TaskContext } from '@/engine/worker/task';
@@ -11,7 +12,6 @@ import { AppError } from '@/utils/errors';
 import { limitedSize, type Rect, type Size } from '@/utils/geometry';
 
 import { cutStrips, stripsOnColor } from './cutStrips';
-import { boundsOf, resizedMask } from './grid';
 import { readMask, writeMask } from './maskFile';
 import { Matte } from './Matte';
 import { MATTE_SIDE, mattingCopy } from './mattingCopy';

@@ -1,8 +1,7 @@
 import { pixelsOf, resized } from '@/engine/image/canvas';
 import { encodePng } from '@/engine/image/encodePng';
+import { createGrid, mappedMask, type Mask } from '@/engine/pixels/grid';
 import type { TaskContext } from '@/engine/worker/task';
-
-import { createGrid, mappedMask, type Mask } from './grid';
 
 export async function writeMask(path: string, { width, height, data }: Mask, context: TaskContext): Promise<void> {
   const rgba = new Uint8ClampedArray(data.length * 4);

@@ -1,7 +1,6 @@
 import { pixelsOf, resized, type Picture } from '@/engine/image/canvas';
+import type { Pixels } from '@/engine/pixels/grid';
 import { limitedSize } from '@/utils/geometry';
-
-import type { Pixels } from './grid';
 
 export const MATTE_SIDE = 1024;
 

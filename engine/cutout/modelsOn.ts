@@ -1,8 +1,8 @@
 import { createSurface, discard, type Picture } from '@/engine/image/canvas';
+import { mappedMask, type Mask } from '@/engine/pixels/grid';
 import type { Assets } from '@/engine/worker/task';
 import type { Rect } from '@/utils/geometry';
 
-import { mappedMask, type Mask } from './grid';
 import { personMask } from './personMask';
 import { salientMask } from './salientMask';
 import type { Models } from './subjectMask';

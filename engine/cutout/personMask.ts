@@ -1,9 +1,8 @@
 import { pixelsOf, resized, type Picture } from '@/engine/image/canvas';
 import { interleavedInput } from '@/engine/models/modelInput';
 import { tfliteModel, type TfliteModel } from '@/engine/models/tflite';
+import type { Mask } from '@/engine/pixels/grid';
 import type { Assets } from '@/engine/worker/task';
-
-import type { Mask } from './grid';
 
 const PERSON_SIZE = { width: 256, height: 256 };
 

@@ -1,4 +1,7 @@
-import { blurredMask, mappedMask, resizedMask, unit, type Mask, type Pixels } from './grid';
+import { blurred } from '@/engine/pixels/filters';
+import { mappedMask, resizedMask, type Mask, type Pixels } from '@/engine/pixels/grid';
+import { unit } from '@/engine/pixels/numbers';
+
 import { solveOpacity } from './solveOpacity';
 
 /** About the models' own resolution. */
@@ -41,7 +44,7 @@ function reduced(pixels: Pixels, block: number): Pixels {
 function matted(pixels: Pixels, mask: Mask, { doubt, spread }: Pass): Mask {
   const side = Math.max(pixels.width, pixels.height);
   const radius = Math.ceil(doubt * side);
-  const unknown = mappedMask(blurredMask(mask, radius), (share) => Number(share > 0.001 && share < 0.999));
+  const unknown = mappedMask(blurred(mask, radius), (share) => Number(share > 0.001 && share < 0.999));
   return solveOpacity(pixels, mask, unknown, 1 / (spread * side) ** 2);
 }
 

@@ -1,9 +1,8 @@
 import { pixelsOf, resized, type Picture } from '@/engine/image/canvas';
 import { imageNetInput } from '@/engine/models/modelInput';
 import { onnxModel, type OnnxModel } from '@/engine/models/onnx';
+import type { Mask } from '@/engine/pixels/grid';
 import type { Assets } from '@/engine/worker/task';
-
-import type { Mask } from './grid';
 
 const SALIENT_SIZE = { width: 320, height: 320 };
 

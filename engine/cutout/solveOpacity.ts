@@ -1,5 +1,8 @@
+import { blurred } from '@/engine/pixels/filters';
+import { mappedMask, type Mask, type Pixels } from '@/engine/pixels/grid';
+import { unit } from '@/engine/pixels/numbers';
+
 import { ColorWindow, WINDOW_PIXELS } from './ColorWindow';
-import { blurredMask, mappedMask, unit, type Mask, type Pixels } from './grid';
 
 const NOISE = 1;
 const STEPS = 36;
@@ -11,7 +14,7 @@ const SELF = 12;
 function laplacian(pixels: Pixels, unknown: Mask, rowOf: Int32Array, rows: number): Float32Array {
   const { width, height } = pixels;
   const weights = new Float32Array(rows * NEIGHBOURS);
-  const nearUnknown = blurredMask(unknown, 1).data;
+  const nearUnknown = blurred(unknown, 1).data;
   const window = new ColorWindow(pixels, NOISE);
   const { offsets, deviations, leverage } = window;
   const places = Int32Array.of(0, 1, 2, 5, 6, 7, 10, 11, 12);

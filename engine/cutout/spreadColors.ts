@@ -1,4 +1,4 @@
-import { createGrid, sampleGrid, type Grid, type Mask, type Pixels } from './grid';
+import { createGrid, sampleGrid, type Grid, type Mask, type Pixels } from '@/engine/pixels/grid';
 
 /** The weighted mean colour of each 2×2 block, and then its total weight. */
 function halved({ width, height, data }: Pixels | Grid, weightAt: (cell: number) => number): Grid {

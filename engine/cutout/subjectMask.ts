@@ -1,8 +1,10 @@
 import { median } from 'es-toolkit';
 
-import type { Rect } from '@/utils/geometry';
+import { blurred } from '@/engine/pixels/filters';
+import { boundsOf, mappedMask, meanOf, resizedMask, sampleGrid, type Mask } from '@/engine/pixels/grid';
+import { unit } from '@/engine/pixels/numbers';
+import { WHOLE, type Rect } from '@/utils/geometry';
 
-import { blurredMask, boundsOf, mappedMask, meanOf, resizedMask, sampleGrid, unit, WHOLE, type Mask } from './grid';
 import { withoutSpecks } from './withoutSpecks';
 
 interface Model {
@@ -32,7 +34,7 @@ function holdsSubject(mask: Mask): boolean {
 /** The middles of the patches where `holds` does, leaving out anything as thin as an outline. */
 function patches(mask: Mask, holds: (value: number, cell: number) => boolean): Mask {
   const cells = mappedMask(mask, (value, cell) => Number(holds(value, cell)));
-  return mappedMask(blurredMask(cells, Math.round(mask.width / 72)), (share) => Number(share > 0.85));
+  return mappedMask(blurred(cells, Math.round(mask.width / 72)), (share) => Number(share > 0.85));
 }
 
 function hazeOf(mask: Mask): number {
@@ -59,7 +61,7 @@ function joined(salient: Mask, person: Mask): Mask {
     const other = salient.data[cell];
     return isOverlooked(other, value) || isExtra(other, value);
   });
-  const nearLost = blurredMask(lost, Math.round(lost.width / 32)).data;
+  const nearLost = blurred(lost, Math.round(lost.width / 32)).data;
   return mappedMask(salient, (value, cell) =>
     nearLost[cell] > 0
       ? Math.max(value, person.data[cell])

@@ -1,4 +1,4 @@
-import { mappedMask, type Mask } from './grid';
+import { mappedMask, type Mask } from '@/engine/pixels/grid';
 
 const SHOWS = 0.3;
 /** Of the weightiest island's weight. */

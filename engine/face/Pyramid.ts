@@ -1,5 +1,6 @@
 import { createSurface, discard, pixelsOf, resized, type Picture, type Surface } from '@/engine/image/canvas';
-import { warp, type Pixels } from '@/engine/image/warp';
+import { warp } from '@/engine/image/warp';
+import type { Pixels } from '@/engine/pixels/grid';
 import { scaledSize, type Rect, type Size } from '@/utils/geometry';
 import { frameQuad, mapQuad, rescaledQuad } from '@/utils/quad';
 

@@ -1,9 +1,10 @@
 import { MATTE_SIDE } from '@/engine/cutout/mattingCopy';
-import { mappedMask, resizedMask, sampleGrid, unit, type Mask } from '@/engine/cutout/grid';
 import { Matte } from '@/engine/cutout/Matte';
 import { personMask } from '@/engine/cutout/personMask';
 import { refineMask } from '@/engine/cutout/refineMask';
 import { withoutSpecks } from '@/engine/cutout/withoutSpecks';
+import { mappedMask, resizedMask, sampleGrid, type Mask } from '@/engine/pixels/grid';
+import { unit } from '@/engine/pixels/numbers';
 import type { Assets } from '@/engine/worker/task';
 import { limitedSize, scaledSize, type Point, type Rect } from '@/utils/geometry';
 

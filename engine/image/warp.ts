@@ -1,10 +1,6 @@
+import type { Pixels } from '@/engine/pixels/grid';
 import type { Size } from '@/utils/geometry';
 import { perspectiveOf, type Quad } from '@/utils/quad';
-
-/** RGBA, as in an `ImageData`. */
-export interface Pixels extends Size {
-  data: Uint8ClampedArray<ArrayBuffer>;
-}
 
 const ALTERNATE_BYTES = 0x00ff00ff;
 const HALVES = 0x00800080;

@@ -1,3 +1,4 @@
+import { lumaAt } from '@/engine/pixels/luma';
 import type { Point, Rect, Size } from '@/utils/geometry';
 
 /** One byte a pixel, row by row. */
@@ -10,9 +11,7 @@ export function blankGray({ width, height }: Size): Gray {
 }
 
 export function writeLuma(rgba: ArrayLike<number>, into: Uint8Array): void {
-  for (let from = 0, to = 0; from < rgba.length; from += 4, to++) {
-    into[to] = (77 * rgba[from] + 150 * rgba[from + 1] + 29 * rgba[from + 2]) >> 8;
-  }
+  for (let pixel = 0; pixel < rgba.length >> 2; pixel++) into[pixel] = lumaAt(rgba, pixel);
 }
 
 export function copyRect(from: Gray, { x, y, w, h }: Rect, to: Gray, corner: Point): void {

@@ -1,5 +1,7 @@
 import { createSurface, discard, pixelsOf, resized, type Picture, type Surface } from '@/engine/image/canvas';
-import { filtered, planeOf, quantile, ramp, withoutMarks } from '@/engine/scan/plane';
+import { filtered, withoutMarks } from '@/engine/pixels/filters';
+import { gridOf } from '@/engine/pixels/grid';
+import { quantile, ramp } from '@/engine/pixels/numbers';
 import { AppError } from '@/utils/errors';
 import { limitedSize, type Rect, type Size } from '@/utils/geometry';
 
@@ -18,10 +20,10 @@ function blankPaper(picture: Picture): Surface {
   const surface = resized(picture, limitedSize(picture, PAPER_SIDE), 'white');
   const pixels = pixelsOf(surface);
   for (let channel = 0; channel < 3; channel++) {
-    const written = planeOf(pixels, (index) => pixels.data[index * 4 + channel]);
+    const written = gridOf(pixels, (index) => pixels.data[index * 4 + channel]);
     // The last step widens each shadow a little, or its edge would be taken for ink.
-    const { values } = filtered(withoutMarks(written, STROKE_RADIUS), 'min', 2);
-    values.forEach((value, index) => (pixels.data[index * 4 + channel] = value));
+    const { data } = filtered(withoutMarks(written, STROKE_RADIUS), 'min', 2);
+    data.forEach((value, index) => (pixels.data[index * 4 + channel] = value));
   }
   surface.putImageData(pixels, 0, 0);
   return surface;
@@ -53,13 +55,13 @@ export class Signature {
     const small = resized(picture, size, 'white');
     this.paper = blankPaper(small.canvas);
     const [written, blank] = [small, resized(this.paper.canvas, size)].map(pixelsOf);
-    const paper = planeOf(size, (index) => brightness(blank, index));
-    const ink = planeOf(size, (index) => 1 - brightness(written, index) / paper.values[index]);
+    const paper = gridOf(size, (index) => brightness(blank, index));
+    const ink = gridOf(size, (index) => 1 - brightness(written, index) / paper.data[index]);
 
     const bounds = inkBounds(ink, paper);
     if (!bounds) throw new AppError('noInk', 'Couldn’t find a signature. Sign in dark ink on plain, light paper.');
     this.area = withMargin(bounds, picture.width / size.width);
-    const inked = ink.values.filter((darkness) => darkness > 1 - WHITE_FROM);
+    const inked = ink.data.filter((darkness) => darkness > 1 - WHITE_FROM);
     // Only part of the way, so that blue ink stays blue.
     this.blackAt = 0.6 * (1 - quantile(inked, 0.9));
   }

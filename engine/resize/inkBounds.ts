@@ -1,6 +1,6 @@
 import { maxBy, partition } from 'es-toolkit';
 
-import type { Plane } from '@/engine/scan/plane';
+import type { Grid } from '@/engine/pixels/grid';
 
 /** How much darker than its paper a pixel must be to count as ink. */
 const FAINTEST_INK = 0.2;
@@ -28,7 +28,7 @@ interface Mark extends Bounds {
   ground: number;
 }
 
-function traceMark(start: number, ink: Plane, paper: Plane, seen: Uint8Array): Mark {
+function traceMark(start: number, ink: Grid, paper: Grid, seen: Uint8Array): Mark {
   const { width, height } = ink;
   const mark = { left: width, top: height, right: 0, bottom: 0, pixels: 0, weight: 0, ground: 0 };
   const pending = [start];
@@ -40,12 +40,12 @@ function traceMark(start: number, ink: Plane, paper: Plane, seen: Uint8Array): M
     mark.right = Math.max(mark.right, x);
     mark.top = Math.min(mark.top, y);
     mark.bottom = Math.max(mark.bottom, y);
-    mark.weight += (ink.values[at] - FAINTEST_INK) * paper.values[at];
-    mark.ground += (paper.values[at] - mark.ground) / ++mark.pixels;
+    mark.weight += (ink.data[at] - FAINTEST_INK) * paper.data[at];
+    mark.ground += (paper.data[at] - mark.ground) / ++mark.pixels;
     for (let row = Math.max(0, y - 1); row <= Math.min(height - 1, y + 1); row++) {
       for (let column = Math.max(0, x - 1); column <= Math.min(width - 1, x + 1); column++) {
         const next = row * width + column;
-        if (seen[next] || ink.values[next] <= FAINTEST_INK) continue;
+        if (seen[next] || ink.data[next] <= FAINTEST_INK) continue;
         seen[next] = 1;
         pending.push(next);
       }
@@ -54,10 +54,10 @@ function traceMark(start: number, ink: Plane, paper: Plane, seen: Uint8Array): M
   return mark;
 }
 
-function findMarks(ink: Plane, paper: Plane): Mark[] {
-  const seen = new Uint8Array(ink.values.length);
+function findMarks(ink: Grid, paper: Grid): Mark[] {
+  const seen = new Uint8Array(ink.data.length);
   const marks: Mark[] = [];
-  ink.values.forEach((darkness, at) => {
+  ink.data.forEach((darkness, at) => {
     if (darkness > FAINTEST_INK && !seen[at]) marks.push(traceMark(at, ink, paper, seen));
   });
   return marks;
@@ -94,7 +94,7 @@ function grown(box: Bounds, marks: Bounds[], reach: number): Bounds {
  * The box around the handwriting, without specks, the paper's edges or the desk. `ink` is each pixel's darkness
  * against its paper, from 0 to 1, and `paper` is that paper's brightness.
  */
-export function inkBounds(ink: Plane, paper: Plane): Bounds | undefined {
+export function inkBounds(ink: Grid, paper: Grid): Bounds | undefined {
   const marks = findMarks(ink, paper);
   const runsOff = ({ left, top, right, bottom }: Mark): boolean =>
     left === 0 || top === 0 || right === ink.width - 1 || bottom === ink.height - 1;

@@ -2,7 +2,8 @@ import { clamp, range } from 'es-toolkit';
 
 import { createSurface, discard, halvedToward, pixelsOf, type Picture } from '@/engine/image/canvas';
 import { stripBounds, type Strip } from '@/engine/image/strips';
-import { warp, type Pixels } from '@/engine/image/warp';
+import { warp } from '@/engine/image/warp';
+import type { Pixels } from '@/engine/pixels/grid';
 import { scaledSize, type Size } from '@/utils/geometry';
 import { frameQuad, mapQuad, perspectiveOf, project, quadArea, rescaledQuad, UNIT, type Quad } from '@/utils/quad';
 

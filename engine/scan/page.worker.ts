@@ -3,6 +3,7 @@ import { encodeJpegStrips } from '@/engine/image/encodeJpegStrips';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
 import type { Strip } from '@/engine/image/strips';
+import { lumasOf } from '@/engine/pixels/luma';
 import type { ScanPage } from '@/engine/protocol/scan';
 import type { Task, TaskContext } from '@/engine/worker/task';
 import { limitedSize, type Size } from '@/utils/geometry';
@@ -12,7 +13,6 @@ import { cutPage } from './cutPage';
 import { blackAndWhite } from './filters/blackAndWhite';
 import { grayscale } from './filters/grayscale';
 import { LIGHTING_PIXELS, lightingOf } from './filters/lighting';
-import { lumasOf } from './filters/tones';
 import { pageSize } from './pageSize';
 
 const FILTERS = { gray: grayscale, bw: blackAndWhite };
@@ -33,8 +33,8 @@ async function renderPage(
     if (filter === 'original') yield* page;
     else {
       const small = pageSize(inPixels, photo, 'gray', LIGHTING_PIXELS);
-      const values = new Float32Array(lumasOf(cutPage(photo, outline, small), small));
-      yield* FILTERS[filter](page, size, lightingOf({ ...small, values }));
+      const data = new Float32Array(lumasOf(cutPage(photo, outline, small), small));
+      yield* FILTERS[filter](page, size, lightingOf({ ...small, data }));
     }
     photo.close();
   }

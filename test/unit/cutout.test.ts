@@ -1,7 +1,8 @@
-import { blurredMask, boundsOf, createGrid, mappedMask, meanOf, resizedMask } from '@/engine/cutout/grid';
 import { Matte } from '@/engine/cutout/Matte';
 import { refineMask } from '@/engine/cutout/refineMask';
 import { subjectMask } from '@/engine/cutout/subjectMask';
+import { blurred } from '@/engine/pixels/filters';
+import { boundsOf, createGrid, mappedMask, meanOf, resizedMask } from '@/engine/pixels/grid';
 import { parseColor, parseSquareSide } from '@/features/bgRemove/services/options';
 import { productSquare, SQUARE_MARGIN } from '@/utils/cutoutLayout';
 
@@ -94,7 +95,7 @@ describe('edges', () => {
     const truth = maskOf(1000, 30, (x) => x >= 500);
     const refined = refineMask(
       photoOf(truth),
-      blurredMask(
+      blurred(
         maskOf(250, 8, (x) => x >= 124),
         1,
       ),

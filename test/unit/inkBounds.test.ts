@@ -1,17 +1,17 @@
+import { gridOf } from '@/engine/pixels/grid';
 import { inkBounds } from '@/engine/resize/inkBounds';
-import { planeOf } from '@/engine/scan/plane';
 
 const SIZE = { width: 300, height: 100 };
 
 /** Marks are [left, top, right, bottom], on evenly lit paper. */
 function boundsOf(...marks: number[][]) {
-  const ink = planeOf(SIZE, (index) => {
+  const ink = gridOf(SIZE, (index) => {
     const [x, y] = [index % SIZE.width, Math.floor(index / SIZE.width)];
     return Number(marks.some(([left, top, right, bottom]) => x >= left && x <= right && y >= top && y <= bottom));
   });
   const found = inkBounds(
     ink,
-    planeOf(SIZE, () => 600),
+    gridOf(SIZE, () => 600),
   );
   return found && [found.left, found.top, found.right, found.bottom];
 }

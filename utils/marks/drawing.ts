@@ -1,4 +1,4 @@
-import type { Point, Rect, Rotation, Size } from '../geometry';
+import { between, type Point, type Rect, type Rotation, type Size } from '../geometry';
 import { mapPoint, shownSize, uprightToPage } from '../pageSpace';
 
 /** A step of a path, under its SVG letter. */
@@ -66,10 +66,6 @@ export function ellipsePath({ x, y, w, h }: Rect): PathStep[] {
   };
   const arcs = [1, 2, 3, 4].map((end): PathStep => ['C', at(end - 1, CIRCLE_HANDLE), at(end, -CIRCLE_HANDLE), at(end)]);
   return [['M', at(0)], ...arcs, ['Z']];
-}
-
-function between(a: Point, b: Point, share: number): Point {
-  return { x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share };
 }
 
 function turnsSharply(before: Point, point: Point, after: Point): boolean {

@@ -1,10 +1,10 @@
 import { maxBy, meanBy, range } from 'es-toolkit';
 
-import { distance, type Point } from '@/utils/geometry';
+import { between, distance, type Point } from '@/utils/geometry';
 import { mapQuad, type Quad } from '@/utils/quad';
 
 import type { Edges } from './edges';
-import { between, lineThrough } from './lines';
+import { lineThrough } from './lines';
 import { supportAt } from './support';
 
 const SLIDES = range(3, 22);

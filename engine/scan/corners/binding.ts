@@ -1,9 +1,10 @@
 import { mean, range } from 'es-toolkit';
 
+import { indexAt } from '@/engine/pixels/grid';
+import { quantile } from '@/engine/pixels/numbers';
 import { distance, type Rotation } from '@/utils/geometry';
 import { perspectiveOf, project, turnedQuad, type Quad } from '@/utils/quad';
 
-import { indexAt, quantile } from '../plane';
 import { trueShape } from '../proportions';
 import type { Scene } from './scene';
 
@@ -58,7 +59,7 @@ export function cutAtBinding(outline: Quad, side: number, scene: Scene): Quad {
       const places = range(rows).map((row) =>
         project(perspective, { x: column / width, y: (band + row / rows) / BANDS }),
       );
-      return mean(places.map(({ x, y }) => scene.marked.values[indexAt(scene, x, y)]));
+      return mean(places.map(({ x, y }) => scene.marked.data[indexAt(scene, x, y)]));
     }),
   );
   const seams = range(0, width / 2).flatMap((top, _, columns) => columns.map((bottom) => ({ top, bottom })));

@@ -1,6 +1,8 @@
+import { blurred } from '@/engine/pixels/filters';
+import { indexAt } from '@/engine/pixels/grid';
+import { ramp } from '@/engine/pixels/numbers';
 import type { Size } from '@/utils/geometry';
 
-import { filtered, indexAt, ramp } from '../plane';
 import type { Scene } from './scene';
 
 // In levels a pixel. White paper on a white desk is near the first; past the second, more contrast proves no more.
@@ -18,13 +20,13 @@ export interface Edges extends Size {
 /** The structure tensor: how fast light and colour change in each direction around each pixel. */
 function changesOf({ width, height, light, redness, blueness }: Scene): Float32Array[] {
   const [xx, xy, yy] = [0, 1, 2].map(() => new Float32Array(width * height));
-  for (const { values } of [light, redness, blueness]) {
+  for (const { data } of [light, redness, blueness]) {
     for (let y = 1; y < height - 1; y++) {
       for (let at = y * width + 1; at < (y + 1) * width - 1; at++) {
-        const falling = values[at + width + 1] - values[at - width - 1];
-        const rising = values[at - width + 1] - values[at + width - 1];
-        const dx = (2 * (values[at + 1] - values[at - 1]) + falling + rising) / 8;
-        const dy = (2 * (values[at + width] - values[at - width]) + falling - rising) / 8;
+        const falling = data[at + width + 1] - data[at - width - 1];
+        const rising = data[at - width + 1] - data[at + width - 1];
+        const dx = (2 * (data[at + 1] - data[at - 1]) + falling + rising) / 8;
+        const dy = (2 * (data[at + width] - data[at - width]) + falling - rising) / 8;
         xx[at] += dx * dx;
         xy[at] += dx * dy;
         yy[at] += dy * dy;
@@ -39,7 +41,7 @@ export function findEdges(scene: Scene): Edges {
   const { width, height } = scene;
   const changes = changesOf(scene);
   const steepness = changes[0].map((xx, at) => Math.sqrt(xx + changes[2][at]));
-  const [xx, xy, yy] = changes.map((values) => filtered({ width, height, values }, 'mean', 2).values);
+  const [xx, xy, yy] = changes.map((data) => blurred({ width, height, data }, 2).data);
   const [strength, acrossX, acrossY] = [0, 1, 2].map(() => new Float32Array(width * height));
 
   for (let y = 1; y < height - 1; y++) {
@@ -56,7 +58,7 @@ export function findEdges(scene: Scene): Edges {
       if (steepness[at] < steepness[beside(1)] || steepness[at] <= steepness[beside(-1)]) continue;
 
       const step = steepness[at] - Math.min(steepness[beside(3)], steepness[beside(-3)]);
-      const lighter = scene.light.values[beside(2)] >= scene.light.values[beside(-2)] ? 1 : -1;
+      const lighter = scene.light.data[beside(2)] >= scene.light.data[beside(-2)] ? 1 : -1;
       strength[at] = Math.cbrt(ramp(step, FAINTEST_STEP, CLEAR_STEP)) * evenness;
       acrossX[at] = lighter * dx;
       acrossY[at] = lighter * dy;

@@ -1,12 +1,13 @@
 import { mean, meanBy, range } from 'es-toolkit';
 
-import { distance, type Point } from '@/utils/geometry';
+import { indexAt } from '@/engine/pixels/grid';
+import { quantileBy, ramp } from '@/engine/pixels/numbers';
+import { between, distance, type Point } from '@/utils/geometry';
 import { perspectiveOf, project, quadArea } from '@/utils/quad';
 
-import { indexAt, quantileBy, ramp } from '../plane';
 import { trueShape } from '../proportions';
 import type { Edges } from './edges';
-import { between, lineThrough } from './lines';
+import { lineThrough } from './lines';
 import type { Outline } from './outlines';
 import type { Scene } from './scene';
 import { supportAt } from './support';
@@ -47,9 +48,9 @@ export interface Evidence {
 
 /** Tells how like the ground of these pixels another one is, in sun or in shade. */
 function likenessTo({ light, redness, blueness }: Scene, pixels: number[]): (at: number) => number {
-  const shade = (at: number): number => light.values[at] + 20;
-  const red = (at: number): number => redness.values[at] / shade(at);
-  const blue = (at: number): number => blueness.values[at] / shade(at);
+  const shade = (at: number): number => light.data[at] + 20;
+  const red = (at: number): number => redness.data[at] / shade(at);
+  const blue = (at: number): number => blueness.data[at] / shade(at);
   const [usualShade, usualRed, usualBlue] = [shade, red, blue].map((of) => quantileBy(pixels, 0.5, of));
   return (at) =>
     ramp(shade(at) / usualShade, 0.45, 0.8) *
@@ -89,7 +90,7 @@ export function evidenceFor({ corners, onBorder }: Outline, scene: Scene, edges:
     offCentre: Math.hypot((2 * middle.x) / scene.width - 1, (2 * middle.y) / scene.height - 1),
     skew: trueShape(corners, scene).skew,
     plainness: meanBy(inside, likePaper),
-    light: quantileBy(inside, 0.5, (at) => scene.light.values[at]) / 255,
-    writing: meanBy(inside, (at) => likePaper(at) * ramp(scene.ink.values[at], 0.04, 0.12)),
+    light: quantileBy(inside, 0.5, (at) => scene.light.data[at]) / 255,
+    writing: meanBy(inside, (at) => likePaper(at) * ramp(scene.ink.data[at], 0.04, 0.12)),
   };
 }

@@ -1,6 +1,6 @@
 import { clamp, maxBy } from 'es-toolkit';
 
-import type { Pixels } from '@/engine/image/warp';
+import type { Pixels } from '@/engine/pixels/grid';
 import { isConvex, mapQuad, rescaledQuad, uprightQuad, type Quad } from '@/utils/quad';
 
 import { followBends } from './bends';

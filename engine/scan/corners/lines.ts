@@ -24,10 +24,6 @@ export function lineThrough(from: Point, to: Point): Line {
 }
 
 /** A `share` below 0 or above 1 lies past one end. */
-export function between(from: Point, to: Point, share: number): Point {
-  return { x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) };
-}
-
 /** Not finite for parallel lines. */
 export function crossing(a: Line, b: Line): Point {
   const sine = a.normalX * b.normalY - a.normalY * b.normalX;

@@ -1,6 +1,7 @@
 import { mean, meanBy, sum, sumBy } from 'es-toolkit';
 
-import { ramp } from '../plane';
+import { ramp } from '@/engine/pixels/numbers';
+
 import type { Evidence, SideEvidence } from './evidence';
 
 // The least share of the photo that a page fills, by how many of its sides show.

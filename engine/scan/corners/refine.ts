@@ -1,11 +1,10 @@
 import { range, sum } from 'es-toolkit';
 
-import type { Pixels } from '@/engine/image/warp';
-import type { Point } from '@/utils/geometry';
+import { indexAt, type Pixels } from '@/engine/pixels/grid';
+import { between, type Point } from '@/utils/geometry';
 import { mapQuad, type Quad } from '@/utils/quad';
 
-import { indexAt } from '../plane';
-import { between, crossing, lineThrough, type Line } from './lines';
+import { crossing, lineThrough, type Line } from './lines';
 
 const STATIONS = range(40).map((step) => 0.06 + (0.88 * step) / 39);
 const PATCH = range(-3, 4);

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 
-import type { Pixels } from '@/engine/image/warp';
+import { withoutMarks } from '@/engine/pixels/filters';
+import type { Grid, Pixels } from '@/engine/pixels/grid';
+import { quantile } from '@/engine/pixels/numbers';
 import type { Size } from '@/utils/geometry';
-
-import { quantile, withoutMarks, type Plane } from '../plane';
 
 /** The search works at about this size, and all its lengths are in such pixels. */
 const SCENE_SIDE = 320;
@@ -14,15 +14,15 @@ const MOST_GAIN = 3;
 export interface Scene extends Size {
   /** The photo's pixels for each of these. */
   scale: number;
-  light: Plane;
+  light: Grid;
   /** The light before the marks were erased. */
-  marked: Plane;
+  marked: Grid;
   /** Red less green. */
-  redness: Plane;
+  redness: Grid;
   /** Blue less yellow. */
-  blueness: Plane;
+  blueness: Grid;
   /** How much of the light the erased marks took, from 0 to 1. */
-  ink: Plane;
+  ink: Grid;
 }
 
 export function sceneOf(photo: Pixels): Scene {
@@ -48,16 +48,16 @@ export function sceneOf(photo: Pixels): Scene {
     means[block] = total / (3 * scale * scale);
   }
 
-  const [red, green, blue] = [reds, greens, blues].map((values) => withoutMarks({ ...size, values }, 2).values);
+  const [red, green, blue] = [reds, greens, blues].map((data) => withoutMarks({ ...size, data }, 2).data);
   const sample = range(0, green.length, 37).map((at) => Math.max(red[at], green[at], blue[at]));
   const gain = Math.min(MOST_GAIN, WHITE / quantile(sample, 0.98));
-  const [light, redness, blueness, ink] = range(4).map(() => ({ ...size, values: new Float32Array(means.length) }));
+  const [light, redness, blueness, ink] = range(4).map(() => ({ ...size, data: new Float32Array(means.length) }));
   for (let at = 0; at < means.length; at++) {
     const ground = (red[at] + green[at] + blue[at]) / 3;
-    light.values[at] = gain * ground;
-    redness.values[at] = gain * (red[at] - green[at]);
-    blueness.values[at] = gain * (blue[at] - (red[at] + green[at]) / 2);
-    ink.values[at] = (ground - means[at]) / (ground + 20);
+    light.data[at] = gain * ground;
+    redness.data[at] = gain * (red[at] - green[at]);
+    blueness.data[at] = gain * (blue[at] - (red[at] + green[at]) / 2);
+    ink.data[at] = (ground - means[at]) / (ground + 20);
   }
-  return { ...size, scale, light, marked: { ...size, values: means }, redness, blueness, ink };
+  return { ...size, scale, light, marked: { ...size, data: means }, redness, blueness, ink };
 }

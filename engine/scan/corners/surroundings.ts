@@ -1,8 +1,9 @@
 import { meanBy } from 'es-toolkit';
 
+import { filtered } from '@/engine/pixels/filters';
+import { ramp } from '@/engine/pixels/numbers';
 import type { Quad } from '@/utils/quad';
 
-import { filtered, ramp } from '../plane';
 import type { Evidence } from './evidence';
 import { lineThrough } from './lines';
 import type { Scene } from './scene';
@@ -21,16 +22,16 @@ export function liesOnLargerPage(corners: Quad, { sides }: Evidence, scene: Scen
   if (isLighter && meanBy(sides, ({ paperOutside }) => paperOutside) < (sides.length > 2 ? 0.8 : 0.3)) return false;
 
   const lines = corners.map((corner, index) => lineThrough(corner, corners[(index + 1) % 4]));
-  const [lightest, darkest] = (['max', 'min'] as const).map((kind) => filtered(scene.light, kind, 3).values);
+  const [lightest, darkest] = (['max', 'min'] as const).map((kind) => filtered(scene.light, kind, 3).data);
   const around = { all: 0, white: 0, even: 0, written: 0 };
   for (let at = 0; at < lightest.length; at++) {
     const [x, y] = [at % scene.width, Math.floor(at / scene.width)];
     if (lines.every(({ normalX, normalY, offset }) => x * normalX + y * normalY - offset > -MARGIN)) continue;
     around.all++;
-    if (scene.marked.values[at] >= SCANNER_WHITE) around.white++;
+    if (scene.marked.data[at] >= SCANNER_WHITE) around.white++;
     if (lightest[at] - darkest[at] > EVEN_GROUND || darkest[at] < 100) continue;
     around.even++;
-    around.written += ramp(scene.ink.values[at], 0.1, 0.2);
+    around.written += ramp(scene.ink.data[at], 0.1, 0.2);
   }
   if (around.white > 0.5 * around.all) return true;
   return around.even > 0.6 * around.all && around.written > 0.01 * around.all;

@@ -1,11 +1,14 @@
 import { range } from 'es-toolkit';
 
 import { stripBounds, type Strip } from '@/engine/image/strips';
+import { filtered } from '@/engine/pixels/filters';
+import type { Grid } from '@/engine/pixels/grid';
+import { lumasOf } from '@/engine/pixels/luma';
+import { quantileBy } from '@/engine/pixels/numbers';
 import type { Size } from '@/utils/geometry';
 
-import { filtered, quantileBy, type Plane } from '../plane';
 import type { Lighting } from './lighting';
-import { grayPixel, lumasOf, stretchedRows } from './tones';
+import { grayPixel, stretchedRows } from './tones';
 
 const BLOCK = 4;
 // Shares of the ground's light. Hard pencil takes more than the first, and print that shows through from behind less.
@@ -19,7 +22,7 @@ const SOLID = 0.5;
 const [BLACK, WHITE] = [0, 255].map(grayPixel);
 
 /** The darkest pixel in each block. */
-function darkestByBlock(lumas: Uint8Array, { width, height }: Size): Plane {
+function darkestByBlock(lumas: Uint8Array, { width, height }: Size): Grid {
   const size = { width: Math.ceil(width / BLOCK), height: Math.ceil(height / BLOCK) };
   const darkest = new Uint8Array(size.width * size.height).fill(255);
   for (let y = 0, at = 0; y < height; y++) {
@@ -29,7 +32,7 @@ function darkestByBlock(lumas: Uint8Array, { width, height }: Size): Plane {
       if (lumas[at] < darkest[block]) darkest[block] = lumas[at];
     }
   }
-  return { ...size, values: new Float32Array(darkest) };
+  return { ...size, data: new Float32Array(darkest) };
 }
 
 /** Roughly the standard deviation of the camera's noise. Most of a page is blank, so the median ignores the writing. */
@@ -38,27 +41,27 @@ function noiseOf(lumas: Uint8Array): number {
 }
 
 /** The level below which a pixel is ink. It follows the nearest stroke, so pencil and print both keep their width. */
-function thresholdsOf(lumas: Uint8Array, size: Size, { ground, paper }: Lighting): Plane {
+function thresholdsOf(lumas: Uint8Array, size: Size, { ground, paper }: Lighting): Grid {
   const blocks = darkestByBlock(lumas, size);
   const darkest = filtered(blocks, 'min', 1);
   const clearest = filtered(blocks, 'max', 3);
   const noise = noiseOf(lumas);
   const [groundIn, paperIn] = [ground, paper].map((plane) => stretchedRows(plane, darkest));
-  const values = new Float32Array(darkest.values.length);
+  const data = new Float32Array(darkest.data.length);
   for (let y = 0, at = 0; y < darkest.height; y++) {
     const [grounds, papers] = [groundIn(y), paperIn(y)];
     for (let x = 0; x < darkest.width; x++, at++) {
       const faintest = Math.max(FAINTEST_MARK * grounds[x], 5 * noise);
-      const depth = grounds[x] - darkest.values[at];
-      const isStroke = depth > faintest && clearest.values[at] - darkest.values[at] > 0.7 * depth;
+      const depth = grounds[x] - darkest.data[at];
+      const isStroke = depth > faintest && clearest.data[at] - darkest.data[at] > 0.7 * depth;
       const edge = Math.max(
         STROKE_EDGE * depth,
         isStroke ? 0.7 * faintest : Math.max(faintest, DEEPEST_STAIN * grounds[x]),
       );
-      values[at] = Math.max(grounds[x] - edge, SOLID * papers[x]);
+      data[at] = Math.max(grounds[x] - edge, SOLID * papers[x]);
     }
   }
-  return { ...darkest, values };
+  return { ...darkest, data };
 }
 
 export function* blackAndWhite(strips: Iterable<Strip>, size: Size, lighting: Lighting): Generator<Strip> {

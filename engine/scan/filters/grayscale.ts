@@ -1,11 +1,12 @@
 import { clamp } from 'es-toolkit';
 
 import type { Strip } from '@/engine/image/strips';
+import { lumaAt } from '@/engine/pixels/luma';
+import { ramp } from '@/engine/pixels/numbers';
 import type { Size } from '@/utils/geometry';
 
-import { ramp } from '../plane';
 import type { Lighting } from './lighting';
-import { grayPixel, lumaAt, stretchedRows } from './tones';
+import { grayPixel, stretchedRows } from './tones';
 
 const STEPS = 512;
 // In shares of the paper's light. Its own grain lies above the first.

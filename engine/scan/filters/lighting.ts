@@ -1,6 +1,8 @@
 import { range } from 'es-toolkit';
 
-import { filtered, planeOf, quantileBy, withoutMarks, type Plane } from '../plane';
+import { filtered, withoutMarks } from '@/engine/pixels/filters';
+import { gridOf, type Grid } from '@/engine/pixels/grid';
+import { quantileBy } from '@/engine/pixels/numbers';
 
 /** Lighting is measured on a copy of the page with about this many pixels, two to the millimetre on A4. */
 export const LIGHTING_PIXELS = 250_000;
@@ -10,34 +12,34 @@ const DEEPEST_SHADOW = 0.22;
 
 export interface Lighting {
   /** The page without its writing. Pictures and shaded boxes are still there. */
-  ground: Plane;
+  ground: Grid;
   /** How light blank paper would be at each place. */
-  paper: Plane;
+  paper: Grid;
   /** The share of the paper's light that the darkest writing has. */
   darkestInk: number;
 }
 
-/** Raises each hollow to the level at which it would spill over the plane's edge. */
-function filled({ width, height, values }: Plane): Float32Array {
-  const level = values.slice();
+/** Raises each hollow to the level at which it would spill over the grid's edge. */
+function filled({ width, height, data }: Grid): Float32Array {
+  const level = data.slice();
   for (let y = 1; y < height - 1; y++) level.fill(Infinity, y * width + 1, (y + 1) * width - 1);
   // Two sweeps each way follow a shadow round the few bends that it has.
   for (const step of [1, -1, 1, -1]) {
     for (let at = step > 0 ? width : level.length - width - 1; at >= width && at < level.length - width; at += step) {
-      level[at] = Math.max(values[at], Math.min(level[at], level[at - step], level[at - step * width]));
+      level[at] = Math.max(data[at], Math.min(level[at], level[at - step], level[at - step * width]));
     }
   }
   return level;
 }
 
 /** A shadow comes in from the edge of the page, while a picture has paper all round it. That tells them apart. */
-export function lightingOf(page: Plane): Lighting {
+export function lightingOf(page: Grid): Lighting {
   const ground = withoutMarks(page, BOLDEST_STROKE_RADIUS);
   const level = filled(ground);
   const sample = range(0, level.length, 13);
-  const floor = Math.max(1, DEEPEST_SHADOW * quantileBy(sample, 0.9, (at) => ground.values[at]));
-  const paper = planeOf(page, (at) => Math.max(floor, level[at]));
-  const darkestInk = quantileBy(sample, 0.003, (at) => page.values[at] / paper.values[at]);
+  const floor = Math.max(1, DEEPEST_SHADOW * quantileBy(sample, 0.9, (at) => ground.data[at]));
+  const paper = gridOf(page, (at) => Math.max(floor, level[at]));
+  const darkestInk = quantileBy(sample, 0.003, (at) => page.data[at] / paper.data[at]);
   // Erring towards the dark side of a shadow's edge leaves no line along it.
   return { ground: filtered(ground, 'min', 1), paper: filtered(paper, 'min', 1), darkestInk };
 }

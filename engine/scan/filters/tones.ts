@@ -1,19 +1,5 @@
-import type { Strip } from '@/engine/image/strips';
+import type { Grid } from '@/engine/pixels/grid';
 import type { Size } from '@/utils/geometry';
-
-import type { Plane } from '../plane';
-
-export function lumaAt(rgba: Uint8ClampedArray, pixel: number): number {
-  return (77 * rgba[4 * pixel] + 150 * rgba[4 * pixel + 1] + 29 * rgba[4 * pixel + 2]) >> 8;
-}
-
-export function lumasOf(strips: Iterable<Strip>, { width, height }: Size): Uint8Array {
-  const lumas = new Uint8Array(width * height);
-  for (const { data, top } of strips) {
-    for (let pixel = 0; pixel < data.length >> 2; pixel++) lumas[top * width + pixel] = lumaAt(data, pixel);
-  }
-  return lumas;
-}
 
 /** An opaque grey, as one packed RGBA pixel. */
 export function grayPixel(level: number): number {
@@ -21,7 +7,7 @@ export function grayPixel(level: number): number {
 }
 
 /** Gives the rows of a small plane as if it were stretched to `size`. Each call reuses the same array. */
-export function stretchedRows({ width, height, values }: Plane, size: Size): (y: number) => Float32Array {
+export function stretchedRows({ width, height, data }: Grid, size: Size): (y: number) => Float32Array {
   const row = new Float32Array(size.width);
   const short = new Float32Array(width + 1);
   const placeOf = (index: number, from: number, to: number): number =>
@@ -30,7 +16,7 @@ export function stretchedRows({ width, height, values }: Plane, size: Size): (y:
   return (y) => {
     const place = placeOf(y, size.height, height);
     const [above, below, share] = [Math.floor(place) * width, Math.ceil(place) * width, place % 1];
-    for (let x = 0; x < width; x++) short[x] = values[above + x] + share * (values[below + x] - values[above + x]);
+    for (let x = 0; x < width; x++) short[x] = data[above + x] + share * (data[below + x] - data[above + x]);
     for (let x = 0; x < row.length; x++) {
       const left = columns[x] | 0;
       row[x] = short[left] + (columns[x] - left) * (short[left + 1] - short[left]);

@@ -3,6 +3,7 @@ import { mapWithProgress } from '@/services/engines/control';
 import { pdfSource, type PdfInput } from '@/services/job/inputs';
 import type { RunContext, ToolOutcome } from '@/services/job/tool';
 import { AppError, toAppError } from '@/utils/errors';
+import { pageSuffix } from '@/utils/names';
 
 import type { PdfToJpgOptions } from './options';
 import { allPages, formatPageRanges, inPageOrder, selectionProblem } from './pageRanges';
@@ -58,7 +59,7 @@ export async function exportPages({
       widthPx: width,
       heightPx: height,
       // Padded, so that the names sort in page order.
-      nameSuffix: `_p${String(page).padStart(String(pageCount).length, '0')}`,
+      nameSuffix: pageSuffix(page, pageCount),
     })),
     notes: [
       ...(scaled.length > 0 ? [scalingNote(scaled)] : []),

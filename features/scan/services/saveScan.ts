@@ -3,6 +3,7 @@ import type { RecognizedWord } from '@/engine/protocol/ocr';
 import type { ScanPage } from '@/engine/protocol/scan';
 import { mapWithProgress, stage, type Control } from '@/services/engines/control';
 import type { RunContext, ToolOutcome } from '@/services/job/tool';
+import { pageSuffix } from '@/utils/names';
 import { rescaledQuad, UNIT } from '@/utils/quad';
 
 import { isCardShaped, layOutCards, layOutSheets } from './layout';
@@ -83,7 +84,7 @@ function asImages(cut: CutPage[]): ToolOutcome {
       mimeType: typeOf(page),
       widthPx: image.width,
       heightPx: image.height,
-      nameSuffix: cut.length > 1 ? `_p${String(index + 1).padStart(String(cut.length).length, '0')}` : '',
+      nameSuffix: cut.length > 1 ? pageSuffix(index + 1, cut.length) : '',
     })),
   };
 }

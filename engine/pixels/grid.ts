@@ -10,15 +10,19 @@ export interface Grid extends Size {
 /** One value a cell: 0 for background, 1 for subject. */
 export type Mask = Grid;
 
-/** All of a picture, in fractions of it. */
-export const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 };
-
 export function createGrid({ width, height }: Size, channels = 1): Grid {
   return { width, height, data: new Float32Array(width * height * channels) };
 }
 
-export function unit(value: number): number {
-  return value < 0 ? 0 : value > 1 ? 1 : value;
+export function gridOf({ width, height }: Size, valueAt: (index: number) => number): Grid {
+  const data = new Float32Array(width * height);
+  for (let index = 0; index < data.length; index++) data[index] = valueAt(index);
+  return { width, height, data };
+}
+
+/** The pixel that holds a point, or the nearest one. */
+export function indexAt({ width, height }: Size, x: number, y: number): number {
+  return Math.min(height - 1, Math.max(0, y | 0)) * width + Math.min(width - 1, Math.max(0, x | 0));
 }
 
 /** Interpolates at fractions of the width and height. `values` has one place for each of the grid's channels. */
@@ -49,29 +53,8 @@ export function resizedMask(mask: Mask, size: Size): Mask {
   return result;
 }
 
-function blurredRowsTransposed({ width, height, data }: Mask, radius: number): Mask {
-  const result = createGrid({ width: height, height: width });
-  const sums = new Float64Array(width + 1);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) sums[x + 1] = sums[x] + data[y * width + x];
-    for (let x = 0; x < width; x++) {
-      const from = Math.max(0, x - radius);
-      const to = Math.min(width, x + radius + 1);
-      result.data[x * height + y] = (sums[to] - sums[from]) / (to - from);
-    }
-  }
-  return result;
-}
-
-/** The mean of the square around each cell. */
-export function blurredMask(mask: Mask, radius: number): Mask {
-  return blurredRowsTransposed(blurredRowsTransposed(mask, radius), radius);
-}
-
 export function mappedMask(mask: Mask, change: (value: number, index: number) => number): Mask {
-  const result = createGrid(mask);
-  for (let index = 0; index < mask.data.length; index++) result.data[index] = change(mask.data[index], index);
-  return result;
+  return gridOf(mask, (index) => change(mask.data[index], index));
 }
 
 /** Around the cells that count, in fractions of the grid. Null if none does. */
