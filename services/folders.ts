@@ -11,3 +11,8 @@ export const FOLDERS = {
   /** Copies under their real names, for other apps to read. Emptied at start-up and on any delete. */
   outbox: 'outbox',
 } as const;
+
+/** Holds a folder for each input of a job or a draft, named by the input's id. */
+export function inputsIn(folder: string): string {
+  return `${folder}/inputs`;
+}

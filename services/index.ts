@@ -1,7 +1,7 @@
 import type { Device } from './Device';
 import type { Engines } from './engines';
 import { FOLDERS } from './folders';
-import { removeAbandonedDrafts } from './job/Draft';
+import { mendDrafts } from './job/Draft';
 import { Library } from './library/Library';
 import { createPreviews, type Previews } from './previews';
 import { createSettings, type Settings } from './settings';
@@ -25,13 +25,18 @@ export async function startServices(device: Device, engines: Engines): Promise<S
     settings.load(),
     storage.remove(FOLDERS.jobs),
     storage.remove(FOLDERS.outbox),
-    removeAbandonedDrafts(storage),
+    mendDrafts(storage),
   ]);
   await Promise.all([library.load(), housekeeping]);
 
   const { historyRetentionDays } = settings.store.getState();
   if (historyRetentionDays > 0) await Promise.allSettled([library.removeOlderThan(historyRetentionDays)]);
-  return { device, engines, previews: createPreviews(engines), library, settings };
+
+  const services = { device, engines, previews: createPreviews(engines), library, settings };
+  library.store.subscribe(({ files }, before) => {
+    if (files.length < before.files.length) forgetFiles(services, FOLDERS.files, false);
+  });
+  return services;
 }
 
 /** Drops everything that memory holds of these files. With `secret`, that includes the workers' heaps. */

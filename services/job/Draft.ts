@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import type { ToolId } from '@/constants/toolIds';
 
 import type { Storage } from '../Device';
-import { FOLDERS } from '../folders';
+import { FOLDERS, inputsIn } from '../folders';
 import { decodeStored, encodeStored } from '../storedFormat';
 
 const contentSchema = z.object({
@@ -59,6 +59,20 @@ export class Draft {
     return saved;
   }
 
+  /** Makes the state and the copies agree, where a kill came between the two. A draft with nothing left goes. */
+  async mend(): Promise<void> {
+    const { storage, folder } = this;
+    const content = await this.read();
+    const copiedIds = await storage.list(inputsIn(folder));
+    const inputs = content?.inputs.filter(({ id }) => copiedIds.includes(id)) ?? [];
+    const whole = inputs.length === content?.inputs.length;
+    if (!content || (!whole && inputs.length === 0)) return storage.remove(folder);
+
+    const strayIds = copiedIds.filter((copied) => !inputs.some(({ id }) => id === copied));
+    for (const id of strayIds) await storage.remove(`${inputsIn(folder)}/${id}`);
+    if (!whole) await this.save({ ...content, inputs });
+  }
+
   private get stateFolder(): string {
     return `${this.folder}/state`;
   }
@@ -74,8 +88,6 @@ export class Draft {
   }
 }
 
-export async function removeAbandonedDrafts(storage: Storage): Promise<void> {
-  for (const draft of await Draft.list(storage)) {
-    if (!(await draft.read())) await storage.remove(draft.folder);
-  }
+export async function mendDrafts(storage: Storage): Promise<void> {
+  await Promise.allSettled((await Draft.list(storage)).map((draft) => draft.mend()));
 }

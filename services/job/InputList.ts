@@ -1,12 +1,13 @@
 import pMap from 'p-map';
 import { createStore } from 'zustand';
 
-import { AppError } from '@/utils/errors';
+import { AppError, failure } from '@/utils/errors';
 import { newId } from '@/utils/ids';
 import { counted } from '@/utils/words';
 
 import type { Services } from '..';
-import type { InputFile, InputSource, JobInput } from './inputs';
+import { inputsIn } from '../folders';
+import { isBlocked, isCopied, type InputFile, type InputSource, type JobInput } from './inputs';
 import { copyIn, openInput } from './openInput';
 import type { ToolLogic } from './tool';
 
@@ -17,6 +18,7 @@ export class InputList {
   readonly store = createStore<JobInput[]>(() => []);
   /** Whether a password was ever typed for one of them. */
   sawPassword = false;
+  private closed = false;
 
   constructor(
     private readonly services: Services,
@@ -34,6 +36,11 @@ export class InputList {
   }
 
   async copyIn(sources: InputSource[]): Promise<JobInput[]> {
+    // A picker answers once its photos have come from the cloud, and the user may have left by then.
+    if (this.closed) {
+      await Promise.allSettled(sources.map((source) => this.turnAway(source)));
+      throw failure('cancelled');
+    }
     const { storage } = this.services.device;
     const { maxInputs } = this.tool;
     if (maxInputs === 1 && sources.length > 0) this.all.forEach(({ id }) => this.remove(id));
@@ -47,7 +54,7 @@ export class InputList {
 
     const take = async (source: InputSource, index: number): Promise<JobInput> => {
       if (index < room) return copyIn(storage, source, added[index]);
-      if ('uri' in source) await storage.discard(source.uri);
+      await this.turnAway(source);
       const error = new AppError('tooManyInputs', `This tool takes up to ${counted(maxInputs, 'file')} at a time`);
       return { ...added[index], status: 'refused', error };
     };
@@ -68,7 +75,11 @@ export class InputList {
 
   async unlock(input: InputFile, password: string | null): Promise<JobInput> {
     this.sawPassword ||= Boolean(password);
-    return this.update(await openInput(this.services, this.tool, input, password));
+    const open = (): Promise<JobInput> => openInput(this.services, this.tool, input, password);
+    const opened = await open();
+    // A phone ends the engine to make room for its camera or a picker, which is no fault of the file.
+    const interrupted = isBlocked(opened) && opened.error.code === 'engineStopped' && !this.closed;
+    return this.update(interrupted ? await open() : opened);
   }
 
   move(id: string, toIndex: number): void {
@@ -83,8 +94,18 @@ export class InputList {
     this.services.device.storage.remove(this.folderOf(id)).catch(() => {});
   }
 
+  /** Takes no more files, and drops those that are still being copied. */
+  close(): void {
+    this.closed = true;
+    this.all.filter((input) => !isCopied(input)).forEach(({ id }) => this.remove(id));
+  }
+
   clear(): void {
     this.show([]);
+  }
+
+  private async turnAway(source: InputSource): Promise<void> {
+    if ('uri' in source) await this.services.device.storage.discard(source.uri);
   }
 
   private has(id: string): boolean {
@@ -92,7 +113,7 @@ export class InputList {
   }
 
   private folderOf(id: string): string {
-    return `${this.folder}/inputs/${id}`;
+    return `${inputsIn(this.folder)}/${id}`;
   }
 
   private update(input: JobInput): JobInput {

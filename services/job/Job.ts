@@ -9,7 +9,7 @@ import { FOLDERS } from '../folders';
 import { Draft } from './Draft';
 import { explainFailure } from './freeSpace';
 import { InputList } from './InputList';
-import { isBlocked, isProtected, isReady } from './inputs';
+import { isBlocked, isCopied, isProtected, isReady, mayOpenLater, type JobInput } from './inputs';
 import { runTool, type JobResult } from './runTool';
 import type { RunContext, ToolLogic } from './tool';
 
@@ -88,9 +88,7 @@ export class Job<Options extends object = object> {
   }
 
   get hasUnsavedWork(): boolean {
-    return (
-      this.record.state !== 'succeeded' && Boolean(this.tool.hasUnsavedWork?.(this.inputs.all, this.record.options))
-    );
+    return this.isUnsavedWith(this.inputs.all);
   }
 
   readonly setOptions = (change: Partial<Options> | ((options: Options) => Partial<Options>)): void => {
@@ -152,6 +150,7 @@ export class Job<Options extends object = object> {
     this.closed = true;
     this.stopFollowing.forEach((stop) => stop());
     this.cancel();
+    this.inputs.close();
 
     const keepsDraft = this.hasUnsavedWork && !discard;
     const secret = this.tool.protection === 'changed' || this.inputs.sawPassword || this.inputs.all.some(isProtected);
@@ -172,11 +171,17 @@ export class Job<Options extends object = object> {
     if (next !== state) this.store.setState({ state: next });
   }
 
+  private isUnsavedWith(inputs: JobInput[]): boolean {
+    const { state, options } = this.record;
+    // Otherwise a full disk or a dead engine would cost a draft its pages.
+    const hopeful = inputs.map((input): JobInput => (mayOpenLater(input) ? { ...input, status: 'opening' } : input));
+    return state !== 'succeeded' && Boolean(this.tool.hasUnsavedWork?.(hopeful, options));
+  }
+
   private async saveDraft(): Promise<void> {
     if (!this.draft) return;
-    // An input that is still being copied has no size yet.
-    const inputs = this.inputs.all.filter((input) => input.sizeBytes > 0);
-    const saved = this.draft.save(this.hasUnsavedWork ? { inputs, options: this.record.options } : null);
+    const inputs = this.inputs.all.filter(isCopied);
+    const saved = this.draft.save(this.isUnsavedWith(inputs) ? { inputs, options: this.record.options } : null);
     const draftError = await saved.then(() => null, explainFailure);
     if (draftError?.code !== this.record.draftError?.code) this.store.setState({ draftError });
   }

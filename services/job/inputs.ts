@@ -32,6 +32,16 @@ export function isBlocked(input: JobInput): input is BlockedInput {
   return 'error' in input;
 }
 
+/** An input has no size until the job's own copy is whole. */
+export function isCopied(input: InputFile): boolean {
+  return input.sizeBytes > 0;
+}
+
+/** Refused for the state that the phone is in, and not for what the file holds. */
+export function mayOpenLater(input: JobInput): boolean {
+  return isBlocked(input) && ['engineStopped', 'lowStorage', 'unexpected'].includes(input.error.code);
+}
+
 export function isProtected(input: JobInput): boolean {
   return isReady(input) && input.kind === 'pdf' && input.facts.protection !== 'none';
 }

@@ -30,5 +30,6 @@ export function useOpenedJob(tool: Tool, { sources, options }: StackParams['Tool
     };
   }, [services, tool, sources, options, attempt, tell]);
 
-  return job;
+  // A quick tap on a second tile changes the route's tool before its job has opened.
+  return job?.tool === tool ? job : undefined;
 }
