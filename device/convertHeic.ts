@@ -7,8 +7,7 @@ const QUALITY = 0.92;
 // The manipulator decodes at full size, which is 200 MB for a 50 MP photo.
 const oneAtATime = new Mutex();
 
-export async function convertHeic(path: string, output: string): Promise<void> {
-  await oneAtATime.acquire();
+async function convert(path: string, output: string): Promise<void> {
   const context = ImageManipulator.manipulate(storage.uri(path));
   let image: ImageRef | undefined;
   try {
@@ -18,6 +17,10 @@ export async function convertHeic(path: string, output: string): Promise<void> {
   } finally {
     image?.release();
     context.release();
-    oneAtATime.release();
   }
+}
+
+export async function convertHeic(path: string, output: string): Promise<void> {
+  await oneAtATime.acquire();
+  await convert(path, output).finally(() => oneAtATime.release());
 }

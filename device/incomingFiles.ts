@@ -5,16 +5,18 @@ import { Linking } from 'react-native';
 import type { OutsideFile } from '@/services/Device';
 import { newId } from '@/utils/ids';
 
-import { INCOMING_FOLDER } from './places';
-import { takeIn } from './storage';
+import { clearInbox, INCOMING_FOLDER } from './places';
+import { storage, takeIn } from './storage';
 
 const LOCAL_FILE = /^(file|content):/;
+const UNNAMED = 'Shared file';
 
 /** The sender's grant can end at any moment, so the file is taken at once. One that can't be is refused by name later. */
 async function secure({ name, uri }: OutsideFile): Promise<OutsideFile> {
   INCOMING_FOLDER.create({ idempotent: true });
   const copy = new File(INCOMING_FOLDER, newId());
-  await Promise.allSettled([takeIn(uri, copy)]);
+  // Half a PDF would be repaired, and pass for the whole.
+  await takeIn(uri, copy).catch(() => storage.discard(copy.uri));
   return { name, uri: copy.uri };
 }
 
@@ -25,7 +27,7 @@ async function sharedFiles(): Promise<OutsideFile[]> {
     const payloads = await getResolvedSharedPayloadsAsync();
     return await Promise.all(
       payloads.map(({ originalName, contentUri, value }) =>
-        secure({ name: originalName ?? 'Shared file', uri: contentUri ?? value }),
+        secure({ name: originalName ?? UNNAMED, uri: contentUri ?? value }),
       ),
     );
   } finally {
@@ -33,18 +35,25 @@ async function sharedFiles(): Promise<OutsideFile[]> {
   }
 }
 
+/** Many Android apps end a file's URL with a number of their own. */
+function nameIn(url: string): string {
+  const { name, extension } = new File(url);
+  return extension ? name : UNNAMED;
+}
+
 /** "Open with" arrives as the file's own URL, and Share as a link in the app's scheme. */
 async function filesAt(url: string | null): Promise<OutsideFile[]> {
   if (url?.endsWith('://expo-sharing')) return sharedFiles();
-  return url && LOCAL_FILE.test(url) ? [await secure({ name: new File(url).name, uri: url })] : [];
+  return url && LOCAL_FILE.test(url) ? [await secure({ name: nameIn(url), uri: url })] : [];
 }
 
 export function onIncomingFiles(listener: (files: OutsideFile[]) => void): () => void {
   const receive = async (url: string | null): Promise<void> => {
-    const files = await filesAt(url);
+    // What can't even be listed goes on as a missing file, so that the user is told.
+    const files = await filesAt(url).catch(() => [{ name: UNNAMED, uri: new File(INCOMING_FOLDER, newId()).uri }]);
     if (files.length > 0) listener(files);
   };
-  void Linking.getInitialURL().then(receive);
+  void Linking.getInitialURL().then(receive).then(clearInbox);
   const subscription = Linking.addEventListener('url', ({ url }) => void receive(url));
   return () => subscription.remove();
 }

@@ -14,6 +14,7 @@ const DROP_FOLDERS = [
   ...['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'].map((name) => new Directory(Paths.cache, name)),
 ];
 const IOS_INBOX = new Directory(Paths.document, 'Inbox');
+const IOS_TEMPORARY = new Directory(Paths.document.parentDirectory, 'tmp');
 
 // expo-file-system leaves [ ] | and ^ as they are, which Android's java.net.URI rejects, and Android finds no file
 // type in a URI that holds ! ' * or ~.
@@ -31,15 +32,21 @@ export function uriOf(path: string): string {
 export function isDisposable(uri: string): boolean {
   // iOS spells the same folder with and without /private.
   const plain = (spelled: string): string => spelled.replace(/^file:\/+(private\/)?/, '/');
-  return !uri.includes('/../') && [Paths.cache, IOS_INBOX].some((folder) => plain(uri).startsWith(plain(folder.uri)));
+  const folders = [Paths.cache, IOS_INBOX, IOS_TEMPORARY];
+  return !uri.includes('/../') && folders.some((folder) => plain(uri).startsWith(plain(folder.uri)));
 }
 
 export async function clearDropFolders(): Promise<void> {
-  // iOS's document picker keeps a copy of its own, in tmp/<bundle id>-Inbox.
-  const temporary = Platform.OS === 'ios' ? new Directory(Paths.document.parentDirectory, 'tmp').list() : [];
+  // iOS's document picker makes its copies in tmp/<bundle id>-Inbox.
+  const temporary = Platform.OS === 'ios' ? IOS_TEMPORARY.list() : [];
   for (const folder of [...DROP_FOLDERS, ...temporary.filter(({ name }) => name.endsWith('-Inbox'))]) {
     if (folder.exists) folder.delete();
   }
+}
+
+/** iOS backs this folder up. The file that the app was started with lies in it until it is taken. */
+export function clearInbox(): void {
+  if (IOS_INBOX.exists) IOS_INBOX.list().forEach((entry) => entry.delete());
 }
 
 /** Android's backups are switched off in the manifest. */

@@ -1,4 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 
 import type { FileRange } from '@/engine/protocol/bridge';
 import type { Storage } from '@/services/Device';
@@ -43,14 +45,31 @@ function appendRange(file: File, { path, start, end }: FileRange): void {
   }
 }
 
+function appendBase64(file: File, base64: string): void {
+  if (Platform.OS !== 'ios') return file.write(base64, { encoding: 'base64', append: true });
+
+  // On iOS, `append` meets a full disk with an exception that Swift can't catch. Decoding is slow in JavaScript, so
+  // the piece goes through a file of its own.
+  const piece = new File(`${file.uri}.piece`);
+  try {
+    piece.write(base64, { encoding: 'base64' });
+    appendBytes(file, piece.bytesSync());
+  } finally {
+    if (piece.exists) piece.delete();
+  }
+}
+
 function createFile(path: string): File {
   const file = newFileAt(path);
   file.create({ overwrite: true });
   return file;
 }
 
-export function takeIn(uri: string, target: File): Promise<void> {
-  return isDisposable(uri) ? new File(uri).move(target) : new File(uri).copy(target);
+export async function takeIn(uri: string, target: File): Promise<void> {
+  // An Android app may hand its file over as a pipe, which has no size. `File.copy` makes an empty file of that.
+  if (uri.startsWith('content:')) await BlobUtil.fs.cp(uri, target.uri);
+  else if (isDisposable(uri)) await new File(uri).move(target);
+  else await new File(uri).copy(target);
 }
 
 export const storage: Storage = {
@@ -64,7 +83,7 @@ export const storage: Storage = {
     return {
       async append(parts) {
         for (const part of parts) {
-          if ('base64' in part) file.write(part.base64, { encoding: 'base64', append: true });
+          if ('base64' in part) appendBase64(file, part.base64);
           else appendRange(file, part);
         }
       },

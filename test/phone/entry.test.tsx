@@ -15,17 +15,11 @@ import { share } from '@/device/share';
 import { storage } from '@/device/storage';
 
 import { tap, type } from '../screens/renderApp';
+import { fileIn } from './fileIn';
 
 const onIos = Platform.OS === 'ios';
 const MERGED = '%PDF-merged first other';
 const AWKWARD = "50% [it's] #1 🙂";
-
-function fileIn(parent, path, content) {
-  const file = new File(parent, path);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(content);
-  return file;
-}
 
 const leftBehind = [
   fileIn(Paths.cache, 'ImagePicker/passport.jpg', 'photo'),
