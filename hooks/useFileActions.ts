@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import type { NamedFile } from '@/services/Device';
 import { counted } from '@/utils/words';
 
@@ -15,12 +17,16 @@ export function useFileActions(): FileActions {
   const { device } = useServices();
   const { exportFolderName } = useSettings();
   const { attempt, tell } = useFeedback();
+  const saving = useRef(false);
   return {
     share: (files) => attempt(() => device.share(files)),
     openWith: (file) => attempt(() => device.openWith(file)),
     save: (files) =>
       attempt(async () => {
-        const place = await device.save(files, exportFolderName);
+        // Many files take a while, and a second tap would save each of them twice.
+        if (saving.current) return tell('Still saving');
+        saving.current = true;
+        const place = await device.save(files, exportFolderName).finally(() => (saving.current = false));
         if (place) tell(`Saved ${files.length > 1 ? `${counted(files.length, 'file')} ` : ''}to ${place}`);
       }),
   };

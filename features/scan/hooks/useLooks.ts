@@ -1,4 +1,5 @@
 import { delay } from 'es-toolkit';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/hooks/useServices';
@@ -17,6 +18,8 @@ export function useLooks(
 ): void {
   const { engines } = useServices();
   const report = useEffectEvent(onLook);
+  // With Auto capture, minutes pass without a touch.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
     let looking = active;
