@@ -21,6 +21,7 @@ export const ocr = defineTool<OcrOptions, 'image' | 'pdf'>({
   Screen: OcrScreen,
   defaultOptions: () => ({ language: defaultOcrLanguage(), crops: {}, text: null, readFrom: null, edited: false }),
   hasUnsavedWork: (_, { edited }) => edited,
+  quotesInputs: ({ text }) => text !== null,
   async run(context) {
     const text = context.options.text ?? (await readInputs(context));
     if (!text.trim()) throw failure('noText');

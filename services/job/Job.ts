@@ -91,6 +91,11 @@ export class Job<Options extends object = object> {
     return this.isUnsavedWith(this.inputs.all);
   }
 
+  /** False while a draft would hold, in the clear, what a password protects. */
+  get canKeepDraft(): boolean {
+    return !(this.inputs.sawPassword && this.tool.quotesInputs?.(this.record.options));
+  }
+
   readonly setOptions = (change: Partial<Options> | ((options: Options) => Partial<Options>)): void => {
     const { options } = this.record;
     this.store.setState({ options: { ...options, ...(typeof change === 'function' ? change(options) : change) } });
@@ -152,7 +157,7 @@ export class Job<Options extends object = object> {
     this.cancel();
     this.inputs.close();
 
-    const keepsDraft = this.hasUnsavedWork && !discard;
+    const keepsDraft = this.hasUnsavedWork && this.canKeepDraft && !discard;
     const secret = this.tool.protection === 'changed' || this.inputs.sawPassword || this.inputs.all.some(isProtected);
     const folders = this.draft ? [this.folder, this.draft.folder] : [this.folder];
     folders.forEach((folder) => forgetFiles(this.services, folder, secret));
@@ -181,7 +186,8 @@ export class Job<Options extends object = object> {
   private async saveDraft(): Promise<void> {
     if (!this.draft) return;
     const inputs = this.inputs.all.filter(isCopied);
-    const saved = this.draft.save(this.isUnsavedWith(inputs) ? { inputs, options: this.record.options } : null);
+    const keeps = this.canKeepDraft && this.isUnsavedWith(inputs);
+    const saved = this.draft.save(keeps ? { inputs, options: this.record.options } : null);
     const draftError = await saved.then(() => null, explainFailure);
     if (draftError?.code !== this.record.draftError?.code) this.store.setState({ draftError });
   }

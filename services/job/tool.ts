@@ -52,5 +52,7 @@ export interface ToolLogic<Options extends object = object, Kind extends InputKi
   checkInput?(input: ReadyInput<Kind>): void;
   /** A tool with this keeps a draft while it is true. Its options are stored, so they are plain JSON and no secret. */
   hasUnsavedWork?(inputs: JobInput[], options: Options): boolean;
+  /** Whether the options hold something read out of an input. Once a password was typed, those aren't stored. */
+  quotesInputs?(options: Options): boolean;
   run(context: RunContext<Options, Kind>): Promise<ToolOutcome>;
 }

@@ -77,3 +77,20 @@ test.each(['engineStopped', 'lowStorage'])('a draft outlasts a visit on which no
 
   expect(listed(await reopen())).toEqual(['a.pdf ready']);
 });
+
+test('what was read out of a protected PDF is never stored, even after that PDF has left the list', async () => {
+  const quoting = { hasUnsavedWork: () => true, quotesInputs: ({ note }) => note !== '' };
+  const { storage, job } = await draftOf(['a.pdf', 'b.pdf'], quoting);
+  const [input] = job.inputs.all;
+  await job.inputs.unlock(input, 'open sesame');
+  const write = jest.spyOn(storage, 'write');
+
+  job.setOptions({ note: 'salary' });
+  job.inputs.remove(input.id);
+  await settled();
+  expect([job.hasUnsavedWork, job.canKeepDraft]).toEqual([true, false]);
+  await job.close();
+
+  expect(write.mock.calls.join()).not.toContain('salary');
+  expect(storage.pathsUnder('drafts')).toEqual([]);
+});

@@ -7,11 +7,15 @@ import { Text } from '@/components/Text';
 import { useJob } from '../hooks/useJob';
 
 export function LeaveDialog({ leave, stay }: { leave(discard: boolean): void; stay(): void }): ReactNode {
-  const { tool } = useJob();
+  const { job, tool } = useJob();
   return (
     <Dialog title="Leave without saving?" onClose={stay}>
-      <Text tone="muted">{`A draft comes back the next time you open ${tool.title}.`}</Text>
-      <Button label="Keep draft" onPress={() => leave(false)} />
+      <Text tone="muted">
+        {job.canKeepDraft
+          ? `A draft comes back the next time you open ${tool.title}.`
+          : 'This work holds text from a protected PDF, so no draft is kept.'}
+      </Text>
+      {job.canKeepDraft && <Button label="Keep draft" onPress={() => leave(false)} />}
       <Button look="danger" label="Discard" onPress={() => leave(true)} />
       <Button look="plain" label="Stay" onPress={stay} />
     </Dialog>
