@@ -57,8 +57,10 @@ function assetModule(fingerprint: string, names: string[]): string {
   ].join('\n');
 }
 
+/** Android tells bundled files apart without their case and punctuation. */
 function withoutRepeats<T>(entries: [string, T][]): Record<string, T> {
-  const repeated = entries.find(([name], index) => entries.findIndex(([other]) => other === name) < index);
+  const names = entries.map(([name]) => name.toLowerCase().replace(/\W/g, ''));
+  const repeated = entries.find((_, index) => names.indexOf(names[index]) < index);
   if (repeated) throw new Error(`The engine has two things named ${repeated[0]}`);
   return Object.fromEntries(entries);
 }

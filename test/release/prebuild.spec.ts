@@ -49,6 +49,14 @@ test('Android makes no cloud backup', () => {
   expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:allowBackup="false"');
 });
 
+test('Android lays out left to right, its WebView reports nothing, and its index has room', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toContain('android:supportsRtl="false"');
+  expect(manifest).toContain('WebView.MetricsOptOut" android:value="true"');
+  expect(manifest).toContain('WebView.EnableSafeBrowsing" android:value="false"');
+  expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=200');
+});
+
 test('ML Kit is left out', () => {
   expect(read('android/gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
   expect(JSON.parse(read('package.json')).expo.autolinking.android.buildFromSource).toContain('expo-camera');

@@ -10,6 +10,9 @@ const MIME_TYPES: Record<InputKind, string[]> = {
   image: ['image/*', 'image/heic', 'image/heif'],
 };
 
+// Android's photo picker throws when it is asked for more.
+const MAX_PICKED = 100;
+
 // Anything else makes the picker re-encode the photo.
 const ORIGINAL_BYTES: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
@@ -31,7 +34,7 @@ export async function pickFromGallery(limit: number): Promise<OutsideFile[]> {
   const options = {
     ...ORIGINAL_BYTES,
     allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
+    selectionLimit: Math.min(limit, MAX_PICKED),
     orderedSelection: true,
   };
   return photosOf(await ImagePicker.launchImageLibraryAsync(options).catch(explainRefusal('gallery')));
@@ -44,6 +47,8 @@ export async function takePhoto(): Promise<OutsideFile[]> {
 
 export async function pickFromFiles(kinds: InputKind[], multiple: boolean): Promise<OutsideFile[]> {
   const type = kinds.flatMap((kind) => MIME_TYPES[kind]);
-  const { assets } = await getDocumentAsync({ type, multiple, base64: false }).catch(explainRefusal('files'));
+  // The job makes its own copy. Android would make this one on its main thread, and iOS would keep two.
+  const options = { type, multiple, base64: false, copyToCacheDirectory: false };
+  const { assets } = await getDocumentAsync(options).catch(explainRefusal('files'));
   return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
 }
