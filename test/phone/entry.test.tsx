@@ -18,6 +18,7 @@ import { tap, type } from '../screens/renderApp';
 import { fileIn } from './fileIn';
 
 const onIos = Platform.OS === 'ios';
+const ANDROID_14 = 34;
 const MERGED = '%PDF-merged first other';
 const AWKWARD = "50% [it's] #1 🙂";
 
@@ -29,6 +30,7 @@ const leftBehind = [
   ...(onIos ? [fileIn(Paths.document.parentDirectory, 'tmp/app.pocketfold-Inbox/contract.pdf', 'input')] : []),
 ];
 
+if (!onIos) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(ANDROID_14);
 jest.requireActual('@/index');
 const Root = registerRootComponent.mock.calls[0][0];
 
