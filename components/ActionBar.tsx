@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -20,6 +20,7 @@ export interface Action {
 /** A toolbar of icons with their labels below. */
 export function ActionBar({ actions }: { actions: Action[] }): ReactNode {
   const theme = useTheme();
+  const paddingHorizontal = 2 * useWindowDimensions().fontScale;
   return (
     <View style={styles.bar}>
       {actions.map(({ label, icon: Icon, onPress, danger, disabled, selected }) => {
@@ -32,7 +33,7 @@ export function ActionBar({ actions }: { actions: Action[] }): ReactNode {
             aria-checked={selected}
             disabled={disabled}
             onPress={onPress}
-            style={[styles.action, selected && { backgroundColor: theme.brandTint }]}
+            style={[styles.action, { paddingHorizontal }, selected && { backgroundColor: theme.brandTint }]}
           >
             <Icon size={21} color={theme[tone]} />
             <Text variant="tag" tone={tone} centered maxFontSizeMultiplier={1.3}>
@@ -52,7 +53,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
     paddingVertical: 6,
-    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
   },
 });

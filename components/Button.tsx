@@ -50,7 +50,11 @@ export function Button({
         style,
       ]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={theme[ink]} /> : Icon && <Icon size={18} color={theme[ink]} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={theme[ink]} />
+      ) : (
+        Icon && <Icon size={18} color={theme[ink]} style={styles.icon} />
+      )}
       <Text variant={primary ? 'heading' : 'label'} tone={ink} centered style={styles.label}>
         {label}
       </Text>
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
   },
   primary: { minHeight: 52 },
   grow: { flexGrow: 1 },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { useRoomy } from '@/hooks/useRoomy';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Button } from './Button';
@@ -18,9 +19,10 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, line, tone, action }: Props): ReactNode {
+  const roomy = useRoomy();
   return (
     <View style={styles.state}>
-      <IconBadge icon={icon} size={88} tone={tone} />
+      {roomy && <IconBadge icon={icon} size={88} tone={tone} />}
       <Text variant="heading" centered>
         {title}
       </Text>

@@ -2,8 +2,9 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN, FIXED, RADIUS, SPACE } from '@/constants/theme';
+import { COLUMN, FIXED, RADIUS, SPACE, TAB_INSET } from '@/constants/theme';
 import { FeedbackContext, type Feedback } from '@/hooks/useFeedback';
+import { useTheme } from '@/hooks/useTheme';
 import { explainFailure } from '@/services/job/freeSpace';
 import { PermissionDenied, type Permission } from '@/services/permissions';
 
@@ -14,6 +15,7 @@ import { Sheet } from './Sheet';
 const SHOWN_MS = { success: 3500, error: 7000 };
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
+  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: string; tone: keyof typeof SHOWN_MS }>();
   const [refused, setRefused] = useState<Permission>();
@@ -44,7 +46,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
       {children}
       {toast && (
         <View style={[styles.place, { top: insets.top }]}>
-          <View style={styles.toast}>
+          <View style={[styles.toast, { backgroundColor: theme[`${toast.tone}Tint`] }]}>
             <Notice tone={toast.tone}>{toast.message}</Notice>
           </View>
         </View>
@@ -59,6 +61,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  place: { ...COLUMN, position: 'absolute', padding: SPACE.md, pointerEvents: 'none' },
-  toast: { borderRadius: RADIUS.control, boxShadow: `0 6px 24px -8px ${FIXED.scrim}` },
+  place: { ...COLUMN, position: 'absolute', paddingHorizontal: TAB_INSET, paddingTop: SPACE.xs, pointerEvents: 'none' },
+  // As high as a screen's header, so that no half of a title shows around it.
+  toast: { padding: 6, borderRadius: RADIUS.card, boxShadow: `0 6px 24px -8px ${FIXED.scrim}` },
 });

@@ -8,9 +8,9 @@ import { Touchable } from './Touchable';
 
 export function MenuRow({ label, hint, icon, onPress, danger, disabled }: Action & { hint?: string }): ReactNode {
   return (
-    <Touchable aria-label={label} accessibilityHint={hint} disabled={disabled} onPress={onPress} style={styles.row}>
+    <Touchable accessibilityHint={hint} disabled={disabled} onPress={onPress} style={styles.row}>
       <IconBadge icon={icon} size={42} tone={danger ? 'error' : 'brand'} />
-      <Titled title={label} line={hint} tone={danger ? 'error' : 'text'} />
+      <Titled lineIsHint title={label} line={hint} tone={danger ? 'error' : 'text'} />
     </Touchable>
   );
 }

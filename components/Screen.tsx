@@ -1,19 +1,17 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN, SPACE } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRoomy } from '@/hooks/useRoomy';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Hairline } from './Hairline';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-// Below this height, in units of the text's own size, the header's second line gives way to the content.
-const ROOMY_HEIGHT = 480;
 
 /** The screen's scroll view, for a list that scrolls it during a drag. */
 export const ScrollContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(undefined);
@@ -44,7 +42,7 @@ export function Screen({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const roomy = useRoomy();
   const scroll = useAnimatedRef<Animated.ScrollView>();
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
@@ -64,7 +62,7 @@ export function Screen({
           >
             {title}
           </Text>
-          {line && height / fontScale > ROOMY_HEIGHT && (
+          {line && roomy && (
             <Text variant="caption" tone="muted">
               {line}
             </Text>

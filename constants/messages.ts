@@ -9,7 +9,7 @@ export const MESSAGES = {
   noSubject: "Couldn't find a subject",
   noFiles: 'No files yet — pick a tool to start',
   lowStorage: 'Not enough free storage. Free some space and try again.',
-  cancelled: 'Cancelled',
+  cancelled: 'Canceled',
   engineStopped: 'The job stopped, probably for lack of memory. Close other apps and try again.',
   unexpected: 'Something went wrong. Your files are unchanged, so you can try again.',
 } as const;

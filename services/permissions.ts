@@ -7,7 +7,7 @@ export const PERMISSION_REASONS = {
   },
   gallery: {
     title: 'Photo access is off',
-    reason: 'Pocketfold needs access to your photos to open the ones you pick and to save pictures there.',
+    reason: 'Pocketfold needs access to your photos to open the ones you pick and to save images there.',
   },
   files: {
     title: 'File access is off',

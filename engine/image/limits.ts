@@ -7,7 +7,7 @@ export const MAX_SIDE_PIXELS = 32_000;
 export const MAX_TIFF_PAGES = 2_000;
 
 export function pastLimit(limit: string): AppError {
-  return new AppError('pictureTooLarge', `This picture is too large. The limit is ${limit}.`);
+  return new AppError('pictureTooLarge', `This image is too large. The limit is ${limit}.`);
 }
 
 export function checkPictureSize({ width, height }: Size): void {

@@ -3,7 +3,6 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { TRANSPARENT } from '@/constants/backgrounds';
 import { defineTool } from '@/features/job';
 
-import { CutoutResult } from './components/CutoutResult';
 import { BgRemoveScreen } from './screens/BgRemoveScreen';
 import { strokesOn, type BgRemoveOptions } from './services/options';
 import { removeBackgrounds } from './services/removeBackgrounds';
@@ -22,5 +21,4 @@ export const bgRemove = defineTool<BgRemoveOptions, 'image'>({
   hasUnsavedWork: (inputs, options) => inputs.some((input) => strokesOn(input, options).length > 0),
   run: removeBackgrounds,
   Screen: BgRemoveScreen,
-  ResultExtras: CutoutResult,
 });

@@ -8,7 +8,7 @@ import { planPages, type ImageToPdfOptions } from './services/planPages';
 export const imageToPdf = defineTool<ImageToPdfOptions, 'image'>({
   id: 'imageToPdf',
   title: 'Image to PDF',
-  line: 'Put your pictures into one PDF',
+  line: 'Put your images into one PDF',
   icon: Images,
   hue: 'create',
   accepts: ['image'],

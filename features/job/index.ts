@@ -1,5 +1,6 @@
 export { IncomingFiles } from './components/IncomingFiles';
 export { InputPicker } from './components/InputPicker';
+export { Step } from './components/Step';
 export { ToolLayout } from './components/ToolLayout';
 export { ToolSheet } from './components/ToolSheet';
 export { useInputSources } from './hooks/useInputSources';

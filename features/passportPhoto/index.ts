@@ -2,7 +2,6 @@ import SquareUser from 'lucide-react-native/icons/square-user';
 
 import { defineTool } from '@/features/job';
 
-import { PassportResult } from './components/PassportResult';
 import { PassportPhotoScreen } from './screens/PassportPhotoScreen';
 import { makePhoto } from './services/makePhoto';
 import { defaultOptions } from './services/options';
@@ -20,5 +19,4 @@ export const passportPhoto = defineTool({
   defaultOptions,
   run: makePhoto,
   Screen: PassportPhotoScreen,
-  ResultExtras: PassportResult,
 });

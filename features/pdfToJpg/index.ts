@@ -9,7 +9,7 @@ import { nearestQuality, type PdfToJpgOptions } from './services/options';
 export const pdfToJpg = defineTool<PdfToJpgOptions, 'pdf'>({
   id: 'pdfToJpg',
   title: 'PDF to JPG',
-  line: 'Save pages as pictures',
+  line: 'Save pages as images',
   icon: FileImage,
   hue: 'rework',
   accepts: ['pdf'],

@@ -9,8 +9,8 @@ import type { InputFile, InputSource, JobInput, ReadyInput } from './inputs';
 import type { ToolLogic } from './tool';
 
 const WRONG_KIND = {
-  pdf: 'This is a PDF, and this tool takes pictures',
-  image: 'This is a picture, and this tool takes PDFs',
+  pdf: 'This is a PDF, and this tool takes images',
+  image: 'This is an image, and this tool takes PDFs',
 };
 
 export async function storedFormat(storage: Storage, path: string): Promise<FileFormat | undefined> {

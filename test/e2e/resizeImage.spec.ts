@@ -64,7 +64,7 @@ test('a form’s "200×230 px, 20–50 KB" is met by cropping, not stretching', 
 test('a picture that the user turned gets the typed width after the turn', async ({ app, file }) => {
   await app.tap('Resize Image');
   await app.pick([file('sideways.png', await quartered().png().toBuffer())]);
-  await app.tap(/^(Turn|Rotate) sideways/);
+  await app.tap('Rotate sideways.png');
   await app.type('Width', '32');
   await app.run('Resize');
   const [{ bytes }] = await app.delivered();

@@ -113,7 +113,7 @@ test.describe('with the camera refused', () => {
     await page.mouse.up();
     await app.tap('Done');
     await app.tap('Reorder');
-    await app.tap('Move later');
+    await app.tap('Later');
     await app.snap('scan-order');
     await app.tap('Done');
     await app.tap('Finish');

@@ -19,7 +19,7 @@ test('the chosen size, margin and turn reach the PDF', async () => {
   const buildPdf = await openWith('a.jpg', 'b.jpg');
   await tap('Letter', 'radio');
   await tap('20 mm', 'radio');
-  await tap('Turn b.jpg');
+  await tap('Rotate b.jpg');
   await tap('Create');
   expect(await screen.findByText('Result')).toBeVisible();
   expect(buildPdf.mock.calls[0][0].pages).toMatchObject([

@@ -67,7 +67,7 @@ test('Progress shows the step and percentage, and Adjust after Cancel keeps the 
   expect(await screen.findByText('40%')).toBeVisible();
   expect(screen.getByText('Joining')).toBeVisible();
   await tap('Cancel');
-  expect(await screen.findByText('Cancelled')).toBeVisible();
+  expect(await screen.findByText('Canceled')).toBeVisible();
   await tap('Adjust');
   expect(screen.getByText('a.pdf')).toBeVisible();
 });

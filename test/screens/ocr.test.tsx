@@ -40,7 +40,7 @@ test('edits are lost neither by leaving nor by recognising a crop, without a que
   await tap('Back');
   await tap('Stay');
   await tap('Crop page.jpg');
-  await tap('Move the top edge down');
+  await tap('Move down');
   await tap('Done');
   await tap('Recognize text');
   await tap('Keep my text');

@@ -55,7 +55,7 @@ test('the camera looks at a small size, shoots at full size, and releases every 
   await openScan();
   await tap('Capture');
   await screen.findByText('Captured. Next page?');
-  await tap('Torch', 'switch');
+  await tap('Flashlight', 'switch');
   await tap('Capture');
   await tap('Review 2 pages');
 
@@ -99,7 +99,7 @@ test('a filter goes to all pages, a corner moves by button, and a deleted page i
   await tap('Delete page');
   await tap('Rotate');
   await tap('Corners');
-  await tap('Move corner right');
+  await tap('Move right');
   await tap('Done');
 
   expect(await savedPages(services)).toMatchObject([

@@ -42,7 +42,7 @@ test('files are told by their bytes, and a bad one blocks only itself', async ()
   await job.start();
   expect(job.record.result.notes).toEqual([
     "Left out page.pdf: Can't open this file",
-    'Left out photo.pdf: This is a picture, and this tool takes PDFs',
+    'Left out photo.pdf: This is an image, and this tool takes PDFs',
     'Left out extra.pdf: This tool takes up to 4 files at a time',
   ]);
 });

@@ -30,7 +30,7 @@ async function shrink(source: PdfSource, output: string, task: TaskContext, choo
 export const shrinkPdf: Task<'shrinkPdf'> = ({ quality, dpi, output, ...source }, task) =>
   shrink(source, output, task, (_, pictures, onProgress) =>
     makeEdition(pictures, { quality, dpi }, task, (done) =>
-      onProgress(done / pictures.length, `Shrinking picture ${done} of ${pictures.length}`),
+      onProgress(done / pictures.length, `Shrinking image ${done} of ${pictures.length}`),
     ),
   );
 

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { InputPicker, ToolLayout, useJob } from '@/features/job';
+import { InputPicker, Step, ToolLayout, useJob } from '@/features/job';
 
-import { Step } from '../components/Step';
 import { useSubjects } from '../hooks/useSubjects';
 import type { BgRemoveOptions } from '../services/options';
 import { ReviewScreen } from './ReviewScreen';

@@ -6,12 +6,11 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { COLUMN, SPACE } from '@/constants/theme';
-import { ToolLayout, useJob } from '@/features/job';
+import { Step, ToolLayout, useJob } from '@/features/job';
 import { counted } from '@/utils/words';
 
 import { LookOptions, useLookForm } from '../components/LookOptions';
 import { ReviewTile } from '../components/ReviewTile';
-import { Step } from '../components/Step';
 import type { Search } from '../hooks/useSubjects';
 import type { BgRemoveOptions } from '../services/options';
 import { PhotoScreen } from './PhotoScreen';

@@ -1,19 +1,16 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Hand from 'lucide-react-native/icons/hand';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 
 import { ActionBar } from '@/components/ActionBar';
-import { IconButton } from '@/components/IconButton';
 import { SliderRow } from '@/components/SliderRow';
+import { UndoRedo } from '@/components/UndoRedo';
 import type { BrushStroke } from '@/engine/protocol/cutout';
-import { useJob } from '@/features/job';
+import { Step, useJob } from '@/features/job';
 import type { JobInput } from '@/services/job/inputs';
 
 import { BrushCanvas } from '../components/BrushCanvas';
-import { Step } from '../components/Step';
 import type { DrawnCutout } from '../hooks/useCutout';
 import { strokesOn, type BgRemoveOptions } from '../services/options';
 
@@ -50,12 +47,7 @@ export function TouchUpScreen({ photo, cutout, originalUri, onDone }: Props): Re
       title="Touch up"
       line={tool.line}
       scrolls={false}
-      headerEnd={
-        <>
-          <IconButton label="Undo" icon={Undo2} disabled={strokes.length === 0} onPress={undo} />
-          <IconButton label="Redo" icon={Redo2} disabled={undone.length === 0} onPress={redo} />
-        </>
-      }
+      headerEnd={<UndoRedo canUndo={strokes.length > 0} canRedo={undone.length > 0} onUndo={undo} onRedo={redo} />}
       footer={
         <>
           <ActionBar

@@ -1,7 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import FoldHorizontal from 'lucide-react-native/icons/fold-horizontal';
 import FoldVertical from 'lucide-react-native/icons/fold-vertical';
@@ -15,11 +11,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import UnfoldHorizontal from 'lucide-react-native/icons/unfold-horizontal';
 import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Action } from '@/components/ActionBar';
-import { IconButton } from '@/components/IconButton';
-import { useTheme } from '@/hooks/useTheme';
+import { NudgeArrows, NudgeButton } from '@/components/Nudges';
 import type { Point } from '@/utils/geometry';
 import type { Annotation } from '@/utils/marks/annotation';
 
@@ -37,12 +31,7 @@ const PANELS = [
 ] as const;
 
 // Steps are in points, on a page of ordinary size.
-const MOVES = [
-  { label: 'Move left', icon: ArrowLeft, step: { x: -3, y: 0 } },
-  { label: 'Move up', icon: ArrowUp, step: { x: 0, y: -3 } },
-  { label: 'Move down', icon: ArrowDown, step: { x: 0, y: 3 } },
-  { label: 'Move right', icon: ArrowRight, step: { x: 3, y: 0 } },
-];
+const MOVE_STEP = 3;
 const SCALINGS = [
   { label: 'Smaller', icon: Minus, factor: 1 / 1.15 },
   { label: 'Larger', icon: Plus, factor: 1.15 },
@@ -64,7 +53,6 @@ function stepOn(page: ShownPage, { x, y }: Point): Point {
 
 /** Takes the tools' place while a mark is selected. Its buttons do all that dragging the mark does. */
 export function SelectionBar({ selected }: { selected: Annotation }): ReactNode {
-  const theme = useTheme();
   const editor = useEditor();
   const [panel, setPanel] = useState<(typeof PANELS)[number]['label']>('Color');
   const editText: Action = {
@@ -78,17 +66,14 @@ export function SelectionBar({ selected }: { selected: Annotation }): ReactNode 
     { label: 'Delete', icon: Trash, danger: true, onPress: () => editor.inTurn(() => editor.remove(selected)) },
     { label: 'Done', icon: Check, onPress: () => editor.inTurn(() => editor.select(undefined)) },
   ];
-  const changes: Record<typeof panel, Change[]> = {
-    Color: [],
-    Resize: [
-      ...SCALINGS.map((one): Change => ({ ...one, change: (mark, page) => scaled(mark, page, one.factor) })),
-      ...STRETCHES.filter(({ types }) => types.includes(selected.type)).map((one): Change => ({
-        ...one,
-        change: (mark, page) => stretched(editor.pdf.engine, mark, page, stepOn(page, one.step)),
-      })),
-    ],
-    Move: MOVES.map((one) => ({ ...one, change: (mark, page) => nudged(mark, page, stepOn(page, one.step)) })),
-  };
+  const resizings = [
+    ...SCALINGS.map((one): Change => ({ ...one, change: (mark, page) => scaled(mark, page, one.factor) })),
+    ...STRETCHES.filter(({ types }) => types.includes(selected.type)).map((one): Change => ({
+      ...one,
+      change: (mark, page) => stretched(editor.pdf.engine, mark, page, stepOn(page, one.step)),
+    })),
+  ];
+  const move = (by: Point): void => editor.changeSelected((mark, page) => nudged(mark, page, stepOn(page, by)));
 
   return (
     <Bars actions={actions}>
@@ -99,19 +84,11 @@ export function SelectionBar({ selected }: { selected: Annotation }): ReactNode 
           onChange={(color) => editor.changeSelected((mark) => ({ ...mark, color }))}
         />
       )}
-      {changes[panel].map(({ label, icon, change }) => (
-        <IconButton
-          key={label}
-          label={label}
-          icon={icon}
-          onPress={() => editor.changeSelected(change)}
-          style={[styles.step, { borderColor: theme.border }]}
-        />
-      ))}
+      {panel === 'Resize' &&
+        resizings.map(({ label, icon, change }) => (
+          <NudgeButton key={label} label={label} icon={icon} onPress={() => editor.changeSelected(change)} />
+        ))}
+      {panel === 'Move' && <NudgeArrows step={MOVE_STEP} onMove={move} />}
     </Bars>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { flex: 1, maxWidth: 96, marginHorizontal: 3, borderWidth: 1 },
-});

@@ -53,9 +53,10 @@ function Workspace({ input, onPages }: { input: PdfInput; onPages(): void }): Re
       line={undefined}
       scrolls={false}
       headerEnd={
-        <HistoryButtons>
+        <>
+          <HistoryButtons />
           <IconButton label="Pages" icon={LayoutGrid} disabled={measuring.status !== 'ready'} onPress={onPages} />
-        </HistoryButtons>
+        </>
       }
       footer={selected ? <SelectionBar key={selected.id} selected={selected} /> : <ToolBar />}
     >

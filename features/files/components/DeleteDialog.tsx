@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
 import type { OutputFile } from '@/services/library/outputFile';
@@ -24,12 +21,12 @@ export function DeleteDialog({ files, onDeleted, onClose }: Props): ReactNode {
     onDeleted?.();
   };
   return (
-    <Dialog title={`Delete ${files.length === 1 ? files[0].name : counted(files.length, 'file')}?`} onClose={onClose}>
-      <Text tone="muted">This can’t be undone. Copies that you shared or saved elsewhere stay.</Text>
-      <Row wrap>
-        <Button grow look="plain" label="Cancel" onPress={onClose} />
-        <Button grow look="danger" label="Delete" onPress={() => attempt(remove)} />
-      </Row>
-    </Dialog>
+    <ConfirmDialog
+      title={`Delete ${files.length === 1 ? files[0].name : counted(files.length, 'file')}?`}
+      line="This can’t be undone. Copies that you shared or saved elsewhere stay."
+      action="Delete"
+      onConfirm={() => attempt(remove)}
+      onClose={onClose}
+    />
   );
 }

@@ -47,7 +47,7 @@ export function FileDetailScreen({ route, navigation }: ScreenProps<'FileDetail'
       }
       footer={
         <>
-          <Text variant="caption" tone="muted" centered>
+          <Text variant="caption" tone="muted" centered maxFontSizeMultiplier={1.3}>
             {describeFile(file) + (maker ? ` · Made with ${maker.title}` : '')}
           </Text>
           <ActionBar

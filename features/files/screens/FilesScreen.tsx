@@ -44,6 +44,7 @@ export function FilesScreen(): ReactNode {
     <TabScreen
       scrolls={false}
       title={selectedIds ? `${selected.length} selected` : 'Files'}
+      line={selectedIds && query ? `Among those that match “${query}”` : undefined}
       headerEnd={
         files.length > 0 && (
           <Button
@@ -53,10 +54,13 @@ export function FilesScreen(): ReactNode {
           />
         )
       }
-      headerContent={<SearchField value={query} onChange={(typed) => setFilter({ kind, query: typed })} />}
+      headerContent={
+        !selectedIds && <SearchField value={query} onChange={(typed) => setFilter({ kind, query: typed })} />
+      }
     >
       <Choice
         hideLabel
+        pinned
         label="File type"
         options={KINDS}
         value={kind}

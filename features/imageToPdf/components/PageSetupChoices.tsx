@@ -36,7 +36,7 @@ export function PageSetupChoices({ setup, onChange }: Props): ReactNode {
       {choice('pageSize', 'Page size', PAGE_SIZES)}
       {choice('marginMm', 'Margin', MARGINS)}
       {onPaper && choice('orientation', 'Orientation', ORIENTATIONS)}
-      {onPaper && choice('picturesPerPage', 'Pictures on a page', PICTURES_PER_PAGE)}
+      {onPaper && choice('picturesPerPage', 'Images on a page', PICTURES_PER_PAGE)}
     </Card>
   );
 }

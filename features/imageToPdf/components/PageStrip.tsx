@@ -27,7 +27,9 @@ export function PageStrip({ pages }: { pages: PicturePage[] }): ReactNode {
         initialNumToRender={4}
         windowSize={3}
         contentContainerStyle={styles.row}
-        ListEmptyComponent={<ActivityIndicator aria-label="Opening pictures" color={theme.brand} style={styles.slot} />}
+        ListEmptyComponent={
+          <ActivityIndicator aria-label="Opening the images" color={theme.brand} style={styles.slot} />
+        }
         renderItem={({ item: page, index }) => (
           <Touchable aria-label={titleOf(index)} onPress={() => setOpenIndex(index)} style={styles.page}>
             <View style={styles.slot}>

@@ -13,16 +13,15 @@ export function ImageToPdfScreen(): ReactNode {
   const rotationOf = (id: string): Rotation => options.rotations[id] ?? 0;
   const onTurn = (id: string): void => setOptions({ rotations: { ...options.rotations, [id]: turn(rotationOf(id)) } });
 
-  // The choices stay beside the pages that they change, above a list that may be a hundred rows long.
   return (
     <ToolLayout action="Create">
+      <InputPicker turning={{ rotationOf, onTurn }} />
       {inputs.some(({ status }) => status !== 'refused') && (
         <>
           <PageStrip pages={pages} />
           <PageSetupChoices setup={options} onChange={setOptions} />
         </>
       )}
-      <InputPicker turning={{ rotationOf, onTurn }} />
     </ToolLayout>
   );
 }

@@ -6,10 +6,10 @@ import { EmptyState } from '@/components/EmptyState';
 import type { Tool } from '../tool';
 
 function invitation({ accepts, minInputs, maxInputs }: Tool): string {
-  if (accepts.length > 1) return 'Pick pictures or a PDF';
-  const noun = accepts[0] === 'pdf' ? 'PDF' : 'picture';
-  if (maxInputs === 1) return `Pick a ${noun}`;
-  return minInputs > 1 ? `Pick ${minInputs} to ${maxInputs} ${noun}s` : `Pick a ${noun}, or up to ${maxInputs}`;
+  if (accepts.length > 1) return 'Pick images or a PDF';
+  const [one, many] = accepts[0] === 'pdf' ? ['a PDF', 'PDFs'] : ['an image', 'images'];
+  if (maxInputs === 1) return `Pick ${one}`;
+  return minInputs > 1 ? `Pick ${minInputs} to ${maxInputs} ${many}` : `Pick ${one}, or up to ${maxInputs}`;
 }
 
 export function EmptyPicker({ tool, children }: { tool: Tool; children: ReactNode }): ReactNode {

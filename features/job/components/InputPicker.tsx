@@ -1,15 +1,18 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { PasswordDialog } from '@/components/PasswordDialog';
 import { ScrollContext } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/theme';
-import type { JobInput } from '@/services/job/inputs';
+import { isBlocked, type JobInput } from '@/services/job/inputs';
 
 import { useInputSources } from '../hooks/useInputSources';
 import { useJob } from '../hooks/useJob';
@@ -20,20 +23,28 @@ import { InputSheet } from './InputSheet';
 import { OwnFilesPicker } from './OwnFilesPicker';
 import { SourceOptions } from './SourceOptions';
 
+const FOLDED_ROWS = 3;
+
 interface Props {
   camera?: boolean;
   /** Gives each picture a button that turns it. */
   turning?: Turning;
+  /** For a tool whose list is its main work. Elsewhere a long list folds, to keep the options below it in reach. */
+  unfolded?: boolean;
 }
 
 /** The job's ordered inputs, the ways to add more, and the passwords that they need. */
-export function InputPicker({ camera = false, turning }: Props): ReactNode {
+export function InputPicker({ camera = false, turning, unfolded = false }: Props): ReactNode {
   const { job, tool, inputs, ready } = useJob();
   const { room } = useInputSources();
   const scroll = use(ScrollContext);
   const [pickingOwn, setPickingOwn] = useState(false);
   const [pressed, setPressed] = useState<JobInput>();
   const [declinedIds, setDeclinedIds] = useState<string[]>([]);
+  const [expanded, setExpanded] = useState(false);
+
+  // A file that needs the user's attention is never folded away.
+  const foldable = !unfolded && inputs.length > FOLDED_ROWS + 1 && !inputs.slice(FOLDED_ROWS).some(isBlocked);
   const locked = inputs.find(({ id, status }) => status === 'locked' && !declinedIds.includes(id));
 
   const unlock = async (input: JobInput, password: string): Promise<void> => {
@@ -60,7 +71,7 @@ export function InputPicker({ camera = false, turning }: Props): ReactNode {
       {inputs.length === 1 && row(inputs[0])}
       {inputs.length > 1 && (
         <Sortable.Grid
-          data={inputs}
+          data={foldable && !expanded ? inputs.slice(0, FOLDED_ROWS) : inputs}
           renderItem={({ item }) => row(item)}
           rowGap={SPACE.sm}
           customHandle
@@ -75,6 +86,14 @@ export function InputPicker({ camera = false, turning }: Props): ReactNode {
             job.inputs.move(key, toIndex);
             void impactAsync(ImpactFeedbackStyle.Light);
           }}
+        />
+      )}
+      {foldable && (
+        <Button
+          look="secondary"
+          label={expanded ? 'Show fewer' : `Show all ${inputs.length} files`}
+          icon={expanded ? ChevronUp : ChevronDown}
+          onPress={() => setExpanded(!expanded)}
         />
       )}
       {inputs.length > 0 && room > 0 && (

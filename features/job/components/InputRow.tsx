@@ -60,7 +60,7 @@ export function InputRow({ input, sortable, turning, onPress, onRemove }: Props)
       </Touchable>
       {turning && isReady(input) && (
         <IconButton
-          label={`Turn ${input.name}`}
+          label={`Rotate ${input.name}`}
           icon={RotateCw}
           color={theme.muted}
           onPress={() => turning.onTurn(input.id)}

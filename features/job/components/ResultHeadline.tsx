@@ -10,24 +10,30 @@ interface Props {
   icon: LucideIcon;
   tone: BadgeTone;
   title: string;
+  /** One row above a result, in place of filling the screen. */
+  compact?: boolean;
   children?: ReactNode;
 }
 
-export function ResultHeadline({ icon, tone, title, children }: Props): ReactNode {
+export function ResultHeadline({ icon, tone, title, compact, children }: Props): ReactNode {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
   return (
-    <View style={styles.headline}>
+    <View style={compact ? styles.compact : styles.filling}>
       <IconBadge round icon={icon} size={72} tone={tone} />
-      <Text variant="title" centered>
-        {title}
-      </Text>
-      {children}
+      <View style={styles.text}>
+        <Text variant="title" centered={!compact} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
+  compact: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  filling: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
+  text: { flexShrink: 1, gap: SPACE.xs },
 });

@@ -39,7 +39,7 @@ export function ToolLayout({ action, onAction, disabled, footer, ...screen }: Pr
       footer={
         inputs.length > 0 && (
           <>
-            {draftError && <Notice tone="error">{`Your draft isn't being kept. ${draftError.message}`}</Notice>}
+            {draftError && <Notice tone="error">{`Your draft isn’t being kept. ${draftError.message}`}</Notice>}
             {footer}
             {remark && ready.length > 0 && !opening && (
               <Text variant="caption" tone="muted" centered>

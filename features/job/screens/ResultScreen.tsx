@@ -20,6 +20,7 @@ import { FILE_TYPES } from '@/constants/fileTypes';
 import type { ToolId } from '@/constants/toolIds';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFileActions } from '@/hooks/useFileActions';
+import { useRoomy } from '@/hooks/useRoomy';
 import type { JobResult } from '@/services/job/runTool';
 import type { OutputFile } from '@/services/library/outputFile';
 import { formatBytes, savingPercent } from '@/utils/sizes';
@@ -28,6 +29,7 @@ import { counted } from '@/utils/words';
 import { ListOverlay } from '../components/ListOverlay';
 import { ResultFiles } from '../components/ResultFiles';
 import { ResultHeadline } from '../components/ResultHeadline';
+import { ResultPreview } from '../components/ResultPreview';
 import { ToolSheet } from '../components/ToolSheet';
 import { useJob } from '../hooks/useJob';
 import { useTools } from '../hooks/useTools';
@@ -36,6 +38,7 @@ import { takesAll } from '../tool';
 export function ResultScreen({ result, outputs }: { result: JobResult; outputs: OutputFile[] }): ReactNode {
   const navigation = useAppNavigation();
   const { job, tool } = useJob();
+  const roomy = useRoomy();
   const { share, save } = useFileActions();
   const [showing, setShowing] = useState<'tools' | 'files'>();
 
@@ -55,6 +58,14 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
     close();
     navigation.replace('Tool', { toolId, options, sources: outputs.map(({ name, path }) => ({ name, path })) });
   };
+  const openAll = (): void => (several ? setShowing('files') : open(outputs[0]));
+
+  const otherWaysOut = (
+    <Row wrap>
+      <Button grow look="secondary" label="Open" icon={Eye} onPress={openAll} />
+      <Button grow look="secondary" label="Save to device" icon={Download} onPress={() => save(outputs)} />
+    </Row>
+  );
 
   return (
     <Screen
@@ -63,35 +74,29 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
       headerEnd={<Button look="plain" label="Done" onPress={() => navigation.goBack()} />}
       footer={
         <>
-          <Row wrap>
-            <Button
-              grow
-              look="secondary"
-              label="Open"
-              icon={Eye}
-              onPress={() => (several ? setShowing('files') : open(outputs[0]))}
-            />
-            <Button grow look="secondary" label="Save to device" icon={Download} onPress={() => save(outputs)} />
-          </Row>
+          {roomy && otherWaysOut}
           <Button label="Share" icon={Share2} onPress={() => share(outputs)} />
         </>
       }
     >
       <ResultHeadline
+        compact
         icon={result.fellShort ? TriangleAlert : Check}
         tone={result.fellShort ? 'warning' : 'success'}
         title={result.message ?? (several ? `${counted(outputs.length, 'file')} are ready` : 'Your file is ready')}
       >
         {saving > 0 && (
-          <Text variant="label" tone="success" centered>
+          <Text variant="label" tone="success">
             {`${formatBytes(result.inputBytes)} → ${formatBytes(outputBytes)} · ${saving}% smaller`}
           </Text>
         )}
       </ResultHeadline>
+      <ResultPreview outputs={outputs} onOpen={openAll} />
       <ResultFiles outputs={outputs} onShowAll={() => setShowing('files')} />
       {result.notes.map((note, index) => (
         <Notice key={index}>{note}</Notice>
       ))}
+      {!roomy && otherWaysOut}
       {tool.ResultExtras && <tool.ResultExtras result={result} outputs={outputs} />}
       <Card>
         {nextTools.map(
@@ -103,7 +108,12 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
         {nextTools.length > 0 && (
           <MenuRow label="Use in another tool" icon={LayoutGrid} onPress={() => setShowing('tools')} />
         )}
-        <MenuRow label="Adjust" icon={SlidersHorizontal} onPress={() => job.adjust()} />
+        <MenuRow
+          label="Adjust"
+          hint="Go back and make another version"
+          icon={SlidersHorizontal}
+          onPress={() => job.adjust()}
+        />
       </Card>
 
       {showing === 'tools' && (

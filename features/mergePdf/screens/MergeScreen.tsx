@@ -17,7 +17,7 @@ export function MergeScreen(): ReactNode {
   const sizeBytes = sumBy(ready, (input) => input.sizeBytes);
   return (
     <ToolLayout action={canMerge ? `Merge ${ready.length} PDFs` : 'Merge PDFs'}>
-      <InputPicker />
+      <InputPicker unfolded />
       {canMerge && (
         <Card title={`One PDF of ${counted(pageCount, 'page')}`}>
           <Text variant="caption" tone="muted">

@@ -24,9 +24,14 @@ export function CropCard({ pictures, onCrop }: Props): ReactNode {
   const theme = useTheme();
   const { crops } = useJob<OcrOptions>().options;
   const several = pictures.length > 1;
+  const actionOn = ({ id }: ImageInput): string => (crops[id] ? 'Adjust crop' : 'Crop');
 
   const tile = (input: ImageInput): ReactElement => (
-    <Touchable aria-label={`Crop ${input.name}`} onPress={() => onCrop(input)} style={several && styles.narrow}>
+    <Touchable
+      aria-label={`${actionOn(input)} ${input.name}`}
+      onPress={() => onCrop(input)}
+      style={several && styles.narrow}
+    >
       <CroppedPicture
         input={input}
         crop={crops[input.id]}
@@ -37,7 +42,7 @@ export function CropCard({ pictures, onCrop }: Props): ReactNode {
       <Row style={styles.label}>
         <Crop size={18} color={theme.brand} />
         <Text variant="label" tone="brand" style={styles.text}>
-          {crops[input.id] ? 'Cropped' : several ? 'Crop' : 'Crop to a part'}
+          {actionOn(input)}
         </Text>
       </Row>
     </Touchable>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SPACE } from '@/constants/theme';
-import { ToolLayout, useJob, useStepBack } from '@/features/job';
+import { Step, useJob } from '@/features/job';
 import type { ImageInput } from '@/services/job/inputs';
 
 import { isCropped, UNCROPPED } from '../services/crop';
@@ -19,22 +19,20 @@ export function CropStep({ input, onBack }: { input: ImageInput; onBack(): void 
     setOptions(({ crops }) => ({ crops: { ...crops, [input.id]: isCropped(crop) ? crop : undefined } }));
     onBack();
   };
-  useStepBack(finish);
 
   return (
-    <ToolLayout
+    <Step
       title="Crop"
       line="Frame the text that you want"
       scrolls={false}
       headerEnd={<Button look="plain" label="Reset" disabled={!isCropped(crop)} onPress={() => setCrop(UNCROPPED)} />}
       footer={<EdgeButtons onChange={setCrop} />}
-      action="Done"
-      onAction={finish}
+      onDone={finish}
     >
       <CroppedPicture input={input} crop={crop} maxSide={1600} inset={SPACE.xl} style={styles.stage}>
         {(place) => <CropFrame crop={crop} place={place} onChange={setCrop} />}
       </CroppedPicture>
-    </ToolLayout>
+    </Step>
   );
 }
 

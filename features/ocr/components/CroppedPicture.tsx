@@ -44,7 +44,7 @@ export function CroppedPicture({ input, crop, maxSide, inset, style, children }:
   const place = well && placeIn(well, input.facts, inset);
   return (
     <View onLayout={onLayout} style={[style, { backgroundColor: theme.well }]}>
-      {preview.status === 'loading' && <LoadingState label="Loading the picture" />}
+      {preview.status === 'loading' && <LoadingState label="Opening the image" />}
       {preview.status === 'failed' && <Notice tone="error">{preview.error.message}</Notice>}
       {preview.value && place && (
         <>

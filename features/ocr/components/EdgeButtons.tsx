@@ -1,7 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import PanelBottom from 'lucide-react-native/icons/panel-bottom';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
 import PanelRight from 'lucide-react-native/icons/panel-right';
@@ -10,8 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/ActionBar';
-import { IconButton } from '@/components/IconButton';
+import { NudgeArrows } from '@/components/Nudges';
 import { Row } from '@/components/Row';
+import { SPACE } from '@/constants/theme';
 import type { Rect } from '@/utils/geometry';
 
 import { withEdgesMoved, type Edge } from '../services/crop';
@@ -24,15 +21,6 @@ const EDGES = [
   { edge: 'left', label: 'Left', icon: PanelLeft },
   { edge: 'right', label: 'Right', icon: PanelRight },
 ] as const;
-
-const UP_AND_DOWN = [
-  { way: 'up', icon: ArrowUp, by: { x: 0, y: -STEP } },
-  { way: 'down', icon: ArrowDown, by: { x: 0, y: STEP } },
-];
-const SIDEWAYS = [
-  { way: 'left', icon: ArrowLeft, by: { x: -STEP, y: 0 } },
-  { way: 'right', icon: ArrowRight, by: { x: STEP, y: 0 } },
-];
 
 /** Crops by taps: choose an edge, then move it. */
 export function EdgeButtons({ onChange }: { onChange(change: (crop: Rect) => Rect): void }): ReactNode {
@@ -47,19 +35,16 @@ export function EdgeButtons({ onChange }: { onChange(change: (crop: Rect) => Rec
       <View role="radiogroup" aria-label="Edge to move" style={styles.edges}>
         <ActionBar actions={actions} />
       </View>
-      {(chosen === 'top' || chosen === 'bottom' ? UP_AND_DOWN : SIDEWAYS).map(({ way, icon, by }) => (
-        <IconButton
-          key={way}
-          label={`Move the ${chosen} edge ${way}`}
-          icon={icon}
-          onPress={() => onChange((crop) => withEdgesMoved(crop, [chosen], by))}
-        />
-      ))}
+      <NudgeArrows
+        step={STEP}
+        axis={chosen === 'top' || chosen === 'bottom' ? 'y' : 'x'}
+        onMove={(by) => onChange((crop) => withEdgesMoved(crop, [chosen], by))}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 0 },
-  edges: { flex: 1 },
+  row: { gap: 0, marginHorizontal: -SPACE.sm },
+  edges: { flexGrow: 4, flexShrink: 1 },
 });

@@ -1,12 +1,10 @@
 import FilePen from 'lucide-react-native/icons/file-pen';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Dialog } from '@/components/Dialog';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { LanguagePicker } from '@/components/LanguagePicker';
 import { MenuRow } from '@/components/MenuRow';
-import { Text } from '@/components/Text';
 import { InputPicker, ToolLayout, useJob } from '@/features/job';
 
 import type { Recognition } from '../hooks/useRecognition';
@@ -26,20 +24,23 @@ export function PickStep({ step, goTo, upToDate, recognize }: Recognition): Reac
           <MenuRow label="Your edited text" hint="Kept until you recognize again" icon={FilePen} onPress={showText} />
         </Card>
       )}
+      <InputPicker camera />
       {pictures.length > 0 && <CropCard pictures={pictures} onCrop={(input) => goTo({ name: 'crop', input })} />}
       {ready.length > 0 && (
         <Card>
           <LanguagePicker value={options.language} onChange={(language) => setOptions({ language })} />
         </Card>
       )}
-      <InputPicker camera />
 
       {step.name === 'askToReplace' && (
-        <Dialog title="Replace your edited text?" onClose={() => goTo({ name: 'pick' })}>
-          <Text tone="muted">Recognizing again drops the changes that you typed.</Text>
-          <Button label="Keep my text" onPress={showText} />
-          <Button look="danger" label="Replace" onPress={recognize} />
-        </Dialog>
+        <ConfirmDialog
+          title="Replace your edited text?"
+          line="Recognizing again drops the changes that you typed."
+          action="Replace"
+          cancel="Keep my text"
+          onConfirm={recognize}
+          onClose={showText}
+        />
       )}
     </ToolLayout>
   );

@@ -22,7 +22,7 @@ const COUNTRIES: Option<string>[] = [
 ];
 
 const UNITS: Option<Unit>[] = [
-  { value: 'mm', label: 'Millimetres' },
+  { value: 'mm', label: 'Millimeters' },
   { value: 'px', label: 'Pixels' },
 ];
 

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
 import { RADIUS } from '@/constants/theme';
-import { useStepBack } from '@/features/job';
+import { Step } from '@/features/job';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -16,20 +15,19 @@ import type { ReadySitting } from '../hooks/useSitting';
 export function CropScreen({ sitting, onDone }: { sitting: ReadySitting; onDone(): void }): ReactNode {
   const theme = useTheme();
   const [stage, onLayout] = useLayoutSize();
-  useStepBack(onDone);
   return (
-    <Screen
+    <Step
       title="Crop"
       line="Keep the eyes in the band"
       headerEnd={<Button look="plain" label="Reset" onPress={() => sitting.reframe(null)} />}
-      footer={<Button label="Done" onPress={onDone} />}
+      onDone={onDone}
     >
       <View onLayout={onLayout} style={[styles.stage, { backgroundColor: theme.well }]}>
         {stage && <CropStage sitting={sitting} stage={stage} />}
       </View>
       <HeadGauge composition={sitting.composition} />
       <CropButtons sitting={sitting} />
-    </Screen>
+    </Step>
   );
 }
 

@@ -26,6 +26,7 @@ export function PassportPhotoScreen(): ReactNode {
   if (ready && cropping) return <CropScreen sitting={sitting} onDone={() => setCropping(false)} />;
   return (
     <ToolLayout action="Save" onAction={form.start} disabled={!ready || Boolean(problemsOf(form.options).layout)}>
+      <InputPicker camera />
       {sitting.status === 'measuring' && (
         <Card style={styles.measuring}>
           <LoadingState label="Finding the face" />
@@ -43,7 +44,6 @@ export function PassportPhotoScreen(): ReactNode {
           <OutputCard form={form} />
         </>
       )}
-      <InputPicker camera />
       {!ready && <PhotoTips />}
     </ToolLayout>
   );

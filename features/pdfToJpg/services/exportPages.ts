@@ -63,7 +63,7 @@ export async function exportPages({
     })),
     notes: [
       ...(scaled.length > 0 ? [scalingNote(scaled)] : []),
-      ...(protection === 'password' ? ['The PDF has a password, but pictures can’t have one.'] : []),
+      ...(protection === 'password' ? ['The PDF has a password, but images can’t have one.'] : []),
     ],
   };
 }

@@ -19,7 +19,7 @@ const FORMATS: Option<ResizeSettings['format']>[] = [
 function formatHint(settings: ResizeSettings): string {
   if (settings.format === 'png') return 'PNG keeps every detail, and is much larger for photos.';
   return outputFormat(settings, !settings.signature) === 'png'
-    ? 'Saved as JPG. A transparent picture stays PNG.'
+    ? 'Saved as JPG. A transparent image stays PNG.'
     : 'Saved as JPG. Anything transparent turns white.';
 }
 

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
-import { OutputPicture } from '@/components/OutputPicture';
 import { useJob, type ResultExtrasProps } from '@/features/job';
 
 import type { ResizeOptions } from '../services/options';
 
-export function ResizeResult({ result, outputs }: ResultExtrasProps): ReactNode {
+export function ResizeResult({ result }: ResultExtrasProps): ReactNode {
   const { job, options } = useJob<ResizeOptions>();
   const makeCleaner = (): void => {
     job.adjust();
@@ -16,18 +15,15 @@ export function ResizeResult({ result, outputs }: ResultExtrasProps): ReactNode 
     void job.start();
   };
   return (
-    <>
-      {result.details.blocky === true && (
-        <Card>
-          <MenuRow
-            label="Make a cleaner version"
-            hint={`The quality went low to fit. With fewer pixels it looks better, and is still under ${options.targetKb} KB.`}
-            icon={Sparkles}
-            onPress={makeCleaner}
-          />
-        </Card>
-      )}
-      {outputs.length === 1 && <OutputPicture file={outputs[0]} />}
-    </>
+    result.details.blocky === true && (
+      <Card>
+        <MenuRow
+          label="Make a cleaner version"
+          hint={`The quality went low to fit. With fewer pixels it looks better, and is still under ${options.targetKb} KB.`}
+          icon={Sparkles}
+          onPress={makeCleaner}
+        />
+      </Card>
+    )
   );
 }

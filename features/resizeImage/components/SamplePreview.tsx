@@ -40,7 +40,7 @@ export function SamplePreview({ sample, several }: { sample: Sample; several: bo
         )}
       </View>
       <Text variant="tag" centered>
-        {outcome ? `${several ? 'First picture: ' : ''}${outcome.width}×${outcome.height} px` : 'Finding the ink'}
+        {outcome ? `${several ? 'First image: ' : ''}${outcome.width}×${outcome.height} px` : 'Finding the ink'}
       </Text>
     </View>
   );

@@ -39,7 +39,7 @@ function refuseHugeEnlargement(source: Size, { width, height }: Size): void {
   if (width * height <= Math.max(MAX_ENLARGED_MEGAPIXELS * 1e6, source.width * source.height)) return;
   throw new AppError(
     'tooLarge',
-    `${width}×${height} px is too large. A picture can be enlarged up to ${MAX_ENLARGED_MEGAPIXELS} megapixels.`,
+    `${width}×${height} px is too large. An image can be enlarged up to ${MAX_ENLARGED_MEGAPIXELS} megapixels.`,
   );
 }
 

@@ -80,6 +80,7 @@ export function Comparison({ before, after, firstPage, pageCount, onClose }: Pro
         footer={
           <Choice
             hideLabel
+            pinned
             label="Version"
             options={layers.map(({ label, sizeBytes }) => ({ value: label, label, hint: formatBytes(sizeBytes) }))}
             value={shownLabel}

@@ -1,5 +1,5 @@
 import SquareSplitHorizontal from 'lucide-react-native/icons/square-split-horizontal';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -8,9 +8,7 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/theme';
 import { useJob, type ResultExtrasProps } from '@/features/job';
-import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
-import { forgetFiles } from '@/services';
 import { pdfSource } from '@/services/job/inputs';
 import { formatBytes } from '@/utils/sizes';
 
@@ -36,13 +34,9 @@ function SizeBar({ version, share, color }: { version: Version; share: number; c
 /** Result's two sizes, and the way to look at what the difference cost. */
 export function ComparisonCard({ result, outputs: [{ path, sizeBytes }] }: ResultExtrasProps): ReactNode {
   const theme = useTheme();
-  const services = useServices();
   const [pdf] = useJob<object, 'pdf'>().ready;
   const [comparing, setComparing] = useState(false);
   const { pageToCompare }: ResizeDetails = result.details;
-
-  // The output lies outside the job's folder, and a protected one's pages mustn't outlive the job.
-  useEffect(() => () => forgetFiles(services, path, false), [services, path]);
 
   if (!pdf || !pageToCompare) return null;
   const before = { label: 'Before', source: pdfSource(pdf), sizeBytes: pdf.sizeBytes };

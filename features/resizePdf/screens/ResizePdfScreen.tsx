@@ -58,7 +58,7 @@ export function ResizePdfScreen(): ReactNode {
             />
           )}
           <Text variant="caption" tone="muted">
-            Only pictures change. Text, links and forms stay as they are.
+            Only images change. Text, links and forms stay as they are.
           </Text>
         </Card>
       )}

@@ -32,7 +32,7 @@ async function bestOf(shrunk: ShrunkPdf, context: Context): Promise<ToolOutcome>
 function settingNotes({ recoded }: ShrunkPdf): string[] {
   if (!recoded) return [];
   const advice = recoded.dpi < LEGIBLE_DPI ? ' Check that any small print in them still reads.' : '';
-  return [`Setting used for the pictures: quality ${recoded.quality}, ${recoded.dpi} dpi.${advice}`];
+  return [`Setting used for the images: quality ${recoded.quality}, ${recoded.dpi} dpi.${advice}`];
 }
 
 async function fitUnder(maxBytes: number, context: Context): Promise<ToolOutcome> {

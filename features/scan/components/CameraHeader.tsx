@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import Flashlight from 'lucide-react-native/icons/flashlight';
 import Focus from 'lucide-react-native/icons/focus';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -57,7 +57,7 @@ export function CameraHeader({ title, automatic, onAutomatic, torch, onTorch }: 
         {title}
       </Text>
       <Toggle label="Auto capture" text="Auto" icon={Focus} value={automatic} onChange={onAutomatic} />
-      <Toggle label="Torch" icon={Flashlight} value={torch} onChange={onTorch} />
+      <Toggle label="Flashlight" icon={Zap} value={torch} onChange={onTorch} />
     </Row>
   );
 }

@@ -49,7 +49,7 @@ export function CameraScreen({ replacedId, onReview }: Props): ReactNode {
         <EmptyState
           icon={CameraOff}
           tone="warning"
-          title="The camera didn't start"
+          title="The camera didn’t start"
           line="Close any other app that is using it."
           action={{ label: 'Try again', onPress: () => setBroken(false) }}
         />

@@ -49,11 +49,16 @@ export function CornersScreen({ input, onDone }: { input: InputFile; onDone(): v
   return (
     <ToolLayout
       title="Corners"
-      line="Drag each one onto the page's corner"
+      line="Drag each one onto the page’s corner"
       scrolls={false}
       action="Done"
       onAction={onDone}
-      footer={<ActionBar actions={actions} />}
+      footer={
+        <>
+          <CornerNudges corners={corners} chosen={chosen} onChange={place} />
+          <ActionBar actions={actions} />
+        </>
+      }
     >
       <View onLayout={onLayout} style={[styles.space, { backgroundColor: theme.well }]}>
         {photo.status === 'loading' && <LoadingState label="Opening the photo" />}
@@ -69,7 +74,6 @@ export function CornersScreen({ input, onDone }: { input: InputFile; onDone(): v
           />
         )}
       </View>
-      <CornerNudges corners={corners} chosen={chosen} onChange={place} />
     </ToolLayout>
   );
 }

@@ -22,9 +22,9 @@ export function OrderScreen({ chosen, onChoose, onDone }: Props): ReactNode {
     job.inputs.move(id, toIndex);
   };
   const actions = [
-    { label: 'Move earlier', icon: ArrowLeft, disabled: index === 0, onPress: () => move(chosen.id, index - 1) },
+    { label: 'Earlier', icon: ArrowLeft, disabled: index === 0, onPress: () => move(chosen.id, index - 1) },
     {
-      label: 'Move later',
+      label: 'Later',
       icon: ArrowRight,
       disabled: index === inputs.length - 1,
       onPress: () => move(chosen.id, index + 1),
@@ -33,7 +33,7 @@ export function OrderScreen({ chosen, onChoose, onDone }: Props): ReactNode {
   return (
     <ToolLayout
       title="Reorder"
-      line="Hold a page, then drag it"
+      line="Hold one to drag it"
       action="Done"
       onAction={onDone}
       footer={<ActionBar actions={actions} />}

@@ -10,8 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Choice, type Option } from '@/components/Choice';
-import { Dialog } from '@/components/Dialog';
-import { Text } from '@/components/Text';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { RADIUS } from '@/constants/theme';
 import type { ScanFilter } from '@/engine/protocol/scan';
 import { ToolLayout, useJob } from '@/features/job';
@@ -91,11 +90,13 @@ export function PagesScreen({ shown, onShow, onOpen }: Props): ReactNode {
       <PageStrip shownIndex={index} onShow={onShow} onAdd={() => onOpen('camera')} />
 
       {deleting && (
-        <Dialog title={`Delete page ${index + 1}?`} onClose={() => setDeleting(false)}>
-          <Text tone="muted">It is removed from this scan.</Text>
-          <Button look="danger" label="Delete page" onPress={deletePage} />
-          <Button look="plain" label="Cancel" onPress={() => setDeleting(false)} />
-        </Dialog>
+        <ConfirmDialog
+          title={`Delete page ${index + 1}?`}
+          line="It is removed from this scan."
+          action="Delete page"
+          onConfirm={deletePage}
+          onClose={() => setDeleting(false)}
+        />
       )}
     </ToolLayout>
   );

@@ -23,7 +23,7 @@ export function AboutCard(): ReactNode {
         onPress={() => navigation.navigate('Tabs', { screen: 'Files' })}
       />
       <MenuRow
-        label="Open-source licences"
+        label="Open-source licenses"
         hint="The work that Pocketfold is built on"
         icon={Scale}
         onPress={() => navigation.navigate('Licences')}

@@ -9,7 +9,7 @@ export function FolderNameField({ stored, onChange }: { stored: string; onChange
   return (
     <Field
       label="Output folder name"
-      hint="Save to device puts PDFs and text in this folder, and pictures in your photo library."
+      hint="Save to device puts PDFs and text in this folder, and images in your photo library."
       value={typed ?? stored}
       error={nameProblem(typed ?? stored)}
       autoCorrect={false}

@@ -17,7 +17,7 @@ export function LicencesScreen(): ReactNode {
   const theme = useTheme();
   const [openName, setOpenName] = useState<string>();
   return (
-    <Screen scrolls={false} title="Licences" line="Tap a name to read its terms">
+    <Screen scrolls={false} title="Licenses" line="Tap a name to read its terms">
       <FlashList
         data={LICENCES}
         extraData={openName}

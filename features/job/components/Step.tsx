@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Screen, type ScreenLayoutProps } from '@/components/Screen';
-import { useStepBack } from '@/features/job';
+
+import { useStepBack } from '../hooks/useLeaving';
 
 /** A screen inside the tool, which Done and every way back close. */
 export function Step({ onDone, footer, ...screen }: ScreenLayoutProps & { onDone(): void }): ReactNode {
