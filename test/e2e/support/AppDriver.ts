@@ -14,6 +14,14 @@ export class AppDriver {
     return this.button(name).click();
   }
 
+  hold(name: string | RegExp) {
+    return this.button(name).click({ delay: 700 });
+  }
+
+  toggle(name: string) {
+    return this.page.getByRole('switch', { name }).last().click();
+  }
+
   /** Picks the option of a choice whose label starts so. */
   choose(label: string) {
     return this.page
@@ -45,10 +53,16 @@ export class AppDriver {
   }
 
   /** Taps the tool's primary button, and waits for a successful Result. */
-  async run(action: string | RegExp) {
+  async run(action: string | RegExp, timeout = 150_000) {
     await this.tap(action);
-    await expect(this.page.getByRole('heading', { name: 'Result' })).toBeVisible({ timeout: 150_000 });
+    await expect(this.page.getByRole('heading', { name: 'Result' })).toBeVisible({ timeout });
     await expect(this.button('Save to device')).toBeVisible({ timeout: 5000 });
+  }
+
+  /** Takes what Result shows into the next tool. */
+  async continueIn(tool: string) {
+    await this.tap('Use in another tool');
+    await this.page.getByRole('dialog').getByRole('button', { name: tool }).click();
   }
 
   /** What Share, or another button, hands over. */
