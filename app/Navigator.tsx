@@ -32,10 +32,10 @@ export function Navigator(): ReactNode {
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* From iOS 26 the back swipe starts anywhere, and would take over drags that draw, crop or move a picture. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {/* From iOS 26 the back swipe starts anywhere, and would take over drags that draw or crop. */}
-        <Stack.Screen name="Tool" component={JobScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Tool" component={JobScreen} />
         <Stack.Screen name="FileDetail" component={FileDetailScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>

@@ -3,6 +3,7 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { FIXED } from '@/constants/theme';
+import { useModalRetry } from '@/hooks/useModalRetry';
 
 export interface OverlayProps {
   title: string;
@@ -20,8 +21,17 @@ export function Overlay({
   closesOnBackdrop,
   children,
 }: OverlayProps & { closesOnBackdrop?: boolean }): ReactNode {
+  const { key, onShow } = useModalRetry();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      key={key}
+      onShow={onShow}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={styles.layer}>
         {closesOnBackdrop && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
         {children}

@@ -25,6 +25,7 @@ export function sampleTool(changes = {}) {
 
 export async function addOutputs({ device, library }, ...types) {
   const outputs = types.map((mimeType, index) => ({ path: `jobs/sample/${index}`, mimeType }));
-  for (const { path } of outputs) await device.storage.write(path, 'content');
+  for (const { path, mimeType } of outputs)
+    await device.storage.write(path, mimeType === 'pdf' ? '%PDF-1.' : 'content');
   return library.add('mergePdf', outputs);
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Hideable } from '@/components/Hideable';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { COLUMN, SPACE } from '@/constants/theme';
@@ -30,7 +31,7 @@ export function ReviewScreen({ searches, onAddMore }: { searches: Search[]; onAd
 
   return (
     <>
-      <View style={open ? styles.hidden : styles.shown}>
+      <Hideable hidden={open !== undefined}>
         <ToolLayout
           action={usable > 0 ? `Save ${counted(usable, 'photo')}` : 'Save'}
           disabled={usable === 0}
@@ -49,7 +50,7 @@ export function ReviewScreen({ searches, onAddMore }: { searches: Search[]; onAd
             ))}
           </View>
         </ToolLayout>
-      </View>
+      </Hideable>
       {open && (
         <PhotoScreen search={open}>
           {(photo) => (
@@ -68,8 +69,6 @@ export function ReviewScreen({ searches, onAddMore }: { searches: Search[]; onAd
 }
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
   cell: { padding: SPACE.xs },
 });

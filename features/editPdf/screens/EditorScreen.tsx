@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyState, LoadingState } from '@/components/EmptyState';
+import { Hideable } from '@/components/Hideable';
 import { IconButton } from '@/components/IconButton';
 import type { PdfEdits } from '@/engine/protocol/pdfEdit';
 import { ToolLayout, useJob } from '@/features/job';
@@ -95,9 +96,9 @@ export function EditorScreen({ input }: { input: PdfInput }): ReactNode {
   };
   return (
     <EditorContext value={editor}>
-      <View style={arranging || signing ? styles.hidden : styles.shown}>
+      <Hideable hidden={arranging || signing !== null}>
         <Workspace input={input} onPages={openPages} />
-      </View>
+      </Hideable>
       {arranging && <PagesScreen onDone={() => setArranging(false)} />}
       {signing && <SignatureScreen onSaved={() => editor.sign(signing.field)} onBack={() => editor.ask(null)} />}
       <Questions />
@@ -107,5 +108,4 @@ export function EditorScreen({ input }: { input: PdfInput }): ReactNode {
 
 const styles = StyleSheet.create({
   shown: { flex: 1 },
-  hidden: { display: 'none' },
 });

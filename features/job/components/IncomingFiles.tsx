@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -16,13 +16,20 @@ export function IncomingFiles(): ReactNode {
   const { attempt } = useFeedback();
   const [received, setReceived] = useState<ReceivedFiles>();
 
+  /** Deletes the copies of files that no tool was chosen for. */
+  const replaceOffer = (next: ReceivedFiles | undefined): void => {
+    if (received) void attempt(() => device.storage.remove(received.folder));
+    setReceived(next);
+  };
+  const onReceived = useEffectEvent(replaceOffer);
+
   useEffect(
-    () => device.onIncomingFiles((files) => void attempt(() => receiveFiles(device.storage, files)).then(setReceived)),
+    () => device.onIncomingFiles(async (files) => onReceived(await attempt(() => receiveFiles(device.storage, files)))),
     [device, attempt],
   );
 
   if (!received) return null;
-  const { sources, kinds, folder } = received;
+  const { sources, kinds } = received;
   return (
     <ToolSheet
       title={`Open ${sources.length === 1 ? sources[0].name : counted(sources.length, 'file')} in`}
@@ -31,10 +38,7 @@ export function IncomingFiles(): ReactNode {
         setReceived(undefined);
         navigation.dispatch(StackActions.push('Tool', { toolId, sources }));
       }}
-      onClose={() => {
-        setReceived(undefined);
-        void attempt(() => device.storage.remove(folder));
-      }}
+      onClose={() => replaceOffer(undefined)}
     />
   );
 }

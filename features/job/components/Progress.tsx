@@ -1,4 +1,4 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,13 +18,9 @@ export function Progress(): ReactNode {
   const percent = useStore(job.store, ({ activity }) => Math.round((activity?.progress ?? 1) * 100));
   const step = useStore(job.store, ({ activity }) => activity?.step);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    // A sleeping phone suspends the engine. Where the lock is refused, the job runs all the same.
-    const awake = activateKeepAwakeAsync();
-    awake.catch(() => {});
-    return () => void awake.then(() => deactivateKeepAwake()).catch(() => {});
-  }, []);
+  // A sleeping phone suspends the engine.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Dialog title={tool.title} onClose={() => job.cancel()}>

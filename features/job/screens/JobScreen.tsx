@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LoadingState } from '@/components/EmptyState';
+import { Hideable } from '@/components/Hideable';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useFiles } from '@/hooks/useServices';
@@ -33,9 +33,9 @@ function OpenJob({ job, tool }: { job: Job; tool: Tool }): ReactNode {
   return (
     <JobContext value={context}>
       <StepsContext value={setSteps}>
-        <View style={ended ? styles.hidden : styles.shown}>
+        <Hideable hidden={ended}>
           <tool.Screen />
-        </View>
+        </Hideable>
       </StepsContext>
       {ended && <Ending job={job} />}
       {busy && <Progress />}
@@ -55,8 +55,3 @@ export function JobScreen({ route }: ScreenProps<'Tool'>): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
-});
