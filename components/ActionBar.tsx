@@ -8,6 +8,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_FONT_SCALE = 1.3;
+// In units of the text's own size. On a narrower screen, labels take two lines so that the bar keeps one row.
+const ROOMY_WIDTH = 360;
+
 export interface Action {
   label: string;
   icon: LucideIcon;
@@ -20,7 +24,8 @@ export interface Action {
 /** A toolbar of icons with their labels below. */
 export function ActionBar({ actions }: { actions: Action[] }): ReactNode {
   const theme = useTheme();
-  const paddingHorizontal = 2 * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const crowded = actions.length > 2 && width / Math.min(fontScale, MAX_FONT_SCALE) < ROOMY_WIDTH;
   return (
     <View style={styles.bar}>
       {actions.map(({ label, icon: Icon, onPress, danger, disabled, selected }) => {
@@ -33,11 +38,11 @@ export function ActionBar({ actions }: { actions: Action[] }): ReactNode {
             aria-checked={selected}
             disabled={disabled}
             onPress={onPress}
-            style={[styles.action, { paddingHorizontal }, selected && { backgroundColor: theme.brandTint }]}
+            style={[styles.action, selected && { backgroundColor: theme.brandTint }]}
           >
             <Icon size={21} color={theme[tone]} />
-            <Text variant="tag" tone={tone} centered maxFontSizeMultiplier={1.3}>
-              {label}
+            <Text variant="tag" tone={tone} centered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {crowded ? label.replace(/ (?=\S+$)/, '\n') : label}
             </Text>
           </Touchable>
         );
@@ -53,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
     paddingVertical: 6,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
   },
 });

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN, FIXED, RADIUS, SPACE, TAB_INSET } from '@/constants/theme';
+import { useRoomy } from '@/hooks/useRoomy';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Gradient } from './Gradient';
@@ -23,8 +24,9 @@ interface Props {
 export function TabScreen({ title, line, headerEnd, headerContent, scrolls = true, children }: Props): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const roomy = useRoomy();
   const header = (
-    <Gradient style={styles.header}>
+    <Gradient style={[styles.header, !roomy && styles.lowHeader]}>
       <View style={styles.circle} />
       <Row>
         <View style={styles.fill}>
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { ...COLUMN, padding: TAB_INSET, gap: TAB_INSET },
   header: { borderRadius: RADIUS.panel, padding: SPACE.md, gap: 10, overflow: 'hidden' },
+  lowHeader: { paddingVertical: SPACE.sm, gap: SPACE.xs },
   circle: {
     position: 'absolute',
     right: -30,

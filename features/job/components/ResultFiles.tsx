@@ -33,7 +33,7 @@ export function ResultFiles({ outputs, onShowAll }: { outputs: OutputFile[]; onS
             onPress={() => setRenaming(file)}
             style={styles.row}
           >
-            <Titled title={file.name} line={describeFile(file)} />
+            <Titled isFileName title={file.name} line={describeFile(file)} />
             <Pencil size={18} color={theme.brand} />
           </Touchable>
         </Fragment>

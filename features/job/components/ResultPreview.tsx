@@ -39,7 +39,7 @@ function TextSheet({ file, room }: SheetProps): ReactNode {
   const text = useLoaded(file.path, () => storage.readText(file.path));
   return (
     <Paper shape={PAGE} room={room} style={styles.margins}>
-      <View aria-hidden style={styles.excerpt}>
+      <View style={styles.excerpt}>
         <Text maxFontSizeMultiplier={1} style={styles.smallPrint}>
           {text.value?.slice(0, EXCERPT_CHARACTERS)}
         </Text>
@@ -95,17 +95,23 @@ export function ResultPreview({ outputs, onOpen }: { outputs: OutputFile[]; onOp
   const room = space && { ...space, width: (space.width + SPACE.sm) / sheets.length - SPACE.sm };
 
   return (
-    <Touchable aria-label="Open the preview" onPress={onOpen} style={[styles.well, { backgroundColor: theme.well }]}>
-      <View onLayout={onLayout} style={[styles.sheets, styles.centered]}>
+    <View style={styles.frame}>
+      <Touchable
+        aria-label="Open the preview"
+        onPress={onOpen}
+        style={[styles.well, { backgroundColor: theme.well }]}
+      />
+      <View aria-hidden onLayout={onLayout} style={[styles.sheets, styles.centered]}>
         {room && sheets.map((sheet) => <OutputSheet key={sheet.file.id + sheet.page} {...sheet} room={room} />)}
       </View>
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  well: { flexGrow: 1, minHeight: 180, maxHeight: 560, borderRadius: RADIUS.card },
-  sheets: { position: 'absolute', inset: 12, flexDirection: 'row', gap: SPACE.sm },
+  frame: { flexGrow: 1, minHeight: 180, maxHeight: 560 },
+  well: { flexGrow: 1, borderRadius: RADIUS.card },
+  sheets: { position: 'absolute', inset: 12, pointerEvents: 'none', flexDirection: 'row', gap: SPACE.sm },
   centered: { alignItems: 'center', justifyContent: 'center' },
   paper: { backgroundColor: FIXED.white, boxShadow: `0 2px 10px -4px ${FIXED.scrim}` },
   margins: { padding: 12 },

@@ -87,7 +87,7 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
       >
         {saving > 0 && (
           <Text variant="label" tone="success">
-            {`${formatBytes(result.inputBytes)} → ${formatBytes(outputBytes)} · ${saving}% smaller`}
+            {`${formatBytes(result.inputBytes)} → ${formatBytes(outputBytes)} · ${saving}%\u00A0smaller`}
           </Text>
         )}
       </ResultHeadline>
