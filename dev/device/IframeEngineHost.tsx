@@ -11,7 +11,10 @@ export function IframeEngineHost({ onConnect, onMessage }: EngineHostProps): Rea
     Object.assign(page, {
       ReactNativeWebView: { postMessage: (message: unknown) => port2.postMessage(String(message)) },
     });
-    onConnect((message) => page.postMessage(message, location.origin));
+    // Bound to this document, so that a page which is reloading never gets its forerunner's messages.
+    const { document } = page;
+    port2.onmessage = ({ data }: MessageEvent<string>) => document.dispatchEvent(new MessageEvent('message', { data }));
+    onConnect((message) => port1.postMessage(message));
   };
   return <iframe hidden title="Engine" src="/engine/page.html" onLoad={connect} />;
 }
