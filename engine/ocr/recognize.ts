@@ -4,6 +4,7 @@ import { Sampler, type Gray } from './gray';
 import { blocksOf } from './layout/columns';
 import { textOf } from './layout/paragraphs';
 import { phrasesByDirection } from './layout/phrases';
+import { mendSplitWords } from './layout/splitWords';
 import { findLines } from './lines/findLines';
 import type { TextModels } from './models';
 import { readLines } from './reading/readLines';
@@ -26,5 +27,6 @@ export async function recognize(
   onRead(0);
   const lines = await readLines(sampler, shapes, models, onRead);
   const blocks = phrasesByDirection(lines, picture).flatMap(blocksOf);
-  return { text: blocks.map(textOf).join('\n\n'), words: blocks.flat().flatMap(({ words }) => words) };
+  const text = await mendSplitWords(blocks.map(textOf).join('\n\n'), models.isWord);
+  return { text, words: blocks.flat().flatMap(({ words }) => words) };
 }

@@ -1,6 +1,7 @@
 import { blocksOf } from '@/engine/ocr/layout/columns';
 import { textOf } from '@/engine/ocr/layout/paragraphs';
 import { phrasesByDirection } from '@/engine/ocr/layout/phrases';
+import { mendSplitWords } from '@/engine/ocr/layout/splitWords';
 import { rotated } from '@/engine/ocr/lines/lineShape';
 
 import { fc } from './property';
@@ -76,14 +77,25 @@ test.each([
   expect(read(rows)).toBe(rows.join('\n').replace(/ +/g, ' '));
 });
 
-test('an indent starts a paragraph, and a word split at the margin keeps its hyphen', () => {
+const isWord = async (word) => ['resign', 'sign', 'ignorant', 'email'].includes(word);
+
+test.each([
+  ['igno-', 'rant people', 'ignorant people'],
+  ['well-', 'known people', 'well-known people'],
+  ['e-', 'mail after e-mail', 'e-mail after e-mail'],
+])('"%s" at the margin, then "%s", reads "%s"', async (end, start, joined) => {
+  const text = read([`They wrote at length about ${end}`, `${start} and other such matters`]);
+  expect(await mendSplitWords(text, isWord)).toBe(`They wrote at length about ${joined} and other such matters`);
+});
+
+test('an indent starts a paragraph, and a word split at the margin keeps a hyphen that may matter', async () => {
   const rows = [
     'Both parties agree that they will re-',
     'sign the deed in the coming month.',
     '   Nothing else in it is changed by',
     'this letter.',
   ];
-  expect(read(rows).split('\n')).toEqual([
+  expect((await mendSplitWords(read(rows), isWord)).split('\n')).toEqual([
     'Both parties agree that they will re-sign the deed in the coming month.',
     'Nothing else in it is changed by this letter.',
   ]);

@@ -1,6 +1,7 @@
 import { median } from 'es-toolkit';
 
 import { isProse, type Row } from './rows';
+import { LINE_END } from './splitWords';
 
 const LIST_MARKER = /^([•·▪●○*+«»>–—-]|\(?(\d{1,2}(\.\d{1,2})*|\p{L}|[ivx]{2,4})[.)]|\d{1,2}(\.\d{1,2})+) /u;
 const ENDS_IN_AMOUNT = /\d[.,]\d\d( ?\S)?$/;
@@ -59,8 +60,7 @@ export function textOf(rows: Row[]): string {
     const apart = isSetApart(before, row, usualStep);
     amidParagraph = !apart && continues(before, row, nearby, amidParagraph);
     if (!amidParagraph) return apart ? '\n\n' : '\n';
-    // The hyphen stays, because nothing tells "re-sign" from "resign" at the end of a line.
-    return BROKEN_WORD.test(before.text) ? '' : ' ';
+    return BROKEN_WORD.test(before.text) ? LINE_END : ' ';
   };
   return rows.map(({ text }, index) => (index === 0 ? text : jointBefore(index) + text)).join('');
 }
