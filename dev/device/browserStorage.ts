@@ -49,8 +49,8 @@ export async function openBrowserStorage(): Promise<Storage> {
       return file ? (file.url ??= URL.createObjectURL(file.blob)) : 'blob:missing';
     },
     async adopt(uri, path) {
-      // The bytes are read now, because a picked file's blob only points to the user's disk.
-      await put(path, new Blob([await (await fetch(uri)).arrayBuffer()]));
+      // Fetching copies the bytes. A picked file's own blob only points to the user's disk.
+      await put(path, await (await fetch(uri)).blob());
       URL.revokeObjectURL(uri);
     },
     discard: async (uri) => URL.revokeObjectURL(uri),

@@ -15,7 +15,7 @@ const SOURCES = [
   '{app,components,constants,features,hooks,services,utils,dev}/**',
   'assets/**',
   '!assets/engine',
-  '!dev/{node,bench,public/engine}',
+  '!dev/{node,bench,generators,public/engine}',
 ];
 
 export function buildBrowserApp(): Promise<void> {
