@@ -5,9 +5,9 @@ import { bigEndian } from '@/utils/bytes';
 import type { Size } from '@/utils/geometry';
 import { FRAME_MARKERS, jpegSegments, MARKER, newSegment } from '@/utils/jpegSegments';
 
-import { createSurface, discard, encodeJpeg, fitsCanvas } from './canvas';
+import { createSurface, discard, encodeJpeg, fitsCanvas, type Surface } from './canvas';
 import { blobOf } from './deflate';
-import type { Strips } from './strips';
+import { drawnStrips, type Strips } from './strips';
 
 const BLOCK_SIDE = 16;
 const SCAN_HEADER_BYTES = 14;
@@ -51,5 +51,18 @@ export async function encodeJpegStrips(size: Size, strips: Strips, quality: numb
   }
   const surface = createSurface(size);
   for await (const { data, width, top } of strips) surface.putImageData(new ImageData(data, width), 0, top);
+  return encodeJpeg(surface, quality).finally(() => discard(surface));
+}
+
+/** A JPEG of what `draw` paints on white, at any size. */
+export function drawnJpeg(
+  size: Size,
+  draw: (surface: Surface) => void,
+  quality: number,
+  assets: Assets,
+): Promise<Blob> {
+  if (!fitsCanvas(size)) return encodeJpegStrips(size, drawnStrips(size, draw, 'white'), quality, assets);
+  const surface = createSurface(size, 'white');
+  draw(surface);
   return encodeJpeg(surface, quality).finally(() => discard(surface));
 }

@@ -1,11 +1,22 @@
+import type { Rotation } from '@/utils/geometry';
 import type { Layout } from '@/utils/imageLayout';
 
 import type { ImageSource, Preview, WrittenImage } from './image';
 
-/** What the image manipulator can't do. */
+export interface Redrawing extends ImageSource, Layout {
+  /** What is see-through turns white. */
+  opaque: boolean;
+  /** Makes an opaque picture a JPEG of this quality. Without it, it becomes a PNG. */
+  jpegQuality?: number;
+  /** Applied last. */
+  rotation?: Rotation;
+  output: string;
+}
+
+/** What the image manipulator can't do, or can't do in little memory. */
 export interface ImageResizeTasks {
-  /** Writes any picture as a PNG in this layout. With `opaque`, what is see-through turns white. */
-  redrawImage(request: ImageSource & Layout & { opaque: boolean; output: string }): WrittenImage;
+  /** Writes any picture in this layout. */
+  redrawImage(request: Redrawing): WrittenImage;
   /** Trims to the ink and whitens the paper, and writes a PNG. */
   cleanSignature(request: ImageSource & { output: string }): WrittenImage;
   /** The size is that of what `cleanSignature` writes. */

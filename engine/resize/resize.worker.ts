@@ -1,4 +1,5 @@
-import { halvedToward, previewOf, resized, type Surface } from '@/engine/image/canvas';
+import { discard, halvedToward, previewOf, resized, type Surface } from '@/engine/image/canvas';
+import { drawnJpeg } from '@/engine/image/encodeJpegStrips';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
 import { readPictureFile } from '@/engine/image/pictureFile';
@@ -6,9 +7,10 @@ import { drawnStrips, pictureStrips } from '@/engine/image/strips';
 import type { ImageSource } from '@/engine/protocol/image';
 import { keepOpen } from '@/engine/worker/keepOpen';
 import type { Task, TaskContext } from '@/engine/worker/task';
-import { limitedSize } from '@/utils/geometry';
+import { limitedSize, turnedSize } from '@/utils/geometry';
 import { centredIn } from '@/utils/imageLayout';
 import { paddedJpeg, withJpegDpi, withoutLocation } from '@/utils/jpegSegments';
+import { ORIENTATION_OF_TURN, UPRIGHTING } from '@/utils/orientation';
 
 import { paddedPng, pngWithoutNotes } from './pngNotes';
 import { Signature } from './Signature';
@@ -41,17 +43,28 @@ function cleanedSignature(source: ImageSource, context: TaskContext): Promise<Of
   );
 }
 
-export const redrawImage: Task<'redrawImage'> = ({ crop, size, frame, opaque, output, ...source }, context) =>
-  withPicture(source, context, async (picture) => {
+export const redrawImage: Task<'redrawImage'> = (request, context) =>
+  withPicture(request, context, async (picture) => {
+    const { crop, size, frame, opaque, jpegQuality, rotation = 0, output } = request;
     const [across, down] = [size.width / crop.w, size.height / crop.h];
     const whole = { width: picture.width * across, height: picture.height * down };
     const halved = halvedToward(picture, { width: Math.ceil(whole.width), height: Math.ceil(whole.height) });
     const { x, y } = centredIn(frame, size);
-    const draw = (surface: Surface): void =>
+    const turned = turnedSize(frame, rotation);
+    const draw = (surface: Surface): void => {
+      const [a, b, c, d, e, f] = UPRIGHTING[ORIENTATION_OF_TURN[rotation]];
+      surface.transform(a, b, c, d, e * turned.width, f * turned.height);
       surface.drawImage(halved?.canvas ?? picture, x - crop.x * across, y - crop.y * down, whole.width, whole.height);
-    const strips = drawnStrips(frame, draw, opaque ? 'white' : undefined);
-    await context.write(output, encodePng({ ...frame, colors: opaque ? 'rgb' : 'rgba' }, strips));
-    return { path: output, ...frame };
+    };
+    const file = jpegQuality
+      ? [await drawnJpeg(turned, draw, jpegQuality, context)]
+      : encodePng(
+          { ...turned, colors: opaque ? 'rgb' : 'rgba' },
+          drawnStrips(turned, draw, opaque ? 'white' : undefined),
+        );
+    await context.write(output, file);
+    if (halved) discard(halved);
+    return { path: output, ...turned };
   });
 
 export const cleanSignature: Task<'cleanSignature'> = async ({ output, ...source }, context) => {

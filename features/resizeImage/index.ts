@@ -16,7 +16,7 @@ export const resizeImage = defineTool({
   accepts: ['image'],
   minInputs: 1,
   maxInputs: 50,
-  warms: { inspectImage: 1, finishImage: 1 },
+  warms: { inspectImage: 1, redrawImage: 3 },
   defaultOptions,
   run: resizeAll,
   Screen: ResizeImageScreen,

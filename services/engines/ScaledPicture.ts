@@ -37,7 +37,7 @@ export class ScaledPicture {
   private constructor(
     private readonly storage: Storage,
     private readonly image: ImageRef,
-    readonly size: Size,
+    private readonly size: Size,
   ) {}
 
   static async open(

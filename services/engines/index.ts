@@ -39,7 +39,8 @@ function clientOf<Tasks>(bridge: EngineBridge, local: Partial<Client<Tasks>> = {
 }
 
 function createImageEngine(bridge: EngineBridge): ImageEngine {
-  const means = { storage: bridge.device.storage, finishImage: clientOf<PictureTasks>(bridge).finishImage };
+  const { redrawImage, finishImage } = clientOf<PictureTasks>(bridge);
+  const means = { storage: bridge.device.storage, redrawImage, finishImage };
   return clientOf<PictureTasks & ManipulatorTasks>(bridge, {
     resizeImage: (request, control) => resizeImage(means, request, control),
   });

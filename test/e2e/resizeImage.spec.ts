@@ -5,6 +5,7 @@ import { plainPicture } from '../fixtures/basics';
 import { locatedPhoto, quartered, SECRET } from '../fixtures/pictureFiles';
 import { busyScene, signatureOnDesk } from '../fixtures/snapshots';
 import { expect, test as base } from './support';
+import { quartersOf, store } from './support/pictures';
 import { colorAt, colorNameAt } from './support/readers';
 
 async function described(bytes: Buffer) {
@@ -70,6 +71,28 @@ test('a picture that the user turned gets the typed width after the turn', async
   const [{ bytes }] = await app.delivered();
   expect(await described(bytes)).toBe('jpeg 32×48');
   expect(await colorNameAt(bytes, 0.75, 0.25)).toBe('red');
+});
+
+test('the engine crops, scales and turns a photo as the manipulator does', async ({ resize: _opened, page }) => {
+  await store(page, 'photo.jpeg', await quartered().jpeg({ quality: 100 }).toBuffer());
+  const source = { path: 'photo.jpeg', width: 96, height: 64 };
+  const shape = { source, crop: { x: 16, y: 8, w: 64, h: 48 }, size: { width: 48, height: 36 }, minBytes: null };
+  const quartersByTurn = { 90: 'blue red yellow lime', 180: 'yellow blue lime red', 270: 'lime yellow red blue' };
+  for (const [turn, quarters] of Object.entries(quartersByTurn)) {
+    // With a ceiling, the manipulator does the turning.
+    for (const maxBytes of [null, 50_000]) {
+      const request = { ...shape, maxBytes, rotation: Number(turn), output: `${turn}-${maxBytes}.jpeg` };
+      const numbers = await page.evaluate(async (asked) => {
+        const { engines, device } = window.jobs.services;
+        const ladder = [[{ quality: 95, scale: 1 }]];
+        const { path, sizeBytes } = await engines.image.resizeImage({ ...asked, ladder, format: 'jpeg' });
+        return [...(await device.storage.read(path, 0, sizeBytes))];
+      }, request);
+      const bytes = Buffer.from(numbers);
+      expect(await described(bytes)).toBe(turn === '180' ? 'jpeg 48×36' : 'jpeg 36×48');
+      expect((await quartersOf(bytes)).join(' ')).toBe(quarters);
+    }
+  }
 });
 
 test('in a mixed batch each picture keeps its shape, comes out upright, and loses its location', async ({ resize }) => {

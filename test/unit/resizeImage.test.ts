@@ -9,7 +9,7 @@ import { fc } from './property';
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg', PNG: 'png' } }));
 
 /** A manipulator with the phones' habits: Android truncates the quality, and iOS may lose a pixel in a turn. */
-function onPhone({ onSave = () => {} } = {}) {
+function onPhone({ onSave = () => {}, photo = { width: 4000, height: 3000 } } = {}) {
   const storage = new MemoryStorage();
   const held = new Set();
   const reductions = [];
@@ -25,9 +25,16 @@ function onPhone({ onSave = () => {} } = {}) {
     onSave();
     return { uri };
   };
-  const source = { path: 'job/in.jpeg', width: 4000, height: 3000 };
+  const source = { path: 'job/in.jpeg', ...photo };
+  const opened = [];
+  let latest = source;
+  const redrawImage = jest.fn(async ({ frame, jpegQuality, output }) => {
+    await storage.write(output, Buffer.alloc(jpegQuality));
+    return (latest = { path: output, ...frame });
+  });
   ImageManipulator.manipulate = (from) => {
-    let { width, height } = typeof from === 'string' ? source : from;
+    let { width, height } = typeof from === 'string' ? latest : from;
+    opened.push(width);
     const become = (size) => {
       ({ width, height } = size);
       return context;
@@ -46,9 +53,9 @@ function onPhone({ onSave = () => {} } = {}) {
   };
   const request = { source, output: 'job/out.jpeg', format: 'jpeg', minBytes: null, maxBytes: null };
   const resize = (changes, control?) =>
-    resizeImage({ storage }, { ...request, ladder: standardLadder(80), ...changes }, control);
+    resizeImage({ storage, redrawImage }, { ...request, ladder: standardLadder(80), ...changes }, control);
   const leftBehind = () => [...storage.files.keys(), ...storage.outside.keys(), ...held];
-  return { resize, leftBehind, reductions, saves };
+  return { resize, leftBehind, reductions, saves, opened, redrawImage };
 }
 
 test('a search never scales by more than half at once, and leaves only its output', async () => {
@@ -57,6 +64,16 @@ test('a search never scales by more than half at once, and leaves only its outpu
   expect(result).toEqual({ path: 'job/out.jpeg', width: 200, height: 150, quality: 10, sizeBytes: 30 });
   expect(Math.max(...reductions)).toBe(2);
   expect(leftBehind()).toEqual(['job/out.jpeg']);
+});
+
+test('the manipulator never opens 50 MP: it gets a draft, or the engine does the search', async () => {
+  const { resize, leftBehind, opened, redrawImage } = onPhone({ photo: { width: 8160, height: 6120 } });
+  await resize({ size: { width: 4080, height: 3060 }, output: 'job/half.jpeg' });
+  const whole = await resize({ maxBytes: 55, rotation: 90 });
+  expect(whole).toEqual({ path: 'job/out.jpeg', width: 6120, height: 8160, quality: 50, sizeBytes: 50 });
+  expect(redrawImage.mock.lastCall[0].rotation).toBe(90);
+  expect(opened).toEqual([4080]);
+  expect(leftBehind()).toEqual(['job/half.jpeg', 'job/out.jpeg']);
 });
 
 test('a cancelled search leaves nothing', async () => {
