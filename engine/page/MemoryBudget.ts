@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 
 /** Leaves room, under 500 MB, for the files themselves and for garbage that awaits collection. */
 const BUDGET_BYTES = 300e6;
@@ -15,12 +15,16 @@ export class MemoryBudget {
   /** In order of arrival, so those that are granted come first. */
   private readonly requests = new Map<MemoryClaim, { bytes: number; grant: () => void }>();
 
+  /** `makeRoom` frees what it can, just before such a task starts. */
+  constructor(private readonly makeRoom: () => void = noop) {}
+
   newClaim(): MemoryClaim {
     const claim: MemoryClaim = {
       reserve: (bytes) =>
         new Promise((resolve) => {
           const earlier = this.requests.get(claim);
           const grant = (): void => {
+            if (bytes > BUDGET_BYTES) this.makeRoom();
             earlier?.grant();
             resolve();
           };

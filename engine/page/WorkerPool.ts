@@ -45,6 +45,10 @@ export class WorkerPool {
     [...this.idle(), ...this.busy].forEach((worker) => worker.release(pathPrefix, wipe));
   }
 
+  endIdle(): void {
+    this.idle().forEach((worker) => this.retire(worker));
+  }
+
   private idle(): EngineWorker[] {
     return [...this.idleTimers.keys()].filter((worker) => !worker.ended);
   }
@@ -67,10 +71,12 @@ export class WorkerPool {
 
   private rest(worker: EngineWorker): void {
     this.wake(worker);
-    const retire = (): void => {
-      this.wake(worker);
-      worker.end();
-    };
-    this.idleTimers.set(worker, setTimeout(retire, IDLE_MS));
+    const timer = setTimeout(() => this.retire(worker), IDLE_MS);
+    this.idleTimers.set(worker, timer);
+  }
+
+  private retire(worker: EngineWorker): void {
+    this.wake(worker);
+    worker.end();
   }
 }

@@ -27,7 +27,10 @@ function download(url: string): Promise<Blob> {
 }
 
 export function createLoader(app: Peer<AppFunctions>): Loader {
-  const asset = async (name: string): Promise<Blob> => unpacked(name, await download(await app.locateAsset(name)));
+  // Workers that start together share one reading of an asset.
+  const loading = new Map<string, Promise<Blob>>();
+  const loadAsset = remembered(async (name) => unpacked(name, await download(await app.locateAsset(name))), loading);
+  const asset = (name: string): Promise<Blob> => loadAsset(name).finally(() => loading.delete(name));
   // Only the latest file is kept: several workers share one PDF, while photos are read once each.
   const files = new Map<string, Promise<Blob>>();
   const readFile = remembered(async (path) => download(await app.locateFile(path)), files);

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import { throwIfCancelled } from '@/utils/abort';
 import { AS_JSON, connect } from '@/utils/rpc';
@@ -34,7 +34,7 @@ const app = connect<AppFunctions, PageFunctions>(
     },
     release(pathPrefix, wipe) {
       loader.release(pathPrefix);
-      new Set(Object.values(SCRIPT_BY_TASK)).forEach((script) => poolOf(script).release(pathPrefix, wipe));
+      pools.forEach((pool) => pool.release(pathPrefix, wipe));
     },
   },
   {
@@ -45,13 +45,14 @@ const app = connect<AppFunctions, PageFunctions>(
   },
 );
 
-const memory = new MemoryBudget();
 const loader = createLoader(app);
-const poolOf = memoize((script: string) => new WorkerPool(script, loader));
+const pools = new Map(uniq(Object.values(SCRIPT_BY_TASK)).map((script) => [script, new WorkerPool(script, loader)]));
+const memory = new MemoryBudget(() => pools.forEach((pool) => pool.endIdle()));
 
 function poolFor(task: string): WorkerPool {
-  if (!SCRIPT_BY_TASK[task]) throw new Error(`No worker exports ${task}`);
-  return poolOf(SCRIPT_BY_TASK[task]);
+  const pool = pools.get(SCRIPT_BY_TASK[task]);
+  if (!pool) throw new Error(`No worker exports ${task}`);
+  return pool;
 }
 
 function assign(

@@ -33,3 +33,15 @@ test('a task that comes to need less keeps its turn, and lets others in', async 
   await claims[0].reserve(100e6);
   expect(await granted()).toEqual([0, 1]);
 });
+
+test('room is made once, when a huge task gets its turn', () => {
+  const makeRoom = jest.fn();
+  const budget = new MemoryBudget(makeRoom);
+  const small = budget.newClaim();
+  void small.reserve(100e6);
+  void budget.newClaim().reserve(400e6);
+  expect(makeRoom).not.toHaveBeenCalled();
+  small.release();
+  void budget.newClaim().reserve(1e6);
+  expect(makeRoom).toHaveBeenCalledTimes(1);
+});
