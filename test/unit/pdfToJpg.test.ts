@@ -59,5 +59,7 @@ test('any page fits an iOS canvas, and paper up to A2 keeps 150 dpi', () => {
 
 test('a password is tried as older files spell it, and a plain one only once', () => {
   expect(passwordSpellings('pa\u0308ss€')).toEqual(expect.arrayContaining(['päss€', 'päss\xa0', 'päss\x80']));
+  expect(passwordSpellings('I\u00adX\u2764\ufe0f')).toContain('IX\u2764');
+  expect(passwordSpellings('\u00ad')).not.toContain('');
   expect(passwordSpellings(' two words')).toEqual([' two words']);
 });
