@@ -4,6 +4,7 @@ import type { PdfEdits } from '@/engine/protocol/pdfEdit';
 import { defineTool } from '@/features/job';
 import { pdfSource } from '@/services/job/inputs';
 import { refuseDynamicXfa } from '@/services/job/pdfChecks';
+import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 import { EditPdfScreen } from './screens/EditPdfScreen';
 import { hasEdits, NO_EDITS } from './services/edits';
@@ -21,7 +22,10 @@ export const editPdf = defineTool<PdfEdits, 'pdf'>({
   protection: 'kept',
   warms: { inspectPdf: 4, previewTextBlock: 1, editPdf: 1 },
   defaultOptions: () => NO_EDITS,
-  checkInput: refuseDynamicXfa,
+  checkInput(input) {
+    requireRewritableSize(input.sizeBytes);
+    refuseDynamicXfa(input);
+  },
   hasUnsavedWork: (inputs, edits) => inputs.length > 0 && hasEdits(edits),
 
   async run({ inputs: [input], options, engines, control, scratchPath }) {

@@ -1,6 +1,7 @@
 import Shrink from 'lucide-react-native/icons/shrink';
 
 import { defineTool } from '@/features/job';
+import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 import { ComparisonCard } from './components/ComparisonCard';
 import { ResizePdfScreen } from './screens/ResizePdfScreen';
@@ -22,6 +23,7 @@ export const resizePdf = defineTool<ResizePdfOptions, 'pdf'>({
   protection: 'kept',
   warms: WORKERS,
   defaultOptions: () => ({ method: 'level', level: 'medium', targetKb: null }),
+  checkInput: ({ sizeBytes }) => requireRewritableSize(sizeBytes),
   shortcut: { label: 'Fit under a size', options: { method: 'fit' } },
   Screen: ResizePdfScreen,
   ResultExtras: ComparisonCard,
