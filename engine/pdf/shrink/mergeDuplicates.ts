@@ -1,5 +1,7 @@
 import { buf as crc32 } from 'crc-32';
-import { PDFArray, PDFDict, PDFName, PDFRef, type PDFDocument, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFDict, PDFName, PDFNumber, PDFRef, type PDFDocument, type PDFObject } from 'pdf-lib';
+
+import { viewOf } from '@/utils/bytes';
 
 import { dictAt, itemsAt, nameAt, valueAt } from '../rewrite/entries';
 import { isStream } from './streams';
@@ -11,10 +13,15 @@ const MAX_DEPTH = 60;
 // A deflated stream ends in its own checksum, and a match is compared in full anyway.
 const HASHED_TAIL_BYTES = 16 * 1024;
 
+const byName = (a: PDFName, b: PDFName): number => (a.asString() < b.asString() ? -1 : 1);
+
 function sameContents(a: PDFObject, b: PDFObject): boolean {
   if (!isStream(a) || !isStream(b)) return true;
-  const [left, right] = [a.contents, b.contents];
-  for (let at = 0; at < left.length; at++) if (left[at] !== right[at]) return false;
+  const [left, right] = [viewOf(a.contents), viewOf(b.contents)];
+  const { length } = a.contents;
+  let at = 0;
+  for (; at + 4 <= length; at += 4) if (left.getInt32(at) !== right.getInt32(at)) return false;
+  for (; at < length; at++) if (left.getUint8(at) !== right.getUint8(at)) return false;
   return true;
 }
 
@@ -28,14 +35,15 @@ export function mergeDuplicates(document: PDFDocument): void {
   const settled = new Map<PDFRef, PDFRef>();
 
   function firstLike(ref: PDFRef, depth: number): PDFRef {
-    if (settled.has(ref)) return settled.get(ref)!;
+    const known = settled.get(ref);
+    if (known) return known;
     // Until its parts are settled it is only itself, which also ends any loop.
     settled.set(ref, ref);
     const object = context.lookup(ref);
     if (!object || depth > MAX_DEPTH) return ref;
     if (object instanceof PDFDict && INDIVIDUALS.includes(nameAt(object, 'Type') ?? '')) return ref;
 
-    const key = describe(object, depth + 1);
+    const key = describe(object, depth + 1).join(' ');
     const first = firsts.get(key);
     if (!first) firsts.set(key, ref);
     if (!first || !sameContents(object, context.lookup(first)!)) return ref;
@@ -44,19 +52,30 @@ export function mergeDuplicates(document: PDFDocument): void {
     return first;
   }
 
-  function describe(object: PDFObject, depth: number): string {
-    if (object instanceof PDFRef) return String(firstLike(object, depth));
-    if (object instanceof PDFArray) {
-      const items = object.asArray().map((item) => describe(item, depth));
-      return `[${items.join(' ')}]`;
+  /** Adds to `words`, and returns them. */
+  function describe(object: PDFObject, depth: number, words: string[] = []): string[] {
+    if (object instanceof PDFNumber || object instanceof PDFName) {
+      words.push(object.toString());
+    } else if (object instanceof PDFRef) {
+      words.push(firstLike(object, depth).tag);
+    } else if (object instanceof PDFArray) {
+      words.push('[');
+      for (let index = 0; index < object.size(); index++) describe(object.get(index), depth, words);
+      words.push(']');
+    } else if (object instanceof PDFDict) {
+      words.push('<<');
+      for (const key of object.keys().sort(byName)) {
+        words.push(key.asString());
+        describe(object.get(key, true)!, depth, words);
+      }
+      words.push('>>');
+    } else if (isStream(object)) {
+      const { dict, contents } = object;
+      describe(dict, depth, words).push(`${contents.length} ${crc32(contents.subarray(-HASHED_TAIL_BYTES))}`);
+    } else {
+      words.push(object.toString());
     }
-    if (object instanceof PDFDict) {
-      const entries = object.entries().map(([key, value]) => `${key} ${describe(value, depth)}`);
-      return `<<${entries.sort().join(' ')}>>`;
-    }
-    if (!isStream(object)) return String(object);
-    const { dict, contents } = object;
-    return `${describe(dict, depth)}${contents.length} ${crc32(contents.subarray(-HASHED_TAIL_BYTES))}`;
+    return words;
   }
 
   const pages = document.getPages().map(({ node }) => node);
