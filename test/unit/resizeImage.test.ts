@@ -68,7 +68,7 @@ test('a search never scales by more than half at once, and leaves only its outpu
 
 test('the manipulator never opens 50 MP: it gets a draft, or the engine does the search', async () => {
   const { resize, leftBehind, opened, redrawImage } = onPhone({ photo: { width: 8160, height: 6120 } });
-  await resize({ size: { width: 4080, height: 3060 }, output: 'job/half.jpeg' });
+  await resize({ size: { width: 4080, height: 3060 }, maxBytes: 60_000, output: 'job/half.jpeg' });
   const whole = await resize({ maxBytes: 55, rotation: 90 });
   expect(whole).toEqual({ path: 'job/out.jpeg', width: 6120, height: 8160, quality: 50, sizeBytes: 50 });
   expect(redrawImage.mock.lastCall[0].rotation).toBe(90);

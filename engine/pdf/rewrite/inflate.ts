@@ -17,5 +17,5 @@ export function inflate(packed: Uint8Array, maxBytes: number): Uint8Array<ArrayB
     inflater.push(packed.subarray(start, start + STEP_BYTES), start + STEP_BYTES >= packed.length);
     if (length > maxBytes) return undefined;
   }
-  return chunks.length === 1 ? chunks[0] : joinBytes(chunks);
+  return joinBytes(chunks);
 }
