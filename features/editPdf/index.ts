@@ -27,6 +27,8 @@ export const editPdf = defineTool<PdfEdits, 'pdf'>({
     refuseDynamicXfa(input);
   },
   hasUnsavedWork: (inputs, edits) => inputs.length > 0 && hasEdits(edits),
+  quotesInputs: ({ annotations, fieldValues }) =>
+    fieldValues.length > 0 || annotations.some(({ savedAt }) => savedAt !== undefined),
 
   async run({ inputs: [input], options, engines, control, scratchPath }) {
     const request = { ...options, ...pdfSource(input), output: scratchPath('pdf') };
