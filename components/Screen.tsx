@@ -68,7 +68,7 @@ export function Screen({
             </Text>
           )}
         </View>
-        {headerEnd}
+        <View style={styles.headerEnd}>{headerEnd}</View>
       </View>
       {scrolls ? (
         <Animated.ScrollView
@@ -93,6 +93,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { ...COLUMN, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, padding: SPACE.sm },
+  headerEnd: { flexDirection: 'row' },
   content: { ...COLUMN, flexGrow: 1, gap: 12, padding: SPACE.md, paddingTop: SPACE.xs },
   footer: { ...COLUMN, gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: 10 },
 });

@@ -20,11 +20,6 @@ async function saved(app) {
   return (await app.delivered())[0].bytes;
 }
 
-async function editTheResult(app) {
-  await app.tap('Use in another tool');
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Edit PDF' }).click();
-}
-
 test('acceptance 11: a new file holds a highlight and a text box, and the source is unchanged', async ({
   app,
   file,
@@ -53,7 +48,7 @@ test('acceptance 11: a new file holds a highlight and a text box, and the source
   expect(hashOf(readFileSync(source))).toBe(sourceHash);
 
   await test.step('the saved marks can be changed, which leaves that file as it was too', async () => {
-    await editTheResult(app);
+    await app.continueIn('Edit PDF');
     await app.tap('Highlight');
     await app.tap('Delete');
     await app.tap(/^Text box: Agreed/);

@@ -36,3 +36,19 @@ test('the preview follows the choices, and Fit to image offers only those that a
   expect(screen.getByLabelText('Page 1 of 3')).toBeVisible();
   expect(screen.queryByText('Orientation')).toBeNull();
 });
+
+test('a long list folds above the choices, and its hidden images reach the PDF', async () => {
+  const buildPdf = await openWith('a.jpg', 'b.jpg', 'c.jpg', 'd.jpg', 'e.jpg');
+  expect(screen.queryByText('e.jpg')).toBeNull();
+  await tap('Show all 5 files');
+  expect(screen.getByText('e.jpg')).toBeOnTheScreen();
+  await tap('Show fewer');
+  await tap('Create');
+  expect(await screen.findByText('Result')).toBeVisible();
+  expect(buildPdf.mock.calls[0][0].pages).toHaveLength(5);
+});
+
+test('a refused file is never folded away', async () => {
+  await openWith('a.jpg', 'b.jpg', 'c.jpg', 'd.jpg', 'e.pdf');
+  expect(await screen.findByText('This is a PDF, and this tool takes images')).toBeOnTheScreen();
+});

@@ -9,7 +9,7 @@ export function Bars({ actions, children }: { actions: Action[]; children?: Reac
   return (
     <View style={styles.bars}>
       {children && <View style={styles.options}>{children}</View>}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
+      <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.fill}>
         <View style={styles.fill}>
           <ActionBar actions={actions} />
         </View>

@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Checkerboard } from '@/components/Checkerboard';
@@ -14,7 +14,6 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { usePreview } from '@/hooks/usePreview';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
-import { forgetFiles } from '@/services';
 import type { OutputFile } from '@/services/library/outputFile';
 import { fitInside, type Size } from '@/utils/geometry';
 
@@ -59,13 +58,8 @@ function ImageSheet({ file, room }: SheetProps): ReactNode {
 }
 
 function PdfSheet({ file: { path }, page, room }: SheetProps): ReactNode {
-  const services = useServices();
   const preview = usePreview({ path, password: null, page, maxSide: PAGE_PIXELS });
   const Undrawn = preview.status === 'failed' && (preview.error.code === 'wrongPassword' ? Lock : FileText);
-
-  // The output lies outside the job's folder, and a protected one's pages mustn't outlive the job.
-  useEffect(() => () => forgetFiles(services, path, false), [services, path]);
-
   return (
     <Paper shape={preview.value ?? PAGE} room={room} style={styles.centered}>
       {preview.status === 'loading' && <ActivityIndicator aria-hidden color={FIXED.indigo} />}

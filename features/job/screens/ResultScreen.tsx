@@ -6,7 +6,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -21,6 +21,8 @@ import type { ToolId } from '@/constants/toolIds';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFileActions } from '@/hooks/useFileActions';
 import { useRoomy } from '@/hooks/useRoomy';
+import { useServices } from '@/hooks/useServices';
+import { forgetFiles } from '@/services';
 import type { JobResult } from '@/services/job/runTool';
 import type { OutputFile } from '@/services/library/outputFile';
 import { formatBytes, savingPercent } from '@/utils/sizes';
@@ -41,6 +43,11 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
   const roomy = useRoomy();
   const { share, save } = useFileActions();
   const [showing, setShowing] = useState<'tools' | 'files'>();
+
+  // An output lies outside the job's folder, and a protected one's drawn pages mustn't outlive the job.
+  const services = useServices();
+  const drawnPath = outputs[0].path;
+  useEffect(() => () => forgetFiles(services, drawnPath, false), [services, drawnPath]);
 
   const several = outputs.length > 1;
   const kinds = outputs.map((file) => FILE_TYPES[file.mimeType].kind);
@@ -86,7 +93,7 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
         title={result.message ?? (several ? `${counted(outputs.length, 'file')} are ready` : 'Your file is ready')}
       >
         {saving > 0 && (
-          <Text variant="label" tone="success">
+          <Text variant="label" tone="success" maxFontSizeMultiplier={1.5}>
             {`${formatBytes(result.inputBytes)} → ${formatBytes(outputBytes)} · ${saving}%\u00A0smaller`}
           </Text>
         )}
