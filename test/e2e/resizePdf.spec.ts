@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
+import { deflateSync } from 'node:zlib';
 import { PDFDocument, PDFName, PDFRawStream, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 
@@ -168,6 +169,44 @@ resizing('duplicate and unused pictures go, while borrowed, damaged and colour-k
     '600×600 /DCTDecode',
     '701×701 /JPXDecode',
   ]);
+});
+
+resizing('a picture that is drawn small stays sharp where something else draws it large', async ({ resize }) => {
+  const { pdf, page, image, form, stream } = await handMadePdf();
+  const photos = await Promise.all([1, 2, 3, 4].map((seed) => photoLike(700, 700, seed)));
+  const lists = photos.map((photo) => ({ XObject: { P: image(photo, 700, { Filter: 'DCTDecode' }) } }));
+  lists.forEach((list) => page('24 0 0 24 0 0 cm /P Do', list));
+
+  const tiling = { PatternType: 1, PaintType: 1, TilingType: 1, BBox: [0, 0, 288, 288], XStep: 288, YStep: 288 };
+  const Inner = form(WHOLE_PAGE, { Resources: lists[0] });
+  const Tile = stream('/Inner Do', { ...tiling, Resources: { XObject: { Inner } } });
+  page('/Pattern cs /Tile scn 0 0 288 288 re f', { Pattern: { Tile } });
+  const G = form(WHOLE_PAGE, { Group: { S: 'Transparency' }, Resources: lists[1] });
+  page('/Masked gs 0 0 288 288 re f', { ExtGState: { Masked: { SMask: { S: 'Luminosity', G } } } });
+  const withoutChecksum = deflateSync(WHOLE_PAGE).subarray(0, -4);
+  page(stream(withoutChecksum, { Filter: 'FlateDecode' }), lists[2]);
+
+  const pictures = await picturesIn(await resize(pdf));
+  expect(pictures.sort()).toEqual(['50×50 /DCTDecode', ...Array(3).fill('600×600 /DCTDecode')]);
+});
+
+resizing('every square of a dense QR code can still be told after the hardest level', async ({ resize }) => {
+  const { pdf, page, image } = await handMadePdf();
+  const squares = speckles(100 * 100).map((value) => (value >> 7) * 255);
+  const code = sharp(squares, { raw: { width: 100, height: 100, channels: 1 } }).resize(700, 700, {
+    kernel: 'nearest',
+  });
+  const P = image(await code.jpeg({ quality: 100 }).toBuffer(), 700, { Filter: 'DCTDecode' });
+  page('72 0 0 72 0 0 cm /P Do', { XObject: { P } }, { MediaBox: [0, 0, 72, 72] });
+
+  const output = await resize(pdf, { level: 'high' });
+  expect(await picturesIn(output)).toEqual(['300×300 /DCTDecode']);
+  const drawn = await sharp(await renderPage(await openPdf(output), 1, 4.166666))
+    .extractChannel(0)
+    .raw()
+    .toBuffer();
+  const centreOf = (square) => drawn[(Math.floor(square / 100) * 3 + 1) * 300 + (square % 100) * 3 + 1];
+  expect(squares.filter((value, square) => centreOf(square) >> 7 !== value >> 7).length).toBe(0);
 });
 
 test("a file that can't shrink is kept, and a limit out of reach reports the smallest size", async ({

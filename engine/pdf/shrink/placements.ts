@@ -50,12 +50,25 @@ function appearanceOf(annotation: PDFObject | undefined): [PDFRawStream, number]
   return [form, Math.max(...scales)];
 }
 
-/** Where pictures and forms are drawn. Those that only a pattern or a font draws are missing. */
-export function findPlacements(document: PDFDocument): Map<PDFRawStream, Placement> {
+interface Survey {
+  placements: Map<PDFRawStream, Placement>;
+  /** The pages and forms whose drawing was measured. */
+  followed: Set<PDFObject>;
+}
+
+/** Where pages, and the forms and stamps on them, draw pictures and forms. */
+export function findPlacements(document: PDFDocument): Survey {
   const placements = new Map<PDFRawStream, Placement>();
   const formCalls = new Map<PDFRawStream, DrawingCall[]>();
   const readContents = createContentsReader();
+  const followed = new Set<PDFObject>();
   let steps = 0;
+
+  function callsOf(owner: PDFObject, streams: (PDFObject | undefined)[]): DrawingCall[] {
+    const content = readContents(streams);
+    if (content) followed.add(owner);
+    return content ? drawingCalls(content) : [];
+  }
 
   document.getPages().forEach(({ node }, index) => {
     const where = { page: index + 1, paper: paperOf(node) };
@@ -83,15 +96,15 @@ export function findPlacements(document: PDFDocument): Map<PDFRawStream, Placeme
     }
 
     function enter(form: PDFRawStream, inherited: PDFDict | undefined, matrix: Matrix, within: PDFRawStream[]): void {
-      if (!formCalls.has(form)) formCalls.set(form, drawingCalls(readContents([form]) ?? new Uint8Array()));
+      if (!formCalls.has(form)) formCalls.set(form, callsOf(form, [form]));
       follow(formCalls.get(form)!, xObjectsOf(form.dict) ?? inherited, matrix, [...within, form]);
     }
 
-    const content = xObjectsOf(node) && readContents(valuesAt(node, 'Contents'));
-    if (content) follow(drawingCalls(content), xObjectsOf(node), scaling(unit), []);
+    const xObjects = xObjectsOf(node);
+    if (xObjects) follow(callsOf(node, valuesAt(node, 'Contents')), xObjects, scaling(unit), []);
     for (const appearance of valuesAt(node, 'Annots').map(appearanceOf)) {
       if (appearance) enter(appearance[0], undefined, scaling(appearance[1] * unit), []);
     }
   });
-  return placements;
+  return { placements, followed };
 }

@@ -8,6 +8,7 @@ import { numberAt, valueAt } from '../rewrite/entries';
 import { decodable } from './decodable';
 import { rasterOf, recodedSize, type Raster } from './rasters';
 import type { Coding } from './recode/encode';
+import { scannableDpi } from './scannableDpi';
 import { filtersOf, isStream, restated } from './streams';
 
 /** A new encoding costs sharpness, so it must come under this share of the old one's bytes. */
@@ -59,11 +60,13 @@ function withPixels({ stream, samples }: Raster, data: Uint8Array, coding: Codin
 export async function recodePicture(
   picture: PDFRawStream,
   drawn: Size,
-  { dpi, quality }: PictureSetting,
+  { dpi: wantedDpi, quality }: PictureSetting,
   task: TaskContext,
 ): Promise<PDFRawStream> {
   const { recodeRaster } = task.delegate<typeof import('./recode/recode.worker')>();
   const mask = softMaskOf(picture);
+  if (bytesWithMask(picture) < MIN_BYTES) return picture;
+  const dpi = await scannableDpi(mask ? [picture, mask] : [picture], drawn, wantedDpi, task);
 
   async function recoded(stream: PDFRawStream): Promise<PDFRawStream | undefined> {
     const raster = rasterOf(stream);
@@ -86,7 +89,7 @@ export async function recodePicture(
   }
 
   // Colours that are blended with a matte must keep their space, and stay pixel for pixel with their mask.
-  if (rasterOf(picture)?.samples === 'converted' || bytesWithMask(picture) < MIN_BYTES) return picture;
+  if (rasterOf(picture)?.samples === 'converted') return picture;
   const [colour, SMask] = await Promise.all([recoded(picture), recoded(mask)]);
   const aligned = ['Width', 'Height'].every((side) => numberAt(colour?.dict, side) === numberAt(SMask?.dict, side));
   const pair = colour && aligned && restated(colour, colour.contents, { SMask });

@@ -9,6 +9,7 @@ import { packed } from './packStreams';
 import { findPlacements, paperOf, type Placement } from './placements';
 import { createSubstitute, reachableObjects } from './reachable';
 import { isStream } from './streams';
+import { drawnUnmeasured } from './unmeasured';
 
 export interface PlacedPicture {
   original: PDFRawStream;
@@ -17,7 +18,7 @@ export interface PlacedPicture {
   install(version: PDFRawStream): void;
 }
 
-/** A picture that wasn't seen to be drawn is taken to cover the largest page, either way up. */
+/** A picture that is drawn at an unknown size is taken to cover the largest page, either way up. */
 function assumedPlacement(document: PDFDocument): Placement {
   const papers = document.getPages().map(({ node }) => paperOf(node));
   const paper = maxBy(papers, ({ width, height }) => Math.max(width, height))!;
@@ -32,22 +33,31 @@ function tidied(picture: PDFRawStream): PDFRawStream {
 /** Does all the shrinking that loses nothing, and returns the pictures, for the kind that does. */
 export function tidy(document: PDFDocument): PlacedPicture[] {
   mergeDuplicates(document);
-  const placements = findPlacements(document);
+  const { placements, followed } = findPlacements(document);
   dropUnused(document, placements);
 
   const substitute = createSubstitute(document);
-  const streams = reachableObjects(document).filter(isStream);
+  const objects = reachableObjects(document);
+  const unmeasured = drawnUnmeasured(objects, followed);
+  const streams = objects.filter(isStream);
   const [images, others] = partition(streams, ({ dict }) => nameAt(dict, 'Subtype') === 'Image');
   others.forEach((stream) => substitute(stream, packed(stream)));
 
   const masks = new Set(images.flatMap(({ dict }) => [valueAt(dict, 'SMask'), valueAt(dict, 'Mask')]));
   const tidiedOriginal = memoize(tidied);
   const assumed = assumedPlacement(document);
+
+  function placementOf(picture: PDFRawStream): Placement {
+    const seen = placements.get(picture) ?? assumed;
+    if (!unmeasured.has(picture)) return seen;
+    return { ...seen, width: Math.max(seen.width, assumed.width), height: Math.max(seen.height, assumed.height) };
+  }
+
   return images
     .filter((image) => !masks.has(image))
     .map((original) => ({
       original,
-      placement: placements.get(original) ?? assumed,
+      placement: placementOf(original),
       install: (version) => substitute(original, version === original ? tidiedOriginal(original) : tidied(version)),
     }));
 }
