@@ -88,3 +88,9 @@ test('the result claims PDF/A only if every file did', () => {
   expect(valueAt(merged(archival, archival).catalog, 'Metadata')).toBeDefined();
   expect(valueAt(merged(archival, fileWith('')).catalog, 'Metadata')).toBeUndefined();
 });
+
+test('fields of pages that were cut out of their form are kept apart too', () => {
+  const file = fileWith('', '6 0 R', { 6: '<</Subtype/Widget/FT/Tx/T(name)>>' });
+  const fields = dictsAt(dictAt(merged(file, file).catalog, 'AcroForm'), 'Fields');
+  expect(fields.map((field) => textOf(valueAt(field, 'T')))).toEqual(['name', 'file2']);
+});

@@ -1,11 +1,9 @@
-import { attempt } from 'es-toolkit';
-import { arrayAsString, PDFArray, PDFHexString, PDFRawStream, type PDFDict, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFHexString, type PDFDict, type PDFObject } from 'pdf-lib';
 
 import { nameAt, setEntries, textOf, valueAt } from '../rewrite/entries';
-import { createUnpacker, type Unpack } from '../rewrite/read/createUnpacker';
-import { byteString } from './trees';
+import { createUnpacker } from '../rewrite/read/createUnpacker';
+import { unstreamed } from './unstreamed';
 
-const MAX_SCRIPT_BYTES = 100_000;
 const FIELD_LOOKUP = /\bgetField\s*\(\s*["']/g;
 // Acrobat writes "the sum of these fields" as AFSimple_Calculate("SUM", new Array("a", "b")), or with "a, b".
 const CALCULATION = /(\bAFSimple_Calculate\s*\(\s*["']\w+["']\s*,)([^;\r\n]*)/g;
@@ -16,14 +14,6 @@ export function scriptForGroup(script: string, group: string): string {
   return script
     .replace(FIELD_LOOKUP, `$&${group}.`)
     .replace(CALCULATION, (_, call: string, fields: string) => call + fields.replace(/"[^"]+"/g, prefixed));
-}
-
-function scriptOf(action: PDFDict, unpack: Unpack): string | undefined {
-  const script = valueAt(action, 'JS');
-  if (!(script instanceof PDFRawStream)) return textOf(script);
-  // A script that can't be read is carried over as it is.
-  const [, bytes] = attempt(() => unpack(script.dict, script.contents));
-  return bytes && bytes.length <= MAX_SCRIPT_BYTES ? textOf(byteString(arrayAsString(bytes))) : undefined;
 }
 
 /** Keeps a file's buttons and sums working on its own fields, now that their names start with `group`. */
@@ -45,7 +35,8 @@ export function followGroupedFields(dicts: PDFDict[], group: string): void {
     const type = nameAt(action, 'S');
     if (type === 'ResetForm' || type === 'SubmitForm') follow(action, 'Fields');
     if (type === 'Hide') follow(action, 'T');
-    const script = type === 'JavaScript' && scriptOf(action, unpack);
+    // A script that can't be read is carried over as it is.
+    const script = type === 'JavaScript' && textOf(unstreamed(valueAt(action, 'JS'), unpack));
     const changed = script && scriptForGroup(script, group);
     if (changed && changed !== script) setEntries(action, { JS: PDFHexString.fromText(changed) });
   }

@@ -10,6 +10,11 @@ type Fields = Map<PDFDict, PDFObject>;
 
 const formOf = ({ catalog }: MergeInput): PDFDict | undefined => dictAt(catalog, 'AcroForm');
 
+/** Whether the form has each reader draw its fields anew. */
+export function needsAppearances(catalog: PDFDict): boolean {
+  return valueAt(dictAt(catalog, 'AcroForm'), 'NeedAppearances') === PDFBool.True;
+}
+
 /** Readers also fill in a widget that the form forgot to list, so those count too. */
 function topFields(input: MergeInput): Fields {
   const { context } = input.catalog;
@@ -66,12 +71,13 @@ function groupFields(input: MergeInput, fields: Fields, name: string): PDFObject
  */
 export function mergeForms(context: PDFContext, inputs: MergeInput[]): PDFObject | undefined {
   const forms = inputs.flatMap((input) => formOf(input) ?? []);
-  if (forms.length === 0) return undefined;
+  const fieldsByInput = inputs.map(topFields);
+  if (forms.length === 0 && fieldsByInput.every((fields) => fields.size === 0)) return undefined;
   const resources = mergeFormResources(context, inputs);
 
   const taken = new Set<string>();
   const allFields = inputs.flatMap((input, index) => {
-    const fields = topFields(input);
+    const fields = fieldsByInput[index];
     handDownDefaults(formOf(input), fields);
     const names = topNames(fields);
     if (!names.some((name) => taken.has(name))) {
@@ -91,7 +97,7 @@ export function mergeForms(context: PDFContext, inputs: MergeInput[]): PDFObject
       DR: resources,
       DA: forms.map((form) => valueAt(form, 'DA')).find(Boolean),
       CO: forms.flatMap((form) => itemsAt(form, 'CO')),
-      NeedAppearances: forms.some((form) => valueAt(form, 'NeedAppearances') === PDFBool.True),
+      NeedAppearances: inputs.some(({ catalog }) => needsAppearances(catalog)),
     }),
   );
 }

@@ -8,6 +8,7 @@ import { fillDocument, openInto } from '../rewrite/openForRewrite';
 import { writePdf } from '../rewrite/writePdf';
 import { mergeDuplicates } from '../shrink/mergeDuplicates';
 import { mergeContents } from './mergeContents';
+import { settleAppearances } from './settleAppearances';
 
 const READING_SHARE = 0.45;
 // While one file is parsed, the next ones are on their way from storage.
@@ -34,6 +35,7 @@ export const mergePdfs: Task<'mergePdfs'> = async ({ sources, bookmarkEachFile, 
   );
   task.progress(READING_SHARE, 'Merging');
   fillDocument(document, mergeContents(document.context, inputs));
+  await settleAppearances(document, inputs, task);
   // Statements and invoices from one sender repeat the same fonts and logo.
   mergeDuplicates(document);
   const protection = [inputs[protectedLike], ...inputs].find((input) => input?.protection)?.protection;

@@ -1,9 +1,11 @@
-import { PDFArray, PDFDict, PDFName, type PDFDocument, type PDFObject } from 'pdf-lib';
+import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFDocument, type PDFObject } from 'pdf-lib';
 
 import { DEFAULT_FONT_SIZE } from '@/utils/marks/annotation';
 import type { PdfField } from '@/utils/marks/pdfField';
 
+import { unstreamed } from '../../merge/unstreamed';
 import { dictAt, nameAt, numberAt, textOf, valueAt } from '../../rewrite/entries';
+import { createUnpacker, type Unpack } from '../../rewrite/read/createUnpacker';
 import { colorOf, numbersAt, rectOf, resolvedItemsAt, rotationAt } from '../pdfValues';
 
 /** A field's box, with the dictionaries behind it. */
@@ -29,6 +31,7 @@ const FIELD_FLAGS = {
 const HIDDEN_OR_NO_VIEW = 2 | 32;
 const ALIGNMENTS = ['start', 'centre', 'right'] as const;
 export const OFF = PDFName.of('Off');
+const UNTICKED = /^(off|no|false|)$/i;
 
 /** Itself first. */
 function ancestorsOf(node: PDFDict): PDFDict[] {
@@ -37,9 +40,22 @@ function ancestorsOf(node: PDFDict): PDFDict[] {
   return [...chain];
 }
 
+/** Programs that fill forms also write a value as a number or a name. */
+function valueText(value: PDFObject | undefined): string | undefined {
+  if (value instanceof PDFName) return value === OFF ? undefined : value.decodeText();
+  return value instanceof PDFNumber ? String(value) : textOf(value);
+}
+
 function textsIn(dict: PDFDict, value: PDFObject | undefined): string[] {
   const items = value instanceof PDFArray ? value.asArray() : [value];
-  return items.flatMap((item) => textOf(dict.context.lookup(item)) ?? []);
+  return items.flatMap((item) => valueText(dict.context.lookup(item)) ?? []);
+}
+
+/** A box without a drawn tick names its ticked state only by being in it. */
+function onStateOf(annotation: PDFDict): PDFName {
+  const drawn = ['N', 'D'].flatMap((face) => dictAt(dictAt(annotation, 'AP'), face)?.keys() ?? []);
+  const current = nameAt(annotation, 'AS') ?? '';
+  return drawn.find((state) => state !== OFF) ?? PDFName.of(UNTICKED.test(current) ? 'Yes' : current);
 }
 
 function textStyleOf(defaultAppearance = ''): Pick<PdfField, 'color' | 'fontSize'> {
@@ -68,7 +84,13 @@ function frameOf(annotation: PDFDict): Pick<PdfField, 'rect' | 'rotation' | 'bac
   };
 }
 
-function readWidget(annotation: PDFDict, form: PDFDict | undefined, page: number, index: number): Widget | undefined {
+function readWidget(
+  annotation: PDFDict,
+  form: PDFDict | undefined,
+  page: number,
+  index: number,
+  unpack: Unpack,
+): Widget | undefined {
   const chain = ancestorsOf(annotation);
   const inherited = <T>(read: (dict: PDFDict | undefined, key: string) => T, key: string): T =>
     read(chain.find((node) => node.has(PDFName.of(key))) ?? form, key);
@@ -81,11 +103,9 @@ function readWidget(annotation: PDFDict, form: PDFDict | undefined, page: number
   if (!kind || !(frame.rect.w > 0 && frame.rect.h > 0)) return undefined;
 
   const names = chain.flatMap((node) => textOf(valueAt(node, 'T')) ?? []);
-  const value = kind === 'button' ? valueAt(dictAt(annotation, 'MK'), 'CA') : inherited(valueAt, 'V');
-  const onState =
-    dictAt(dictAt(annotation, 'AP'), 'N')
-      ?.keys()
-      .find((state) => state !== OFF) ?? PDFName.of('Yes');
+  const value =
+    kind === 'button' ? valueAt(dictAt(annotation, 'MK'), 'CA') : unstreamed(inherited(valueAt, 'V'), unpack);
+  const onState = onStateOf(annotation);
   const maxLength = inherited(numberAt, 'MaxLen') || undefined;
   const wraps = kind === 'text' ? is('multiline') : kind === 'choice' && !is('combo');
   const shows = !((numberAt(annotation, 'F') ?? 0) & HIDDEN_OR_NO_VIEW);
@@ -112,7 +132,7 @@ function readWidget(annotation: PDFDict, form: PDFDict | undefined, page: number
   };
   if (kind === 'checkbox' || kind === 'radio') {
     // Readers show a box's own state, whatever the field's value says.
-    field.values = (valueAt(annotation, 'AS') ?? value) === onState ? [field.onValue] : [];
+    field.values = valueText(valueAt(annotation, 'AS') ?? value) === onState.decodeText() ? [field.onValue] : [];
   }
   return { field, annotation, onState, owner: chain.find((node) => node.has(PDFName.of('T'))) ?? annotation };
 }
@@ -120,10 +140,11 @@ function readWidget(annotation: PDFDict, form: PDFDict | undefined, page: number
 /** Read from the pages, since some files leave fields out of the form's own list. */
 export function readWidgets(document: PDFDocument): Widget[] {
   const form = dictAt(document.catalog, 'AcroForm');
+  const unpack = createUnpacker();
   return document.getPages().flatMap(({ node }, pageIndex) =>
     resolvedItemsAt(node, 'Annots').flatMap((annotation, index) => {
       const isWidget = annotation instanceof PDFDict && nameAt(annotation, 'Subtype') === 'Widget';
-      return (isWidget && readWidget(annotation, form, pageIndex + 1, index)) || [];
+      return (isWidget && readWidget(annotation, form, pageIndex + 1, index, unpack)) || [];
     }),
   );
 }
