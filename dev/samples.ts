@@ -46,7 +46,7 @@ function mug(): Promise<File> {
 }
 
 async function typedPdf(name: string, pageCount: number): Promise<File> {
-  const { PDFDocument } = await import('pdf-lib');
+  const { PDFDocument } = await import('pdf-lib/dist/pdf-lib.esm.min.js');
   const pdf = await PDFDocument.create();
   for (const page of range(1, pageCount + 1)) {
     pdf

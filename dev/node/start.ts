@@ -6,4 +6,7 @@ import { runExpo } from './expo';
 rmSync('dev/public/engine', { recursive: true, force: true });
 cpSync('assets/engine', 'dev/public/engine', { recursive: true, filter: (file) => !file.endsWith('.ts') });
 
+// Metro can't serve a lazily loaded module from outside the preview's folder.
+process.env.EXPO_NO_METRO_LAZY = '1';
+
 runExpo('dev', ['start', '--web', '--localhost', ...process.argv.slice(2)], 'inherit');
