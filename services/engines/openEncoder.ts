@@ -1,5 +1,8 @@
+import { Mutex } from 'es-toolkit';
+
 import type { RequestOf } from '@/engine/protocol';
 import type { WrittenImage } from '@/engine/protocol/image';
+import { throwIfCancelled } from '@/utils/abort';
 import { scaledSize, type Size } from '@/utils/geometry';
 import { centredIn } from '@/utils/imageLayout';
 import type { Encoding } from '@/utils/imageSizeSearch';
@@ -31,15 +34,45 @@ interface Means {
 const pixelsIn = ({ width, height }: Size): number => width * height;
 const isHuge = (size: Size): boolean => pixelsIn(size) > MANIPULATOR_PIXELS;
 
+/** It gets one picture at a time, which bounds the memory that a batch takes. */
+const manipulator = new Mutex();
+
+async function manipulatorEncoder(
+  { storage, signal }: Means,
+  source: WrittenImage,
+  manipulation: Manipulation,
+  format: SavedFormat,
+): Promise<Encoder> {
+  await manipulator.acquire();
+  try {
+    throwIfCancelled(signal);
+    const picture = await ScaledPicture.open(storage, source, manipulation);
+    return {
+      async write(encoding, path) {
+        const uri = await picture.save(encoding, format);
+        await (signal?.aborted ? storage.discard(uri) : storage.adopt(uri, path));
+      },
+      close() {
+        manipulator.release();
+        picture.close();
+      },
+    };
+  } catch (error) {
+    manipulator.release();
+    throw error;
+  }
+}
+
 /**
  * The manipulator does the work, except that the engine scales a picture that is huge or gets small. The engine then
  * writes the result too, unless a search needs a draft for the manipulator to try many qualities on.
  */
 export async function openEncoder(
-  { storage, signal, redraw, draftPath }: Means,
+  means: Means,
   source: WrittenImage,
   { crop, size, rotation, format, searches }: Manipulation & { format: SavedFormat; searches: boolean },
 ): Promise<Encoder> {
+  const { redraw, draftPath } = means;
   const redrawing = ({ quality, scale }: Encoding, output: string): RequestOf<'redrawImage'> => {
     const frame = scaledSize(size, scale);
     const opaque = format === 'jpeg';
@@ -51,16 +84,10 @@ export async function openEncoder(
   }
 
   const draft = engineScales && (await redraw(redrawing({ quality: DRAFT_QUALITY, scale: 1 }, draftPath)));
-  const picture = await ScaledPicture.open(storage, draft || source, {
-    crop: draft ? centredIn(size, size) : crop,
-    size,
-    rotation,
-  });
-  return {
-    async write(encoding, path) {
-      const uri = await picture.save(encoding, format);
-      await (signal?.aborted ? storage.discard(uri) : storage.adopt(uri, path));
-    },
-    close: () => picture.close(),
-  };
+  return manipulatorEncoder(
+    means,
+    draft || source,
+    { crop: draft ? centredIn(size, size) : crop, size, rotation },
+    format,
+  );
 }
