@@ -1,3 +1,6 @@
+import { clamp } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+
 import { failure } from '@/utils/errors';
 import { remembered } from '@/utils/remembered';
 import type { Peer } from '@/utils/rpc';
@@ -5,6 +8,9 @@ import type { Peer } from '@/utils/rpc';
 import type { AppFunctions } from '../protocol/bridge';
 import type { Assets } from '../worker/task';
 import { unpacked } from './packing';
+
+/** A file is read to be checked, to be shown and to be worked on. The latest is kept whatever its size. */
+const KEPT_BYTES = 32e6;
 
 export interface Loader extends Assets {
   read(path: string): Promise<Blob>;
@@ -26,14 +32,24 @@ function download(url: string): Promise<Blob> {
   });
 }
 
+/** Those who ask for one thing at the same time share one reading of it. */
+function shared(load: (key: string) => Promise<Blob>, underWay = new Map<string, Promise<Blob>>()): typeof load {
+  const loadOnce = remembered(load, underWay);
+  return (key) => loadOnce(key).finally(() => underWay.delete(key));
+}
+
 export function createLoader(app: Peer<AppFunctions>): Loader {
-  // Workers that start together share one reading of an asset.
-  const loading = new Map<string, Promise<Blob>>();
-  const loadAsset = remembered(async (name) => unpacked(name, await download(await app.locateAsset(name))), loading);
-  const asset = (name: string): Promise<Blob> => loadAsset(name).finally(() => loading.delete(name));
-  // Only the latest file is kept: several workers share one PDF, while photos are read once each.
-  const files = new Map<string, Promise<Blob>>();
-  const readFile = remembered(async (path) => download(await app.locateFile(path)), files);
+  const asset = shared(async (name) => unpacked(name, await download(await app.locateAsset(name))));
+  const files = new LRUCache<string, Blob>({
+    maxSize: KEPT_BYTES,
+    sizeCalculation: ({ size }) => clamp(size, 1, KEPT_BYTES),
+  });
+  const filesUnderWay = new Map<string, Promise<Blob>>();
+  const readFile = shared(async (path) => {
+    const file = await download(await app.locateFile(path));
+    if (filesUnderWay.has(path)) files.set(path, file);
+    return file;
+  }, filesUnderWay);
 
   return {
     asset,
@@ -41,12 +57,11 @@ export function createLoader(app: Peer<AppFunctions>): Loader {
     scriptUrl: remembered(async (name) =>
       URL.createObjectURL(new Blob([await asset(name)], { type: 'text/javascript' })),
     ),
-    read(path) {
-      if (!files.has(path)) files.clear();
-      return readFile(path);
-    },
+    read: async (path) => files.get(path) ?? readFile(path),
     release(pathPrefix) {
-      for (const path of files.keys()) if (path.startsWith(pathPrefix)) files.delete(path);
+      for (const held of [files, filesUnderWay]) {
+        for (const path of [...held.keys()]) if (path.startsWith(pathPrefix)) held.delete(path);
+      }
     },
   };
 }

@@ -69,7 +69,10 @@ function assign(
     request,
     signal,
     reserveMemory: claim.reserve,
-    append: (path, parts, last) => app.append(callId, path, parts, last),
+    append(path, parts, last) {
+      loader.release(path);
+      return app.append(callId, path, parts, last);
+    },
     progress: (fraction, step) => void (reports && app.progress.asEvent(callId, fraction, step)),
     delegate(subtask, subrequest) {
       // Otherwise the two would wait on each other.

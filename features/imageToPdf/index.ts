@@ -14,7 +14,7 @@ export const imageToPdf = defineTool<ImageToPdfOptions, 'image'>({
   accepts: ['image'],
   minInputs: 1,
   maxInputs: 100,
-  warms: { inspectImage: 3, buildPdf: 1 },
+  warms: { inspectImage: 4, buildPdf: 1 },
   Screen: ImageToPdfScreen,
   defaultOptions: () => ({ pageSize: 'a4', marginMm: 0, orientation: 'auto', picturesPerPage: 1, rotations: {} }),
   async run({ inputs, options, engines, control, scratchPath }) {
