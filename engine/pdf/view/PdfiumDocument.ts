@@ -7,6 +7,7 @@ import { passwordSpellings } from './passwords';
 import type { Pdfium } from './pdfium';
 
 const LOAD_ERROR = { password: 4, unknownSecurity: 5 };
+const MAX_GROWTH_BYTES = 16e6;
 
 export interface PdfiumPage {
   lib: Pdfium;
@@ -36,6 +37,8 @@ export class PdfiumDocument {
   /** The form environment, without which fields show no values. */
   readonly form: number;
   private readonly cleanups: (() => void)[] = [];
+  private bytesRead = 0;
+  private bytesForFirstPage: number | undefined;
 
   constructor(
     readonly lib: Pdfium,
@@ -61,6 +64,11 @@ export class PdfiumDocument {
     return this.lib.FPDF_GetPageCount(this.handle);
   }
 
+  /** PDFium keeps each stream that it has read, until the document closes. */
+  get isOvergrown(): boolean {
+    return this.bytesRead - (this.bytesForFirstPage ?? Infinity) > MAX_GROWTH_BYTES;
+  }
+
   /** Pages count from 1. The page is closed when `work` returns. */
   withPage<T>(page: number, work: (page: PdfiumPage) => T): T {
     const { lib, form } = this;
@@ -71,6 +79,7 @@ export class PdfiumDocument {
     // Not in a `finally`: a throw from inside PDFium leaves it unfit to be called again.
     lib.FORM_OnBeforeClosePage(handle, form);
     lib.FPDF_ClosePage(handle);
+    this.bytesForFirstPage ??= this.bytesRead;
     return result;
   }
 
@@ -83,6 +92,7 @@ export class PdfiumDocument {
     const read = blobReader(this.file);
     const getBlock = pdfium.addFunction((_: number, position: number, buffer: number, size: number) => {
       read(pdfium.HEAPU8.subarray(buffer, buffer + size), position >>> 0);
+      this.bytesRead += size;
       return 1;
     }, 'iiiii');
     const fileAccess = allocateStruct(this.lib, [this.file.size, getBlock, 0]);

@@ -7,8 +7,8 @@ import { explainTrap, loadPdfium } from './pdfium';
 import { PdfiumDocument, type PdfiumPage } from './PdfiumDocument';
 
 const keptDocument = keepOpen<PdfiumDocument>((document) => document.close());
-// A document remembers the fonts that it went without, so it is opened anew once they have loaded.
-let fontLoads = 0;
+// A document is opened anew when it has grown large, and once the fonts that it went without have loaded.
+let reopenings = 0;
 
 /** Runs `work` on the document, which stays open for this worker's next task. */
 export async function withPdf<T>(
@@ -17,11 +17,13 @@ export async function withPdf<T>(
   work: (document: PdfiumDocument) => T,
 ): Promise<T> {
   try {
-    const document = await keptDocument([path, fontLoads, password].join('\n'), async () => {
+    const document = await keptDocument([path, reopenings, password].join('\n'), async () => {
       const [lib, file] = await Promise.all([loadPdfium(context), context.read(path)]);
       return new PdfiumDocument(lib, file, password);
     });
-    return work(document);
+    const result = work(document);
+    if (document.isOvergrown) reopenings++;
+    return result;
   } catch (error) {
     throw explainTrap(error);
   }
@@ -39,7 +41,7 @@ export async function withPdfPage<T>(
       document.withPage(source.page, (page) => (fontsWereMissed() ? undefined : { result: work(page) })),
     );
     if (done && !fontsWereMissed()) return done.result;
-    fontLoads++;
+    reopenings++;
     await loadMissedFonts(context);
   }
 }
