@@ -25,9 +25,11 @@ function atMost(count: number): <T>(call: () => Promise<T>) => Promise<T> {
   };
 }
 
-function modelsFor(language: OcrLanguage, context: TaskContext): TextModels {
+async function modelsFor(language: OcrLanguage, context: TaskContext): Promise<TextModels> {
   const paddle = context.delegate<typeof import('./paddle.worker')>();
   const tesseract = context.delegate<typeof import('./tesseract.worker')>();
+  // After a huge photo or a long rest, the runtime is compiled again, which two at once have no room for.
+  await paddle.loadDetector(null);
   const askPaddle = atMost(OCR_WORKERS.paddle);
   const askTesseract = atMost(OCR_WORKERS.tesseract);
   return {
@@ -64,7 +66,7 @@ async function drawGray(request: RequestOf<'recognizePdfPage'>, context: TaskCon
 }
 
 export const recognizeText: Task<'recognizeText'> = async (request, context) =>
-  recognize(await openGray(request, context), modelsFor(request.language, context), context.progress);
+  recognize(await openGray(request, context), await modelsFor(request.language, context), context.progress);
 
 export const recognizePdfPage: Task<'recognizePdfPage'> = async (request, context) =>
-  recognize(await drawGray(request, context), modelsFor(request.language, context), context.progress);
+  recognize(await drawGray(request, context), await modelsFor(request.language, context), context.progress);

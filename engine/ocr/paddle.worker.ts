@@ -31,6 +31,10 @@ export function warm(assets: Assets): Promise<unknown> {
   return onnxModel(DETECTOR, assets);
 }
 
+export async function loadDetector(_: null, assets: Assets): Promise<void> {
+  await warm(assets);
+}
+
 export async function mapText(picture: Gray, assets: Assets): Promise<Gray> {
   const detect = await onnxModel(DETECTOR, assets);
   const { data } = await detect(...asInput(picture, DETECTOR_CHANNELS));

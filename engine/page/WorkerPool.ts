@@ -38,6 +38,8 @@ export class WorkerPool {
     const wanted = Math.max(0, Math.min(count, POOL_SIZE) - this.busy.size);
     const workers = Array.from({ length: wanted }, () => idle.pop() ?? new EngineWorker(url, this.loader)).reverse();
     workers.forEach((worker) => this.rest(worker));
+    // The others reuse what the first has compiled. Compiling it in each at once can take hundreds of megabytes.
+    await workers.pop()?.warm();
     await Promise.all(workers.map((worker) => worker.warm()));
   }
 
