@@ -7,9 +7,10 @@ import { portrait } from '../../fixtures/portrait';
 import { printedText } from '../../fixtures/printedText';
 import { productPhoto } from '../../fixtures/product';
 import { expect } from '../support';
-import { answer, sheet } from '../support/editing';
+import { answer, sheet, swipe } from '../support/editing';
 import { scenePhoto } from '../support/scans';
 import { test } from './inspect';
+import { setFontScale } from './largeText';
 
 test.use({
   permissions: ['camera'],
@@ -19,6 +20,13 @@ test.use({
 
 const LONG_NAME = 'Tenancy agreement for the flat above the bakery, signed by both.pdf';
 const jpeg = (picture) => picture.jpeg().toBuffer();
+
+test('the simulated text scale reaches the layout, and each text up to its cap', async ({ app, page }) => {
+  await setFontScale(page, 2);
+  await expect(app.text('Scan')).toHaveCSS('font-size', '26px');
+  await expect(page.getByRole('heading', { name: 'Pocketfold' })).toHaveCSS('font-size', '28.6px');
+  expect((await app.button('Scan').boundingBox()).width).toBeGreaterThan(300);
+});
 
 test('the tabs of a fresh install', async ({ app, inspect }) => {
   await inspect('home-empty');
@@ -54,6 +62,9 @@ test('Merge PDF, Result, Files and File detail', async ({ app, file, inspect }) 
   await inspect('home');
   await app.openTab('Files');
   await inspect('files');
+  await app.choose('Text');
+  await inspect('files-no-match');
+  await app.tap('Show all files');
   await app.tap('Select');
   await inspect('files-selecting');
   await app.tap('Done');
@@ -63,6 +74,10 @@ test('Merge PDF, Result, Files and File detail', async ({ app, file, inspect }) 
   await app.tap(/^Tenancy/);
   await expect(app.button(/Go to page$/)).toBeVisible();
   await inspect('file-pdf');
+  await app.tap(/Go to page$/);
+  await app.tap('Go');
+  await inspect('go-to-page');
+  await app.tap('Cancel');
   await app.tap('Delete');
   await inspect('file-delete');
 });
@@ -93,7 +108,7 @@ test('Protect PDF and Unlock PDF', async ({ app, file, inspect }) => {
 
 test('Resize PDF, PDF to JPG and Image to PDF', async ({ app, file, inspect }) => {
   await app.tap('Resize PDF');
-  await app.pick([file('album.pdf', await album(4))]);
+  await app.pick([file('album.pdf', await album(5))]);
   await expect(app.text('Original size')).toBeVisible();
   await inspect('resizePdf');
   await app.choose('Fit under');
@@ -106,9 +121,9 @@ test('Resize PDF, PDF to JPG and Image to PDF', async ({ app, file, inspect }) =
   await app.tap('Back');
 
   await app.continueIn('PDF to JPG');
-  await expect(app.button('Export 4 pages')).toBeEnabled();
+  await expect(app.button('Export 5 pages')).toBeEnabled();
   await inspect('pdfToJpg');
-  await app.run('Export 4 pages');
+  await app.run('Export 5 pages');
   await inspect('pdfToJpg-result');
   await app.tap('Open');
   await inspect('result-list');
@@ -119,7 +134,7 @@ test('Resize PDF, PDF to JPG and Image to PDF', async ({ app, file, inspect }) =
   await app.continueIn('Image to PDF');
   await expect(app.button('Create')).toBeEnabled();
   await inspect('imageToPdf');
-  await app.tap('Page 1 of 4');
+  await app.tap('Page 1 of 5');
   await inspect('imageToPdf-page');
 });
 
@@ -202,10 +217,18 @@ test('Edit PDF', async ({ app, file, inspect }) => {
   await inspect('edit-selected');
   await app.tap('Done');
   await app.choose('Fill & sign');
-  await inspect('edit-fill');
   await app.tap('Signature');
   await inspect('edit-signature');
-  await app.tap('Back');
+  const pad = await app.page.getByRole('img', { name: 'Signature pad' }).boundingBox();
+  await swipe(app, [
+    [pad.x + 40, pad.y + 160],
+    [pad.x + 260, pad.y + 90],
+  ]);
+  await app.tap('Save signature');
+  await app.choose('Note');
+  await app.choose('Fill & sign');
+  await inspect('edit-fill');
+  await app.tap('Close');
   await app.tap('Pages');
   await inspect('edit-pages');
 });
@@ -225,12 +248,17 @@ test('Image to Text', async ({ app, file, inspect }) => {
   await inspect('ocr-crop');
   await app.tap('Done');
   await inspect('ocr');
-  await app.tap(/^Language of the text/);
-  await inspect('ocr-language');
-  await app.tap('Close');
   await app.tap('Recognize text');
   await expect(app.button('Copy')).toBeEnabled();
   await inspect('ocr-text');
+  await app.type('Recognized text', 'Boarding closes at 19:45');
+  await app.tap('Back');
+  await app.tap(/^Language of the text/);
+  await inspect('ocr-language');
+  await app.choose('Polish');
+  await app.tap('Recognize text');
+  await inspect('ocr-replace');
+  await app.tap('Keep my text');
   await app.run('Save as .txt');
   await inspect('ocr-result');
   await app.tap('Open');
