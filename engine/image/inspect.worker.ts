@@ -2,11 +2,11 @@ import type { Task } from '@/engine/worker/task';
 import { uprightSize } from '@/utils/orientation';
 
 import { decodeStored } from './openPicture';
-import { surveyPictureFile } from './pictureFile';
+import { readPictureFile } from './pictureFile';
 import { hasTransparency } from './strips';
 
 export const inspectImage: Task<'inspectImage'> = async ({ path }, context) => {
-  const { format, pages: stored } = await surveyPictureFile(path, context);
+  const { format, pages: stored } = await readPictureFile(path, context);
   const pages = stored.map((page) => ({ ...uprightSize(page, page.orientation), dpi: page.dpi }));
   const [first] = stored;
   // A JPEG's segments already show that it is whole. Only decoding shows that of the others.

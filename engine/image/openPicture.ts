@@ -6,7 +6,7 @@ import { UPRIGHTING, uprightSize, type Orientation } from '@/utils/orientation';
 
 import { createSurface, discard, fitsCanvas, halvedToward, type Surface } from './canvas';
 import type { StoredPicture } from './formats/storedPicture';
-import { surveyPictureFile } from './pictureFile';
+import { readPictureFile } from './pictureFile';
 import { drawnStrips } from './strips';
 
 /** The decoded picture, and one copy of it. */
@@ -56,7 +56,7 @@ export async function openPicture(
   { path, page = 1, maxSide = Infinity }: ImageSource & { maxSide?: number },
   context: TaskContext,
 ): Promise<ImageBitmap> {
-  const { format, pages } = await surveyPictureFile(path, context);
+  const { format, pages } = await readPictureFile(path, context);
   const stored = pages[page - 1];
   const decoded = await decodeStored(stored, context);
   // Only a TIFF is stretched. Elsewhere the decoder knows best, since it turns and crops an AVIF.

@@ -75,11 +75,3 @@ export async function readPictureFile(path: string, context: TaskContext): Promi
     throw toAppError(error, 'unreadable');
   }
 }
-
-/** For those who don't need the bytes. */
-export async function surveyPictureFile(path: string, context: TaskContext): Promise<Omit<PictureFile, 'bytes'>> {
-  const { bytes, ...found } = await readPictureFile(path, context);
-  // A JPEG is decoded from its Blob. Left to the collector, some 60 MB of these pile up in each worker.
-  if (found.format === 'jpeg') bytes.buffer.transfer?.(0);
-  return found;
-}
