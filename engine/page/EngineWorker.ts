@@ -17,6 +17,7 @@ export interface Assignment extends Pick<PoolFunctions, 'append' | 'progress' | 
 /** A Web Worker that runs one task at a time. */
 export class EngineWorker {
   ended = false;
+  taskCount = 0;
   private readonly worker: Worker;
   private readonly peer: Peer<WorkerFunctions>;
   private assignment: Assignment | undefined;
@@ -48,6 +49,7 @@ export class EngineWorker {
       grace = setTimeout(() => this.end(), CANCEL_GRACE_MS);
     };
     this.assignment = assignment;
+    this.taskCount++;
     assignment.signal.addEventListener('abort', cancel);
     try {
       return await this.peer.run(assignment.task, assignment.request);

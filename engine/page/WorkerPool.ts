@@ -8,6 +8,8 @@ import { EngineWorker, type Assignment } from './EngineWorker';
 const POOL_SIZE = clamp(navigator.hardwareConcurrency, 2, 4);
 // WebAssembly memory never shrinks, so ending the worker is the only way to free it.
 const IDLE_MS = 60_000;
+// Nor is an idle worker's garbage collected, and a batch of photos leaves some 60 MB of it in each.
+const AFTER_BATCH = { taskCount: 8, idleMs: 100 };
 
 /** The workers of one script. They start on demand and end when idle. */
 export class WorkerPool {
@@ -18,6 +20,8 @@ export class WorkerPool {
   constructor(
     private readonly script: string,
     private readonly loader: Loader,
+    /** Its workers read whole files, keep nothing and start at once, so they end as soon as a batch is done. */
+    private readonly disposable: boolean,
   ) {}
 
   async run(assignment: Assignment): Promise<unknown> {
@@ -73,7 +77,8 @@ export class WorkerPool {
 
   private rest(worker: EngineWorker): void {
     this.wake(worker);
-    const timer = setTimeout(() => this.retire(worker), IDLE_MS);
+    const spent = this.disposable && worker.taskCount >= AFTER_BATCH.taskCount;
+    const timer = setTimeout(() => this.retire(worker), spent ? AFTER_BATCH.idleMs : IDLE_MS);
     this.idleTimers.set(worker, timer);
   }
 

@@ -46,7 +46,12 @@ const app = connect<AppFunctions, PageFunctions>(
 );
 
 const loader = createLoader(app);
-const pools = new Map(uniq(Object.values(SCRIPT_BY_TASK)).map((script) => [script, new WorkerPool(script, loader)]));
+const pools = new Map(
+  uniq(Object.values(SCRIPT_BY_TASK)).map((script) => [
+    script,
+    new WorkerPool(script, loader, script === SCRIPT_BY_TASK.inspectImage),
+  ]),
+);
 const memory = new MemoryBudget(() => pools.forEach((pool) => pool.endIdle()));
 
 function poolFor(task: string): WorkerPool {
