@@ -21,7 +21,7 @@ const LOWEST_QUALITY = 10;
 const HIGHEST_QUALITY = 100;
 /** Under this quality, JPEG's blocks show. */
 export const BLOCKY_QUALITY = 40;
-export const CLEAN_QUALITY = 60;
+const CLEAN_QUALITY = 60;
 
 const SCALES = rangeRight(1, 10).map((tenths) => tenths / 10);
 const FINE_SCALES = range(1, 50).map((step) => 0.92 ** step);

@@ -2,8 +2,8 @@ import { AppError, failure } from '@/utils/errors';
 import type { Size } from '@/utils/geometry';
 
 /** Takes a 64 MP camera's photos, and is small enough that a half-size copy fits one canvas. */
-export const MAX_MEGAPIXELS = 65;
-export const MAX_SIDE_PIXELS = 32_000;
+const MAX_MEGAPIXELS = 65;
+const MAX_SIDE_PIXELS = 32_000;
 export const MAX_TIFF_PAGES = 2_000;
 
 export function pastLimit(limit: string): AppError {

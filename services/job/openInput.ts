@@ -13,7 +13,7 @@ const WRONG_KIND = {
   image: 'This is an image, and this tool takes PDFs',
 };
 
-export async function storedFormat(storage: Storage, path: string): Promise<FileFormat | undefined> {
+async function storedFormat(storage: Storage, path: string): Promise<FileFormat | undefined> {
   return formatOf(await storage.read(path, 0, FORMAT_PROBE_BYTES));
 }
 

@@ -36,7 +36,7 @@ export interface Adjustment extends Framing {
   format: PhotoFormat;
 }
 
-export function heightMm({ size }: PhotoFormat): number {
+function heightMm({ size }: PhotoFormat): number {
   return (size.height / PASSPORT_DPI) * MM_PER_INCH;
 }
 
