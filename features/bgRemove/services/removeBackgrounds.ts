@@ -8,7 +8,7 @@ import type { NewOutput } from '@/services/library/Library';
 import { toAppError, type AppError } from '@/utils/errors';
 
 import { strokesOn, type BgRemoveOptions } from './options';
-import { isMiss, makeRoomFor, subjectOf } from './subjects';
+import { CUTTING_COST, isMiss, makeRoomFor, subjectOf } from './subjects';
 
 const FINDING = { step: 'Finding subject', concurrency: 2 };
 const CUTTING = { step: 'Cutting out', concurrency: 2 };
@@ -31,7 +31,7 @@ export async function removeBackgrounds(context: RunContext<BgRemoveOptions, 'im
     ),
   );
 
-  makeRoomFor(inputs, engines);
+  makeRoomFor(inputs, engines, CUTTING_COST);
   const written = await mapWithProgress(compact(found), stage(control, 0.6, 1), CUTTING, ({ photo, mask }, share) => {
     const cutout = { path: photo.path, mask, strokes: strokesOn(photo, options), background, squarePx };
     return engines.backgroundRemover

@@ -14,13 +14,16 @@ const PIXELS_BESIDE_MODEL = 17e6;
 const model = new Mutex();
 const searches = new WeakMap<ImageInput, Promise<Subject>>();
 
-export function fitsBesideModel(photos: ImageInput[]): boolean {
-  return sumBy(photos, ({ facts }) => facts.width * facts.height) <= PIXELS_BESIDE_MODEL;
+/** Cutting and encoding take twice the room of decoding alone. */
+export const CUTTING_COST = 2;
+
+export function fitsBesideModel(photos: ImageInput[], cost = 1): boolean {
+  return cost * sumBy(photos, ({ facts }) => facts.width * facts.height) <= PIXELS_BESIDE_MODEL;
 }
 
 /** Frees the model's heap, which only ending its worker does, if these photos need the room. */
-export function makeRoomFor(photos: ImageInput[], engines: Engines): void {
-  if (!fitsBesideModel(photos)) engines.release(photos[0].path, true);
+export function makeRoomFor(photos: ImageInput[], engines: Engines, cost = 1): void {
+  if (!fitsBesideModel(photos, cost)) engines.release(photos[0].path, true);
 }
 
 async function roughSubject(photo: ImageInput, engines: Engines, control: Control): Promise<Subject> {

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import type { WrittenImage } from '@/engine/protocol/image';
 import type { RecognizedWord } from '@/engine/protocol/ocr';
 import type { ScanPage } from '@/engine/protocol/scan';
@@ -12,6 +14,8 @@ import { isSearched, pageOf, type ScanOptions } from './options';
 // A4 at 300 dpi. More would only make the PDF larger.
 const PDF_PAGE_PIXELS = 2480 * 3508;
 const READING_QUALITY = 92;
+// A page in hand takes about 20 bytes a pixel of its photo, and the job stays under 500 MB.
+const PIXELS_AT_ONCE = 20e6;
 
 type Run = RunContext<ScanOptions, 'image'>;
 
@@ -29,7 +33,9 @@ function cutPages({ inputs, options, settings, engines, scratchPath }: Run, cont
     quality: settings.defaultJpgQuality,
     maxPixels: options.saveAs === 'pdf' ? PDF_PAGE_PIXELS : undefined,
   };
-  return mapWithProgress(inputs, control, { step: 'Straightening page', concurrency: 4 }, async (input, each) => {
+  const largest = Math.max(...inputs.map(({ facts }) => facts.width * facts.height));
+  const concurrency = clamp(Math.floor(PIXELS_AT_ONCE / largest), 1, 3);
+  return mapWithProgress(inputs, control, { step: 'Straightening page', concurrency }, async (input, each) => {
     const page = pageOf(input, options);
     if (!isSearched(input, options))
       page.corners = await engines.image.findPageCorners({ path: input.path }, stage(each, 0, 0.4));
