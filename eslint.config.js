@@ -35,7 +35,7 @@ const separateFeatures = readdirSync(`${__dirname}/features`).map((feature) => (
 const APP_FILES = ['{app,features,components,hooks,services,device}/**'];
 
 module.exports = defineConfig([
-  globalIgnores(['assets/{engine,licences}', 'dev/public', '.cache', '**/.expo', 'android', 'ios']),
+  globalIgnores(['assets/{engine,licences}', 'dev/public', '**/.cache', '**/.expo', 'android', 'ios']),
   expo,
   {
     rules: {
