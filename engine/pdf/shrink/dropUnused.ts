@@ -1,9 +1,9 @@
 import { PDFDict, PDFName, type PDFDocument, type PDFObject, type PDFRawStream } from 'pdf-lib';
 
-import { dictAt, valueAt } from '../rewrite/entries';
+import { dictAt, valueAt, valuesAt } from '../rewrite/entries';
 import { createContentsReader, spelledName, xObjectsOf } from './contents';
 import { reachableObjects } from './reachable';
-import { isStream, valuesAt } from './streams';
+import { isStream } from './streams';
 
 /** Page thumbnails, and the working copy that a drawing program keeps of its own. No viewer needs either. */
 const BAGGAGE = ['Thumb', 'PieceInfo'].map((key) => PDFName.of(key));

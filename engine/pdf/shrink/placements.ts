@@ -3,11 +3,11 @@ import { PDFDict, PDFNumber, type PDFDocument, type PDFObject, type PDFRawStream
 import { PAPER, type Size } from '@/utils/geometry';
 import { chained, type Matrix } from '@/utils/orientation';
 
-import { dictAt, nameAt, numberAt, valueAt } from '../rewrite/entries';
+import { dictAt, nameAt, numberAt, valueAt, valuesAt } from '../rewrite/entries';
 import { LIMITS, pastLimit } from '../rewrite/limits';
 import { createContentsReader, spelledName, xObjectsOf } from './contents';
 import { drawingCalls, IDENTITY, type DrawingCall } from './drawingCalls';
-import { isStream, valuesAt } from './streams';
+import { isStream } from './streams';
 
 /** The largest size, in points, at which a picture is drawn. For a form it is the largest scale. */
 export interface Placement extends Size {

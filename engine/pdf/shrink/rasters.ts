@@ -2,9 +2,9 @@ import { PDFArray, PDFBool, PDFDict, type PDFRawStream } from 'pdf-lib';
 
 import { POINTS_PER_INCH, scaledSize, type Size } from '@/utils/geometry';
 
-import { numberAt, valueAt } from '../rewrite/entries';
+import { numberAt, valueAt, valuesAt } from '../rewrite/entries';
 import { canvasRoom } from '../view/pagePixels';
-import { filtersOf, isStream, valuesAt } from './streams';
+import { filtersOf, isStream } from './streams';
 
 /**
  * How a picture's samples are handled. `bilevel`, `gray` and `rgb` ones are scaled as they are and keep their colour

@@ -1,14 +1,7 @@
-import { decodePDFRawStream, PDFArray, PDFRawStream, type PDFDict, type PDFObject } from 'pdf-lib';
+import { decodePDFRawStream, PDFRawStream, type PDFObject } from 'pdf-lib';
 
-import { setEntries, valueAt } from '../rewrite/entries';
+import { setEntries, valueAt, valuesAt } from '../rewrite/entries';
 import { inflate } from '../rewrite/inflate';
-
-/** An entry that may be one value or an array of them. */
-export function valuesAt(dict: PDFDict, key: string): (PDFObject | undefined)[] {
-  const value = valueAt(dict, key);
-  if (value instanceof PDFArray) return value.asArray().map((_, index) => value.lookup(index));
-  return value ? [value] : [];
-}
 
 export function filtersOf({ dict }: PDFRawStream): string[] {
   return valuesAt(dict, 'Filter').map((filter) => String(filter).slice(1));
