@@ -1,4 +1,3 @@
-import { lumaAt } from '@/engine/pixels/luma';
 import type { Point, Rect, Size } from '@/utils/geometry';
 
 /** One byte a pixel, row by row. */
@@ -8,10 +7,6 @@ export interface Gray extends Size {
 
 export function blankGray({ width, height }: Size): Gray {
   return { width, height, data: new Uint8Array(width * height) };
-}
-
-export function writeLuma(rgba: ArrayLike<number>, into: Uint8Array): void {
-  for (let pixel = 0; pixel < rgba.length >> 2; pixel++) into[pixel] = lumaAt(rgba, pixel);
 }
 
 export function copyRect(from: Gray, { x, y, w, h }: Rect, to: Gray, corner: Point): void {

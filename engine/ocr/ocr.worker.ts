@@ -4,11 +4,12 @@ import type { OcrLanguage } from '@/constants/ocrLanguages';
 import { OCR_WORKERS } from '@/constants/ocrWorkers';
 import { openPicture } from '@/engine/image/openPicture';
 import { drawnStrips } from '@/engine/image/strips';
+import { lumasOf } from '@/engine/pixels/luma';
 import type { RequestOf } from '@/engine/protocol';
 import type { Task, TaskContext } from '@/engine/worker/task';
-import { scaledSize } from '@/utils/geometry';
+import { scaledSize, WHOLE } from '@/utils/geometry';
 
-import { blankGray, writeLuma, type Gray } from './gray';
+import type { Gray } from './gray';
 import type { TextModels } from './models';
 import { recognize } from './recognize';
 
@@ -41,28 +42,26 @@ async function modelsFor(language: OcrLanguage, context: TaskContext): Promise<T
 }
 
 async function openGray(request: RequestOf<'recognizeText'>, context: TaskContext): Promise<Gray> {
-  const { x, y, w, h } = request.region ?? { x: 0, y: 0, w: 1, h: 1 };
+  const { x, y, w, h } = request.region ?? WHOLE;
   const picture = await openPicture(request, context);
   const part = { width: picture.width * w, height: picture.height * h };
-  const gray = blankGray(scaledSize(part, Math.min(1, Math.sqrt(MAX_PIXELS / (part.width * part.height)))));
-  const [width, height] = [gray.width / w, gray.height / h];
+  const size = scaledSize(part, Math.min(1, Math.sqrt(MAX_PIXELS / (part.width * part.height))));
+  const [width, height] = [size.width / w, size.height / h];
   // Text on a see-through ground may be black or white, and both show on grey.
   const strips = drawnStrips(
-    gray,
+    size,
     (surface) => surface.drawImage(picture, -Math.round(x * width), -Math.round(y * height), width, height),
     'silver',
   );
-  for (const { data, top } of strips) writeLuma(data, gray.data.subarray(top * gray.width));
+  const gray = { ...size, data: lumasOf(strips, size) };
   picture.close();
   return gray;
 }
 
 async function drawGray(request: RequestOf<'recognizePdfPage'>, context: TaskContext): Promise<Gray> {
   const pdfium = context.delegate<typeof import('@/engine/pdf/view/pdfium.worker')>();
-  const pixels = await pdfium.drawPdfPage({ ...request, dpi: PDF_DPI });
-  const gray = blankGray(pixels);
-  writeLuma(pixels.data, gray.data);
-  return gray;
+  const { data, width, height } = await pdfium.drawPdfPage({ ...request, dpi: PDF_DPI });
+  return { width, height, data: lumasOf([{ data, top: 0 }], { width, height }) };
 }
 
 export const recognizeText: Task<'recognizeText'> = async (request, context) =>

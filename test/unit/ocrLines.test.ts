@@ -3,7 +3,8 @@ import { covers, turnBetween } from '@/engine/ocr/lines/lineShape';
 import { GRID, mapInTiles } from '@/engine/ocr/lines/mapInTiles';
 import { withBreaksMended } from '@/engine/ocr/lines/mendBreaks';
 import { traceLines } from '@/engine/ocr/lines/traceLines';
-import { MIN_SIDE, slid, UNCROPPED, withEdgesMoved } from '@/features/ocr/services/crop';
+import { MIN_SIDE, slid, withEdgesMoved } from '@/features/ocr/services/crop';
+import { WHOLE } from '@/utils/geometry';
 
 import { fc } from './property';
 
@@ -59,7 +60,7 @@ test('a crop stays inside the picture and never collapses', () => {
     fc.property(fc.array(move), (moves) => {
       const { x, y, w, h } = moves.reduce(
         (crop, [edges, by]) => (edges.length > 0 ? withEdgesMoved(crop, edges, by) : slid(crop, by)),
-        UNCROPPED,
+        WHOLE,
       );
       expect(Math.min(x, y, 1 - x - w, 1 - y - h, w - MIN_SIDE, h - MIN_SIDE)).toBeGreaterThan(-1e-9);
     }),

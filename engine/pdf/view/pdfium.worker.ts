@@ -1,7 +1,7 @@
 import { createSurface, encodeJpeg, previewOf, type Surface } from '@/engine/image/canvas';
 import type { PdfPageSource, PdfSource } from '@/engine/protocol/pdfView';
 import type { Task, TaskContext } from '@/engine/worker/task';
-import { scaledSize } from '@/utils/geometry';
+import { scaledSize, WHOLE } from '@/utils/geometry';
 import { withJpegDpi } from '@/utils/jpegSegments';
 
 import { readMarks } from '../edit/marks/readMarks';
@@ -10,7 +10,7 @@ import { measurePage, shownSize } from './pageGeometry';
 import { MAX_PAGE_PIXELS, pagePixels, type PagePixels } from './pagePixels';
 import { readPageText } from './pageText';
 import { loadPdfium } from './pdfium';
-import { copyOfPixels, renderPage, WHOLE_PAGE } from './renderPage';
+import { copyOfPixels, renderPage } from './renderPage';
 import { saveCopy } from './saveCopy';
 import { withPdf, withPdfPage } from './withPdf';
 
@@ -49,7 +49,7 @@ export const measurePdfPages: Task<'measurePdfPages'> = ({ pages, ...source }, c
   withPdf(source, context, (document) => pages.map((page) => measurePage(document, page)));
 
 export const previewPdfPage: Task<'previewPdfPage'> = async (request, context) => {
-  const { maxSide, region = WHOLE_PAGE } = request;
+  const { maxSide, region = WHOLE } = request;
   const surface = await withPdfPage(request, context, (page) => {
     const { width, height } = shownSize(page.document, request.page);
     const part = { width: width * region.w, height: height * region.h };

@@ -1,8 +1,6 @@
-import type { Rect, Size } from '@/utils/geometry';
+import { WHOLE, type Rect, type Size } from '@/utils/geometry';
 
 import type { PdfiumPage } from './PdfiumDocument';
-
-export const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
 const WITH_ANNOTATIONS = 0x01;
 const RGBA_ORDER = 0x10;
@@ -39,7 +37,7 @@ export function renderPage<T>(
   options: RenderOptions = {},
 ): T {
   const { lib, document, handle } = page;
-  const { region = WHOLE_PAGE, hiddenAnnotations = [], transparent } = options;
+  const { region = WHOLE, hiddenAnnotations = [], transparent } = options;
   const { width, height } = size;
   const pageWidth = Math.round(width / region.w);
   const pageHeight = Math.round(height / region.h);

@@ -7,7 +7,7 @@ import type { KeptPage } from '@/engine/protocol/pdfEdit';
 import type { PageGeometry } from '@/engine/protocol/pdfView';
 import { useServices } from '@/hooks/useServices';
 import { previewKey } from '@/services/previews';
-import type { Rect } from '@/utils/geometry';
+import { WHOLE, type Rect } from '@/utils/geometry';
 import { chained, ORIENTATION_OF_TURN, UPRIGHTING, type Matrix } from '@/utils/orientation';
 import { boundsOf, cornersOf, mapRect, rectToRect } from '@/utils/pageSpace';
 
@@ -15,7 +15,6 @@ import { useEditor } from '../hooks/useEditor';
 import { useLastLoaded } from '../hooks/useLastLoaded';
 import { TurnedPicture } from './TurnedPicture';
 
-const WHOLE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 const MAX_WHOLE_SIDE = 2400;
 
 /** How a sheet is being looked at. */

@@ -5,8 +5,9 @@ import { Button } from '@/components/Button';
 import { SPACE } from '@/constants/theme';
 import { Step, useJob } from '@/features/job';
 import type { ImageInput } from '@/services/job/inputs';
+import { WHOLE } from '@/utils/geometry';
 
-import { isCropped, UNCROPPED } from '../services/crop';
+import { isCropped } from '../services/crop';
 import type { OcrOptions } from '../services/options';
 import { CropFrame } from './CropFrame';
 import { CroppedPicture } from './CroppedPicture';
@@ -14,7 +15,7 @@ import { EdgeButtons } from './EdgeButtons';
 
 export function CropStep({ input, onBack }: { input: ImageInput; onBack(): void }): ReactNode {
   const { options, setOptions } = useJob<OcrOptions>();
-  const [crop, setCrop] = useState(options.crops[input.id] ?? UNCROPPED);
+  const [crop, setCrop] = useState(options.crops[input.id] ?? WHOLE);
   const finish = (): void => {
     setOptions(({ crops }) => ({ crops: { ...crops, [input.id]: isCropped(crop) ? crop : undefined } }));
     onBack();
@@ -25,7 +26,7 @@ export function CropStep({ input, onBack }: { input: ImageInput; onBack(): void 
       title="Crop"
       line="Frame the text that you want"
       scrolls={false}
-      headerEnd={<Button look="plain" label="Reset" disabled={!isCropped(crop)} onPress={() => setCrop(UNCROPPED)} />}
+      headerEnd={<Button look="plain" label="Reset" disabled={!isCropped(crop)} onPress={() => setCrop(WHOLE)} />}
       footer={<EdgeButtons onChange={setCrop} />}
       onDone={finish}
     >

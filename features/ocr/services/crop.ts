@@ -5,7 +5,6 @@ import type { Point, Rect } from '@/utils/geometry';
 export type Edge = 'left' | 'top' | 'right' | 'bottom';
 
 // All in fractions of the picture.
-export const UNCROPPED: Rect = { x: 0, y: 0, w: 1, h: 1 };
 export const MIN_SIDE = 0.02;
 
 export function isCropped({ w, h }: Rect): boolean {
