@@ -48,8 +48,10 @@ export function boundsOf(points: Point[]): Rect {
   return { x: left, y: low, w: right - left, h: high - low };
 }
 
-export function unionOf(rects: Rect[]): Rect {
-  return boundsOf(rects.flatMap(cornersOf));
+export function unionOf(a: Rect, b: Rect): Rect {
+  const x = Math.min(a.x, b.x);
+  const y = Math.min(a.y, b.y);
+  return { x, y, w: Math.max(a.x + a.w, b.x + b.w) - x, h: Math.max(a.y + a.h, b.y + b.h) - y };
 }
 
 export function mapRect(matrix: Matrix, rect: Rect): Rect {

@@ -1,19 +1,11 @@
 import { clamp } from 'es-toolkit';
-import { PDFNumber, type PDFDict, type PDFDocument, type PDFObject, type PDFPage } from 'pdf-lib';
+import type { PDFDict, PDFDocument, PDFPage } from 'pdf-lib';
 
 import { AppError } from '@/utils/errors';
 import type { Rect, Rotation } from '@/utils/geometry';
 import { boundsOf, pairedPoints } from '@/utils/pageSpace';
 
-import { itemsAt, numberAt } from '../rewrite/entries';
-
-export function resolvedItemsAt(dict: PDFDict | undefined, key: string): (PDFObject | undefined)[] {
-  return itemsAt(dict, key).map((item) => dict?.context.lookup(item));
-}
-
-export function numbersAt(dict: PDFDict | undefined, key: string): number[] {
-  return resolvedItemsAt(dict, key).flatMap((item) => (item instanceof PDFNumber ? item.asNumber() : []));
-}
+import { numberAt, numbersAt } from '../rewrite/entries';
 
 export function rectOf(annotation: PDFDict): Rect {
   return boundsOf(pairedPoints(numbersAt(annotation, 'Rect')));

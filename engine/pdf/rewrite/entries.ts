@@ -28,10 +28,16 @@ export function itemsAt(dict: PDFDict | undefined, key: string): PDFObject[] {
 }
 
 /** An entry that may be one value or an array of them. */
-export function valuesAt(dict: PDFDict, key: string): (PDFObject | undefined)[] {
+export function valuesAt(dict: PDFDict | undefined, key: string): (PDFObject | undefined)[] {
   const value = valueAt(dict, key);
-  if (value instanceof PDFArray) return value.asArray().map((item) => dict.context.lookup(item));
+  if (value instanceof PDFArray) return value.asArray().map((item) => dict?.context.lookup(item));
   return value ? [value] : [];
+}
+
+export function numbersAt(dict: PDFDict | undefined, key: string): number[] {
+  return valuesAt(dict, key)
+    .filter((value) => value instanceof PDFNumber)
+    .map((value) => value.asNumber());
 }
 
 /** The dictionaries among an array's items. */

@@ -1,9 +1,9 @@
-import { PDFDict, PDFNumber, type PDFDocument, type PDFObject, type PDFRawStream } from 'pdf-lib';
+import { PDFDict, type PDFDocument, type PDFObject, type PDFRawStream } from 'pdf-lib';
 
 import { PAPER, type Size } from '@/utils/geometry';
 import { chained, type Matrix } from '@/utils/orientation';
 
-import { dictAt, nameAt, numberAt, valueAt, valuesAt } from '../rewrite/entries';
+import { dictAt, nameAt, numberAt, numbersAt, valueAt, valuesAt } from '../rewrite/entries';
 import { LIMITS, pastLimit } from '../rewrite/limits';
 import { createContentsReader, spelledName, xObjectsOf } from './contents';
 import { drawingCalls, IDENTITY, type DrawingCall } from './drawingCalls';
@@ -19,14 +19,15 @@ export interface Placement extends Size {
 
 const MAX_NESTING = 40;
 
-function numbersAt(dict: PDFDict, key: string, count: number): number[] | undefined {
-  const numbers = valuesAt(dict, key).filter((value) => value instanceof PDFNumber);
-  return numbers.length === count ? numbers.map((number) => number.asNumber()) : undefined;
+function matrixOf(form: PDFDict): Matrix {
+  const numbers = numbersAt(form, 'Matrix');
+  return numbers.length === 6 ? (numbers as Matrix) : IDENTITY;
 }
 
 function boxSize(dict: PDFDict, key: string): Size | undefined {
-  const [left, bottom, right, top] = numbersAt(dict, key, 4) ?? [];
-  return left === right || top === bottom
+  const edges = numbersAt(dict, key);
+  const [left, bottom, right, top] = edges;
+  return edges.length !== 4 || left === right || top === bottom
     ? undefined
     : { width: Math.abs(right - left), height: Math.abs(top - bottom) };
 }
@@ -80,7 +81,7 @@ export function findPlacements(document: PDFDocument): Survey {
         const drawn = xObjects?.lookup(spelledName(name));
         if (!isStream(drawn) || within.includes(drawn) || within.length > MAX_NESTING) continue;
         const isForm = nameAt(drawn.dict, 'Subtype') !== 'Image';
-        const own = (isForm && (numbersAt(drawn.dict, 'Matrix', 6) as Matrix)) || IDENTITY;
+        const own = isForm ? matrixOf(drawn.dict) : IDENTITY;
         const total = chained(own, matrix, outer);
         if (enlarge(drawn, total) && isForm) enter(drawn, xObjects, total, within);
       }

@@ -2,18 +2,13 @@ import { range } from 'es-toolkit';
 
 import type { PageText } from '@/engine/protocol/pdfView';
 import type { Rect } from '@/utils/geometry';
+import { unionOf } from '@/utils/pageSpace';
 
 import { readFloats } from './heap';
 import type { PdfiumPage } from './PdfiumDocument';
 
 const MAX_CODE_POINT = 0x10ffff;
 const [IMAGE_OBJECT, FORM_OBJECT] = [3, 5];
-
-function union(a: Rect, b: Rect): Rect {
-  const x = Math.min(a.x, b.x);
-  const y = Math.min(a.y, b.y);
-  return { x, y, w: Math.max(a.x + a.w, b.x + b.w) - x, h: Math.max(a.y + a.h, b.y + b.h) - y };
-}
 
 /** In reading order. Spaces and line breaks have no box. */
 function* charactersOf({ lib, handle }: PdfiumPage): Generator<{ char: string; rect?: Rect }> {
@@ -52,7 +47,7 @@ export function readPageText(page: PdfiumPage): PageText {
     text += char;
     if (char === '\n') line++;
     if (!rect) word = undefined;
-    else if (word) Object.assign(word, { text: word.text + char, rect: union(word.rect, rect) });
+    else if (word) Object.assign(word, { text: word.text + char, rect: unionOf(word.rect, rect) });
     else words.push((word = { text: char, rect, line }));
   }
   return { text: text.trim(), words, hasPicture: hasPicture(page) };

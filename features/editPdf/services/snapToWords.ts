@@ -30,7 +30,7 @@ export function snapToWords(pageWords: Word[], from: Point, to: Point, reach: nu
   if (!first || !last) return [];
 
   // A file may hold a footer or a sidebar between two lines of its text. The finger never came by those.
-  const span = unionOf([first.rect, last.rect]);
+  const span = unionOf(first.rect, last.rect);
   const [down, extent] = rotation % 180 === 0 ? (['y', 'h'] as const) : (['x', 'w'] as const);
   const isPassed = ({ rect }: Word): boolean =>
     Math.abs(centreOf(rect)[down] - centreOf(span)[down]) <= span[extent] / 2;
@@ -38,7 +38,7 @@ export function snapToWords(pageWords: Word[], from: Point, to: Point, reach: nu
   const [start, end] = [words.indexOf(first), words.indexOf(last)].sort((a, b) => a - b);
   const lines = new Map<number, Rect>();
   for (const { line, rect } of words.slice(start, end + 1).filter(isPassed)) {
-    lines.set(line, unionOf([lines.get(line) ?? rect, rect]));
+    lines.set(line, unionOf(lines.get(line) ?? rect, rect));
   }
   return [...lines.values()];
 }

@@ -40,7 +40,7 @@ export async function newHighlight(editor: Editor, touch: Touch, to: Point, area
   const areas = snapToWords(await editor.pdf.words(page.page), point, to, WORD_REACH * grain, page.rotation);
   const { highlight: color } = editor.state.colors;
   return areas.length > 0
-    ? { ...newMark('highlight', page, unionOf(areas), color), areas }
+    ? { ...newMark('highlight', page, areas.reduce(unionOf), color), areas }
     : shifted(newMark('highlight', page, area, color), page.box);
 }
 

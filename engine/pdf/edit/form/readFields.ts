@@ -4,9 +4,9 @@ import { DEFAULT_FONT_SIZE } from '@/utils/marks/annotation';
 import type { PdfField } from '@/utils/marks/pdfField';
 
 import { unstreamed } from '../../merge/unstreamed';
-import { dictAt, nameAt, numberAt, textOf, valueAt } from '../../rewrite/entries';
+import { dictAt, nameAt, numberAt, numbersAt, textOf, valueAt, valuesAt } from '../../rewrite/entries';
 import { createUnpacker, type Unpack } from '../../rewrite/read/createUnpacker';
-import { colorOf, numbersAt, rectOf, resolvedItemsAt, rotationAt } from '../pdfValues';
+import { colorOf, rectOf, rotationAt } from '../pdfValues';
 
 /** A field's box, with the dictionaries behind it. */
 export interface Widget {
@@ -109,7 +109,7 @@ function readWidget(
   const maxLength = inherited(numberAt, 'MaxLen') || undefined;
   const wraps = kind === 'text' ? is('multiline') : kind === 'choice' && !is('combo');
   const shows = !((numberAt(annotation, 'F') ?? 0) & HIDDEN_OR_NO_VIEW);
-  const options = kind === 'choice' ? inherited(resolvedItemsAt, 'Opt').map((item) => textsIn(annotation, item)) : [];
+  const options = kind === 'choice' ? inherited(valuesAt, 'Opt').map((item) => textsIn(annotation, item)) : [];
   const field: PdfField = {
     ...frame,
     ...textStyleOf(textOf(inherited(valueAt, 'DA'))),
@@ -142,7 +142,7 @@ export function readWidgets(document: PDFDocument): Widget[] {
   const form = dictAt(document.catalog, 'AcroForm');
   const unpack = createUnpacker();
   return document.getPages().flatMap(({ node }, pageIndex) =>
-    resolvedItemsAt(node, 'Annots').flatMap((annotation, index) => {
+    valuesAt(node, 'Annots').flatMap((annotation, index) => {
       const isWidget = annotation instanceof PDFDict && nameAt(annotation, 'Subtype') === 'Widget';
       return (isWidget && readWidget(annotation, form, pageIndex + 1, index, unpack)) || [];
     }),

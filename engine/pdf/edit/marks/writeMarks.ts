@@ -15,9 +15,9 @@ import {
 import { figureIn, numbersText } from '@/utils/marks/drawing';
 import { markDrawing } from '@/utils/marks/markDrawing';
 
-import { itemsAt } from '../../rewrite/entries';
+import { itemsAt, valuesAt } from '../../rewrite/entries';
 import type { Appearances } from '../Appearances';
-import { componentsOf, edgesOf, pageOf, resolvedItemsAt, rotationAt } from '../pdfValues';
+import { componentsOf, edgesOf, pageOf, rotationAt } from '../pdfValues';
 import { storedNoteRect } from './noteRect';
 import { encodeStyle, STYLE_KEY } from './savedStyle';
 
@@ -66,7 +66,7 @@ function asStored(mark: Annotation, pageRotation: Rotation): Annotation {
 }
 
 export function savedMark(page: PDFPage, savedAt: number): PDFDict {
-  const annotation = resolvedItemsAt(page.node, 'Annots')[savedAt];
+  const annotation = valuesAt(page.node, 'Annots')[savedAt];
   if (annotation instanceof PDFDict && annotation.has(PDFName.of(STYLE_KEY))) return annotation;
   throw new Error(`Annotation ${savedAt} is no saved mark`);
 }
