@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { drawingCalls } from '@/engine/pdf/shrink/drawingCalls';
 import { firstRungUnder, LADDER } from '@/engine/pdf/shrink/ladder';
 import { neededPixels } from '@/engine/pdf/shrink/rasters';
-import { encodeGroup4 } from '@/engine/pdf/shrink/recode/group4';
+import { encodeGroup4 } from '@/engine/image/group4';
 import { LEVELS } from '@/features/resizePdf/services/options';
 import { readLimit, suggestedLimits } from '@/features/resizePdf/services/sizeLimit';
 

@@ -1,11 +1,11 @@
 import encodeWithMozjpeg, { init } from '@jsquash/jpeg/encode';
 
 import { blobOf, deflated } from '@/engine/image/deflate';
+import { encodeGroup4 } from '@/engine/image/group4';
 import { pngRows } from '@/engine/image/pngRows';
 import type { Assets } from '@/engine/worker/task';
 
 import { darkPixels } from './darkPixels';
-import { encodeGroup4 } from './group4';
 
 export type Coding = 'colourJpeg' | 'grayJpeg' | 'losslessGray' | 'group4';
 
