@@ -1,8 +1,9 @@
+import { round } from 'es-toolkit';
 import { useForm, type UseControllerProps } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
 import type { Problems } from '@/utils/problems';
-import { parseTypedNumber } from '@/utils/typedNumber';
+import { readTypedNumber, type NumberUnit } from '@/utils/typedNumber';
 
 type Texts = Record<string, string>;
 type NumberFieldProps = Pick<UseControllerProps<Texts>, 'control' | 'name' | 'rules'> &
@@ -10,15 +11,16 @@ type NumberFieldProps = Pick<UseControllerProps<Texts>, 'control' | 'name' | 'ru
 
 export interface NumberForm<Name, Options> {
   /** The props of that option's `FormField`. Typing in it also makes the change `along`. */
-  field(name: Name, unit: 'px' | 'mm' | 'KB', along?: Partial<Options>): NumberFieldProps;
+  field(name: Name, unit: NumberUnit, along?: Partial<Options>): NumberFieldProps;
   /** Sets options, and the fields that show them. */
   change(options: Partial<Options>): void;
   /** Calls `action`, or goes to the first field that has a problem. */
   submit(action: () => void): void;
 }
 
+/** A third decimal would be read back as thousands. */
 function textOf(value: number | null | undefined): string {
-  return String(value ?? '');
+  return typeof value === 'number' ? String(round(value, 2)) : '';
 }
 
 /** Text fields for those of a job's options that are numbers. The options follow each keystroke. */
@@ -27,7 +29,7 @@ export function useNumberForm<Name extends string, Options extends Record<Name, 
   { options, setOptions }: { options: Options; setOptions(change: Partial<Options>): void },
   problemsOf: (options: Options) => Problems<Name>,
 ): NumberForm<Name, Options> {
-  const { control, handleSubmit, setValue, clearErrors, getFieldState, trigger } = useForm<Texts>({
+  const { control, handleSubmit, getValues, setValue, clearErrors, getFieldState, trigger } = useForm<Texts>({
     mode: 'onTouched',
     defaultValues: Object.fromEntries(names.map((name) => [name, textOf(options[name])])),
   });
@@ -45,7 +47,7 @@ export function useNumberForm<Name extends string, Options extends Record<Name, 
     submit: (action) => void handleSubmit(action)(),
     field(name, unit, along = {}) {
       const read = (text: string): Partial<Options> =>
-        ({ [name]: parseTypedNumber(text, { unit, fractional: unit === 'mm' }) }) as Partial<Options>;
+        ({ [name]: readTypedNumber(text, unit).value }) as Partial<Options>;
       return {
         control,
         name,
@@ -54,11 +56,14 @@ export function useNumberForm<Name extends string, Options extends Record<Name, 
         returnKeyType: 'done',
         rules: {
           validate: (text: string) =>
-            text.trim() && read(text)[name] === null
-              ? 'Enter a number'
-              : problemsOf({ ...options, ...read(text) })[name],
-          // One field's problem may have been solved in another.
-          onBlur: () => trigger(names.filter((other) => getFieldState(other).invalid)),
+            (text.trim() && readTypedNumber(text, unit).problem) || problemsOf({ ...options, ...read(text) })[name],
+          onBlur() {
+            // Shows how "2 MB" or "1.600" was understood.
+            const { value } = readTypedNumber(getValues()[name], unit);
+            if (value !== null) setValue<string>(name, textOf(value));
+            // One field's problem may have been solved in another.
+            void trigger(names.filter((other) => getFieldState(other).invalid));
+          },
         },
         onChangeText(text) {
           setOptions(read(text));

@@ -17,9 +17,18 @@ export function outputStem(tool: ToolId, time: number): string {
   return `${tool}_${format(time, 'yyyyMMdd_HHmmss')}`;
 }
 
+/** Pasted text brings marks and spaces along that make a name differ from one that looks the same. */
+export function tidyName(typed: string): string {
+  return typed
+    .normalize('NFC')
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
+    .replace(/[\u00a0\u202f\u2028\u2029]/g, ' ')
+    .trim();
+}
+
 /** A name without its extension, however often and in whichever case that was typed. */
 export function stemOf(name: string, type: OutputType): string {
-  return name.normalize('NFC').trim().replace(TYPED_EXTENSION[type], '');
+  return tidyName(name).replace(TYPED_EXTENSION[type], '');
 }
 
 /** Why a file or folder can't have this name, or undefined if it can. */

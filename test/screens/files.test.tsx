@@ -22,18 +22,18 @@ test('Home lists five recent files, and one opens File detail', async () => {
   expect(services.device.openWith).toHaveBeenCalledWith(text);
 });
 
-test('Files filters by type, and searches names whatever their case and accents', async () => {
+test('Files filters by type, and searches names whatever their case, accents and digits', async () => {
   const services = await fakeServices();
   const [pdf, jpeg, png] = await addOutputs(services, 'pdf', 'jpeg', 'png', 'txt');
-  await services.library.rename(pdf, 'Résumé final');
+  await services.library.rename(pdf, 'Résumé 2027');
   await renderApp(services);
   await tap('Files', 'tab');
   await tap('Image', 'radio');
   expect(listed().sort()).toEqual([jpeg.name, png.name]);
-  await type('Search by name', ' RESUME ');
+  await type('Search by name', ' RESUME ٢٠٢٧');
   expect(screen.getByText('No files match')).toBeVisible();
   await tap('All', 'radio');
-  expect(listed()).toEqual(['Résumé final.pdf']);
+  expect(listed()).toEqual(['Résumé 2027.pdf']);
 });
 
 test('a long press offers Rename, which rejects an empty name', async () => {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { resizeImage } from '@/features/resizeImage';
@@ -45,6 +45,16 @@ test('a problem shows beside its field and holds the job back', async () => {
   await tap('Resize');
   await screen.findByText('Your file is ready');
   expect(lastRequest()).toMatchObject({ minBytes: 61_440, maxBytes: 80_500, size: { width: 400, height: 300 } });
+});
+
+test('a field that is left shows its value in its own unit', async () => {
+  const { lastRequest } = await openWith();
+  await type('Target size', '1,5 MB');
+  await act(async () => fireEvent(screen.getByLabelText('Target size'), 'blur'));
+  expect(screen.getByLabelText('Target size')).toHaveDisplayValue('1500');
+  await tap('Resize');
+  await screen.findByText('Your file is ready');
+  expect(lastRequest().maxBytes).toBe(1_500_000);
 });
 
 test('a target out of reach reports the smallest size', async () => {

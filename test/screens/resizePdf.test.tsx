@@ -52,7 +52,7 @@ test('a size must be readable, and one out of reach reports the smallest', async
   await openTool({ fitted: 61_000 });
   await tap('Fit under', 'radio');
   await type('Size limit', 'tiny');
-  expect(await screen.findByText('Enter a size, such as 500', {}, { timeout: 10_000 })).toBeVisible();
+  expect(await screen.findByText('Enter a number', {}, { timeout: 10_000 })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Resize' })).toBeDisabled();
   await type('Size limit', '20');
   await tap('Fit under 20 KB');

@@ -39,3 +39,11 @@ test.each(['', '  ', 'a/b', '..', 'a\nb', '文'.repeat(80)])('%j is refused as a
 test.each(['50% #1', 'it’s "mine"', 'a..b', '🙂'])('%j is a name', (name) => {
   expect(nameProblem(name)).toBeUndefined();
 });
+
+test.each([
+  ['\u202aMy\u00a0lease.pdf\u202c', 'My lease'],
+  ['\u200b', ''],
+  ['می\u200cخواهم', 'می\u200cخواهم'],
+])('the pasted name %j is %j', (typed, stem) => {
+  expect(stemOf(typed, 'pdf')).toBe(stem);
+});

@@ -1,30 +1,53 @@
 import { ceilingBytes, floorBytes, formatBytes, savingPercent } from '@/utils/sizes';
-import { parseTypedNumber } from '@/utils/typedNumber';
+import { readTypedNumber } from '@/utils/typedNumber';
+
+import { fc } from './property';
 
 test.each([
-  ['200', 200],
-  [' 200 kb ', 200],
-  ['1,5', 1.5],
-  ['1.5', 1.5],
-  [',5', 0.5],
-  ['0,500', 0.5],
-  ['1,600', 1600],
-  ['1.600', 1600],
-  ['1\u202f600', 1600],
-  ['２００', 200],
-  ['२००', 200],
-  ['٢٠٫٥', 20.5],
-  ['', null],
-  ['-3', null],
-  ['1e3', null],
-  ['2 MB', null],
-  ['1,2,3', null],
-])('%j reads as %p', (typed, value) => {
-  expect(parseTypedNumber(typed, { unit: 'KB' })).toBe(value);
+  [' 200 kb ', 'KB', 200],
+  ['1,5', 'KB', 1.5],
+  [',5', 'KB', 0.5],
+  ['0', 'KB', 0],
+  ['200.', 'KB', 200],
+  ['0,500', 'KB', 0.5],
+  ['1,600', 'KB', 1600],
+  ['1.600', 'px', 1600],
+  ['1\u00a0600 pixels', 'px', 1600],
+  ['1 000', 'mm', 1000],
+  ['２００', 'KB', 200],
+  ['\u200f٢٠٠\u200e', 'KB', 200],
+  ['١٫٥٠٠', 'KB', 1.5],
+  ['2 MB', 'KB', 2000],
+  ['1,5 Mo', 'KB', 1500],
+  ['1,500 KB', 'MB', 1.5],
+  ['3,5 cm', 'mm', 35],
+  ['2"', 'mm', 50.8],
+])('%j in a field of %s reads as %p', (typed, unit, value) => {
+  expect(readTypedNumber(typed, unit)).toEqual({ value });
 });
 
-test('"1.250" is not guessed where fractions are usual', () => {
-  expect(parseTypedNumber('1.250', { fractional: true })).toBeNull();
+test.each([
+  ['', 'KB', 'Enter a number'],
+  ['-3', 'KB', 'Enter a number in KB, without “-”'],
+  ['1 GB', 'KB', 'Enter a number in KB, without “GB”'],
+  ['35 mm', 'px', 'Enter a number in px, without “mm”'],
+  ['20 50', 'KB', 'Enter just one number'],
+  ['20–50', 'KB', 'Enter just one number'],
+  ['600x600', 'px', 'Enter just one number'],
+  ['1,2,3', 'KB', 'Enter just one number'],
+  ['1.250', 'MB', 'That could mean 1250 or 1.25'],
+  ['1,250 MB', 'KB', 'That could mean 1250 or 1.25'],
+])('%j in a field of %s is refused with %j', (typed, unit, problem) => {
+  expect(readTypedNumber(typed, unit)).toEqual({ value: null, problem });
+});
+
+test('a number reads back from the way that any country writes it', () => {
+  const locale = fc.constantFrom('en', 'de', 'de-CH', 'fr', 'en-IN', 'ar-EG', 'fa', 'mr', 'bn', 'my', 'th-u-nu-thai');
+  fc.assert(
+    fc.property(fc.nat(1e9), locale, (hundredths, tag) => {
+      expect(readTypedNumber((hundredths / 100).toLocaleString(tag), 'KB')).toEqual({ value: hundredths / 100 });
+    }),
+  );
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { withAsciiDigits } from '@/utils/typedNumber';
 import { counted } from '@/utils/words';
 
 const MAX_PAGES = 5000;
-const DASH = /\s*(?:[-‐-―−~〜]+|\.{2,}|to)\s*/gi;
+const DASH = /\s*(?:[-‐-―−~〜ー]+|\.{2,}|to)\s*/gi;
 const SEPARATOR = /[\s,;.&+、،؛]|and/i;
 
 export function allPages(pageCount: number): number[] {

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { StoredValue } from '@/services/StoredValue';
 import { AppError } from '@/utils/errors';
 import { FITS } from '@/utils/imageLayout';
+import { tidyName } from '@/utils/names';
 
 import { PERCENT, type ResizeSettings } from './options';
 
@@ -32,7 +33,7 @@ export function createSavedSettings(): StoredValue<Saved[]> {
 
 /** The list with these settings first, in place of any of the same name. */
 export function withSaved(list: Saved[], typedName: string, settings: ResizeSettings): Saved[] {
-  const name = typedName.normalize('NFC').trim();
+  const name = tidyName(typedName);
   if (!name) throw new AppError('badName', 'Enter a name');
   // Parsing drops the options that belong to one job.
   const saved = savedSchema.parse({ name, settings });

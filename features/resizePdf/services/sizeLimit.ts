@@ -1,5 +1,5 @@
 import { ceilingBytes } from '@/utils/sizes';
-import { parseTypedNumber } from '@/utils/typedNumber';
+import { readTypedNumber, withAsciiDigits } from '@/utils/typedNumber';
 
 const KB_PER_UNIT = { KB: 1, MB: 1000 };
 export type Unit = keyof typeof KB_PER_UNIT;
@@ -16,19 +16,18 @@ const SUGGESTIONS = 4;
 
 /** The unit in "500 kb" or "2M", which counts over the one that is chosen. */
 export function typedUnit(amount: string): Unit | undefined {
-  const [, letter] = UNIT_AT_END.exec(amount) ?? [];
+  const [, letter] = UNIT_AT_END.exec(withAsciiDigits(amount)) ?? [];
   return letter ? (`${letter.toUpperCase()}B` as Unit) : undefined;
 }
 
 export function withoutUnit(amount: string): string {
-  return amount.replace(UNIT_AT_END, '');
+  return withAsciiDigits(amount).replace(UNIT_AT_END, '');
 }
 
 export function readLimit({ amount, unit }: TypedLimit): { kb: number | null; problem?: string } {
-  const meant = typedUnit(amount) ?? unit;
-  const number = parseTypedNumber(withoutUnit(amount), { fractional: meant === 'MB' });
-  if (number === null) return { kb: null, problem: `Enter a size, such as ${meant === 'MB' ? '2 or 1.5' : '500'}` };
-  const kb = Number((number * KB_PER_UNIT[meant]).toFixed(3));
+  const { value, problem } = readTypedNumber(amount, unit);
+  if (value === null) return { kb: null, problem };
+  const kb = Number((value * KB_PER_UNIT[unit]).toFixed(3));
   return kb < MIN_KB ? { kb: null, problem: `Enter ${MIN_KB} KB or more` } : { kb };
 }
 
