@@ -14,7 +14,7 @@ interface FileActions {
 
 /** The ways in which files leave the app. */
 export function useFileActions(): FileActions {
-  const { device } = useServices();
+  const { device, library } = useServices();
   const { exportFolderName } = useSettings();
   const { attempt, tell } = useFeedback();
   const saving = useRef(false);
@@ -26,7 +26,8 @@ export function useFileActions(): FileActions {
         // Many files take a while, and a second tap would save each of them twice.
         if (saving.current) return tell('Still saving');
         saving.current = true;
-        const place = await device.save(files, exportFolderName).finally(() => (saving.current = false));
+        const saved = library.keepFilesDuring(device.save(files, exportFolderName));
+        const place = await saved.finally(() => (saving.current = false));
         if (place) tell(`Saved ${files.length > 1 ? `${counted(files.length, 'file')} ` : ''}to ${place}`);
       }),
   };

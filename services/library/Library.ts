@@ -25,6 +25,7 @@ export interface NewOutput extends Partial<Pick<OutputFile, 'pageCount' | 'width
 /** The user's outputs: the files, and the index that lists them. */
 export class Library {
   readonly store = createStore<{ files: OutputFile[] }>(() => ({ files: [] }));
+  private reading: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly storage: Storage) {}
 
@@ -76,7 +77,14 @@ export class Library {
     this.show(this.files.map((listed) => (listed.id === file.id ? renamed : listed)));
   }
 
+  /** Holds every delete back until `work` has ended. */
+  keepFilesDuring<T>(work: Promise<T>): Promise<T> {
+    this.reading = Promise.allSettled([this.reading, work]);
+    return work;
+  }
+
   async remove(files: OutputFile[]): Promise<void> {
+    await this.reading;
     const gone = new Set<string>();
     const removeOne = async ({ id, path }: OutputFile): Promise<void> => {
       await this.storage.remove(givenNamePath(id));

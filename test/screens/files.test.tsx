@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addOutputs } from '../fakes/sampleTool';
 import { fakeServices, restarted } from '../fakes/services';
@@ -63,6 +63,21 @@ test('several files are shared and deleted in one action', async () => {
   await tap('Delete');
   await tap('Delete');
   expect([...services.device.storage.files.keys()]).toEqual([b.path]);
+});
+
+test('Delete waits for a Save to device that is still reading the files', async () => {
+  const services = await fakeServices();
+  const { storage, save } = services.device;
+  await addOutputs(services, 'jpeg', 'jpeg');
+  let finishSaving;
+  save.mockReturnValue(new Promise((resolve) => (finishSaving = resolve)));
+  await renderApp(services);
+  await tap('Files', 'tab');
+  for (const button of ['Select', 'Select all', 'Save to device', 'Delete', 'Delete']) await tap(button);
+  expect(storage.files.size).toBe(2);
+
+  await act(async () => finishSaving('your photo library'));
+  await waitFor(() => expect(storage.files.size).toBe(0));
 });
 
 test('settings survive a restart', async () => {
