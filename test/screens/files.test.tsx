@@ -80,6 +80,17 @@ test('Delete waits for a Save to device that is still reading the files', async 
   await waitFor(() => expect(storage.files.size).toBe(0));
 });
 
+test('selecting can be ended after the last file was deleted elsewhere', async () => {
+  const services = await fakeServices();
+  const files = await addOutputs(services, 'pdf');
+  await renderApp(services);
+  await tap('Files', 'tab');
+  await tap('Select');
+  await act(() => services.library.remove(files));
+  await tap('Done');
+  expect(screen.queryByText('0 selected')).toBeNull();
+});
+
 test('settings survive a restart', async () => {
   const services = await fakeServices();
   await renderApp(services);

@@ -46,7 +46,7 @@ export function FilesScreen(): ReactNode {
       title={selectedIds ? `${selected.length} selected` : 'Files'}
       line={selectedIds && query ? `Among those that match “${query}”` : undefined}
       headerEnd={
-        files.length > 0 && (
+        (files.length > 0 || selectedIds) && (
           <Button
             look="secondary"
             label={selectedIds ? 'Done' : 'Select'}
