@@ -91,13 +91,14 @@ test('selecting can be ended after the last file was deleted elsewhere', async (
   expect(screen.queryByText('0 selected')).toBeNull();
 });
 
-test('settings survive a restart', async () => {
+test('settings survive a restart, and an erased folder name comes back whole', async () => {
   const services = await fakeServices();
   await renderApp(services);
   await tap('Settings', 'tab');
   expect(screen.getByText('All processing stays on this device')).toBeVisible();
   await type('Output folder name', 'Forms ');
-  await type('Output folder name', '..');
+  fireEvent(screen.getByLabelText('Output folder name'), 'blur');
+  for (const erased of ['Fo', 'F', '', '..']) await type('Output folder name', erased);
   await tap('Raise default jpg quality');
   await tap('30 days', 'radio');
   expect((await restarted(services)).settings.store.getState()).toEqual({

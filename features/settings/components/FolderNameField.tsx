@@ -1,22 +1,24 @@
 import { useState, type ReactNode } from 'react';
 
 import { Field } from '@/components/Field';
-import { nameProblem } from '@/utils/names';
+import { nameProblem, tidyName } from '@/utils/names';
 
-/** Stores each usable name as it is typed, and keeps the last one while the text isn't usable. */
+/** Stores each usable name as it is typed. While the text isn't usable, the name from before the edit stands. */
 export function FolderNameField({ stored, onChange }: { stored: string; onChange(name: string): void }): ReactNode {
-  const [typed, setTyped] = useState<string>();
+  const [edit, setEdit] = useState<{ before: string; text: string }>();
+  const before = edit?.before ?? stored;
   return (
     <Field
       label="Output folder name"
       hint="Save to device puts PDFs and text in this folder, and images in your photo library."
-      value={typed ?? stored}
-      error={nameProblem(typed ?? stored)}
+      value={edit?.text ?? stored}
+      error={edit && nameProblem(tidyName(edit.text))}
       autoCorrect={false}
-      onBlur={() => setTyped(undefined)}
+      onBlur={() => setEdit(undefined)}
       onChangeText={(text) => {
-        setTyped(text);
-        if (!nameProblem(text)) onChange(text.trim());
+        const name = tidyName(text);
+        setEdit({ before, text });
+        onChange(nameProblem(name) ? before : name);
       }}
     />
   );
