@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import pMap from 'p-map';
 
 import type { InputKind } from '@/constants/fileTypes';
@@ -10,7 +11,7 @@ import { copyIn, kindOf } from './openInput';
 
 export interface ReceivedFiles {
   folder: string;
-  /** All of them, so that the tool can name those that don't open. */
+  /** All of them, so that the tool can name those that don't open. These come last, and take no other's place. */
   sources: InputSource[];
   /** Of those that do. */
   kinds: InputKind[];
@@ -24,13 +25,14 @@ export async function receiveFiles(storage: Storage, files: OutsideFile[]): Prom
     (file, index) => copyIn(storage, file, { id: newId(), name: file.name, path: `${folder}/${index}`, sizeBytes: 0 }),
     { concurrency: 4 },
   );
-  if (copies.every(isBlocked)) {
+  const [blocked, usable] = partition(copies, isBlocked);
+  if (usable.length === 0) {
     await storage.remove(folder);
-    throw copies[0].error;
+    throw blocked[0].error;
   }
   return {
     folder,
-    sources: copies.map(({ name, path }) => ({ name, path, handedOver: true })),
-    kinds: copies.filter((copy) => !isBlocked(copy)).map(kindOf),
+    sources: [...usable, ...blocked].map(({ name, path }) => ({ name, path, handedOver: true })),
+    kinds: usable.map(kindOf),
   };
 }

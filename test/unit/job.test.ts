@@ -1,4 +1,5 @@
 import { Job } from '@/services/job/Job';
+import { receiveFiles } from '@/services/job/receiveFiles';
 import { failure } from '@/utils/errors';
 
 import { sampleTool } from '../fakes/sampleTool';
@@ -45,6 +46,13 @@ test('files are told by their bytes, and a bad one blocks only itself', async ()
     'Left out photo.pdf: This is an image, and this tool takes PDFs',
     'Left out extra.pdf: This tool takes up to 4 files at a time',
   ]);
+});
+
+test('a bad file from another app doesn’t take a good one’s place', async () => {
+  const { services, job, storage } = await jobWith({ maxInputs: 1 });
+  const shared = [outsideFile(services, 'bad.pdf', '<html>'), outsideFile(services, 'good.pdf')];
+  await job.inputs.add((await receiveFiles(storage, shared)).sources);
+  expect(job.inputs.all.map(({ name, status }) => `${name} ${status}`)).toEqual(['good.pdf ready', 'bad.pdf refused']);
 });
 
 test.each([
