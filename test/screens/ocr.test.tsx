@@ -56,6 +56,13 @@ test('edits are lost neither by leaving nor by recognising a crop, without a que
   });
 });
 
+test('edited text can be shared after its picture has left the list', async () => {
+  const { device } = await openWith('As read');
+  await type('Recognized text', 'As edited');
+  for (const button of ['Back', 'Remove page.jpg', 'Your edited text', 'Share']) await tap(button);
+  expect(device.shareText).toHaveBeenCalledWith('As edited');
+});
+
 test('a picture without text says so', async () => {
   await openWith('');
   expect(await screen.findByText('No text found')).toBeVisible();

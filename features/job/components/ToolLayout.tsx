@@ -37,7 +37,7 @@ export function ToolLayout({ action, onAction, disabled, footer, ...screen }: Pr
       line={tool.line}
       {...screen}
       footer={
-        inputs.length > 0 && (
+        (inputs.length > 0 || footer) && (
           <>
             {draftError && <Notice tone="error">{`Your draft isn’t being kept. ${draftError.message}`}</Notice>}
             {footer}
