@@ -1,18 +1,14 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Overlay } from '@/components/Overlay';
-import { Screen, type ScreenLayoutProps } from '@/components/Screen';
+import { ScreenOverlay } from '@/components/ScreenOverlay';
 import { COLUMN, TAB_INSET } from '@/constants/theme';
 
-/** A whole screen for a long list, over the tool's own. */
-export function ListOverlay({ onClose, children, ...screen }: ScreenLayoutProps & { onClose(): void }): ReactNode {
+export function ListOverlay({ children, ...screen }: ComponentProps<typeof ScreenOverlay>): ReactNode {
   return (
-    <Overlay title={screen.title} onClose={onClose}>
-      <Screen {...screen} scrolls={false} onBack={onClose}>
-        <View style={styles.list}>{children}</View>
-      </Screen>
-    </Overlay>
+    <ScreenOverlay {...screen}>
+      <View style={styles.list}>{children}</View>
+    </ScreenOverlay>
   );
 }
 

@@ -8,10 +8,9 @@ import { Choice } from '@/components/Choice';
 import { LoadingState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
-import { Overlay } from '@/components/Overlay';
 import { PagePill } from '@/components/PagePill';
 import { Picture } from '@/components/Picture';
-import { Screen } from '@/components/Screen';
+import { ScreenOverlay } from '@/components/ScreenOverlay';
 import { ZoomView } from '@/components/ZoomView';
 import { SPACE } from '@/constants/theme';
 import type { PdfSource } from '@/engine/protocol/pdfView';
@@ -54,62 +53,59 @@ export function Comparison({ before, after, firstPage, pageCount, onClose }: Pro
   };
 
   return (
-    <Overlay title="Compare" onClose={onClose}>
-      <Screen
-        title="Compare"
-        scrolls={false}
-        onBack={onClose}
-        headerEnd={
-          pageCount > 1 && (
-            <>
-              <IconButton
-                label="Previous page"
-                icon={ChevronLeft}
-                disabled={page === 1}
-                onPress={() => setPage(page - 1)}
+    <ScreenOverlay
+      title="Compare"
+      onClose={onClose}
+      headerEnd={
+        pageCount > 1 && (
+          <>
+            <IconButton
+              label="Previous page"
+              icon={ChevronLeft}
+              disabled={page === 1}
+              onPress={() => setPage(page - 1)}
+            />
+            <IconButton
+              label="Next page"
+              icon={ChevronRight}
+              disabled={page === pageCount}
+              onPress={() => setPage(page + 1)}
+            />
+          </>
+        )
+      }
+      footer={
+        <Choice
+          hideLabel
+          pinned
+          label="Version"
+          options={layers.map(({ label, sizeBytes }) => ({ value: label, label, hint: formatBytes(sizeBytes) }))}
+          value={shownLabel}
+          onChange={setShownLabel}
+        />
+      }
+    >
+      <View onLayout={zoomToMiddle} style={styles.viewer}>
+        <ZoomView zoom={zoom}>
+          {() =>
+            layers.map(({ label, preview }) => (
+              <Picture
+                key={label}
+                uri={preview.value?.uri}
+                label={label === shownLabel ? `${label}, page ${page}` : undefined}
+                allowDownscaling={false}
+                style={[StyleSheet.absoluteFill, label !== shownLabel && styles.hidden]}
               />
-              <IconButton
-                label="Next page"
-                icon={ChevronRight}
-                disabled={page === pageCount}
-                onPress={() => setPage(page + 1)}
-              />
-            </>
-          )
-        }
-        footer={
-          <Choice
-            hideLabel
-            pinned
-            label="Version"
-            options={layers.map(({ label, sizeBytes }) => ({ value: label, label, hint: formatBytes(sizeBytes) }))}
-            value={shownLabel}
-            onChange={setShownLabel}
-          />
-        }
-      >
-        <View onLayout={zoomToMiddle} style={styles.viewer}>
-          <ZoomView zoom={zoom}>
-            {() =>
-              layers.map(({ label, preview }) => (
-                <Picture
-                  key={label}
-                  uri={preview.value?.uri}
-                  label={label === shownLabel ? `${label}, page ${page}` : undefined}
-                  allowDownscaling={false}
-                  style={[StyleSheet.absoluteFill, label !== shownLabel && styles.hidden]}
-                />
-              ))
-            }
-          </ZoomView>
-          <View style={styles.status}>
-            {shown.status === 'loading' && <LoadingState label="Drawing the page" />}
-            {shown.status === 'failed' && <Notice tone="error">{shown.error.message}</Notice>}
-          </View>
-          {pageCount > 1 && <PagePill page={page} pageCount={pageCount} onJump={setPage} />}
+            ))
+          }
+        </ZoomView>
+        <View style={styles.status}>
+          {shown.status === 'loading' && <LoadingState label="Drawing the page" />}
+          {shown.status === 'failed' && <Notice tone="error">{shown.error.message}</Notice>}
         </View>
-      </Screen>
-    </Overlay>
+        {pageCount > 1 && <PagePill page={page} pageCount={pageCount} onJump={setPage} />}
+      </View>
+    </ScreenOverlay>
   );
 }
 
