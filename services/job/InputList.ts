@@ -30,6 +30,12 @@ export class InputList {
     return this.store.getState();
   }
 
+  /** How many more files fit. A tool that takes one always has room for its replacement. */
+  get room(): number {
+    const { maxInputs } = this.tool;
+    return maxInputs === 1 ? 1 : maxInputs - this.all.filter(({ status }) => status !== 'refused').length;
+  }
+
   /** Adds to the list; a tool that takes one file has it replaced. Resolves once each new input is ready or blocked. */
   async add(sources: InputSource[]): Promise<JobInput[]> {
     return this.open(await this.copyIn(sources));
@@ -44,7 +50,7 @@ export class InputList {
     const { storage } = this.services.device;
     const { maxInputs } = this.tool;
     if (maxInputs === 1 && sources.length > 0) this.all.forEach(({ id }) => this.remove(id));
-    const room = maxInputs - this.all.filter(({ status }) => status !== 'refused').length;
+    const { room } = this;
 
     const added = sources.map(({ name }): JobInput => {
       const id = newId();

@@ -2,6 +2,7 @@ import type { InputKind } from '@/constants/fileTypes';
 import type { ImageFacts } from '@/engine/protocol/image';
 import type { PdfFacts, PdfSource } from '@/engine/protocol/pdfView';
 import type { AppError } from '@/utils/errors';
+import type { Rotation } from '@/utils/geometry';
 
 import type { OutsideFile } from '../Device';
 
@@ -23,6 +24,16 @@ export type ReadyInput<Kind extends InputKind = InputKind> = { image: ImageInput
 /** A locked input becomes ready with its password; a refused one never does. */
 export type BlockedInput = InputFile & { status: 'locked' | 'refused'; error: AppError };
 export type JobInput = ReadyInput | BlockedInput | (InputFile & { status: 'opening' });
+
+/** The options of a tool whose pictures the user can turn. */
+export interface Rotations {
+  /** By input id. */
+  rotations: Record<string, Rotation | undefined>;
+}
+
+export function rotationOf({ id }: InputFile, { rotations }: Rotations): Rotation {
+  return rotations[id] ?? 0;
+}
 
 export function isReady(input: JobInput): input is ReadyInput {
   return input.status === 'ready';

@@ -14,11 +14,10 @@ import { Text } from '@/components/Text';
 import { SPACE } from '@/constants/theme';
 import { isBlocked, type JobInput } from '@/services/job/inputs';
 
-import { useInputSources } from '../hooks/useInputSources';
 import { useJob } from '../hooks/useJob';
 import { inputNotices } from '../services/inputNotices';
 import { EmptyPicker } from './EmptyPicker';
-import { InputRow, type Turning } from './InputRow';
+import { InputRow } from './InputRow';
 import { InputSheet } from './InputSheet';
 import { OwnFilesPicker } from './OwnFilesPicker';
 import { SourceOptions } from './SourceOptions';
@@ -27,16 +26,15 @@ const FOLDED_ROWS = 3;
 
 interface Props {
   camera?: boolean;
-  /** Gives each picture a button that turns it. */
-  turning?: Turning;
+  /** Gives each picture a button that turns it, for a tool whose options hold `Rotations`. */
+  rotatable?: boolean;
   /** For a tool whose list is its main work. Elsewhere a long list folds, to keep the options below it in reach. */
   unfolded?: boolean;
 }
 
 /** The job's ordered inputs, the ways to add more, and the passwords that they need. */
-export function InputPicker({ camera = false, turning, unfolded = false }: Props): ReactNode {
+export function InputPicker({ camera = false, rotatable = false, unfolded = false }: Props): ReactNode {
   const { job, tool, inputs, ready } = useJob();
-  const { room } = useInputSources();
   const scroll = use(ScrollContext);
   const [pickingOwn, setPickingOwn] = useState(false);
   const [pressed, setPressed] = useState<JobInput>();
@@ -56,11 +54,10 @@ export function InputPicker({ camera = false, turning, unfolded = false }: Props
     <InputRow
       input={input}
       sortable={inputs.length > 1}
-      turning={turning}
+      rotatable={rotatable}
       onPress={() =>
         input.status === 'locked' ? setDeclinedIds((ids) => ids.filter((id) => id !== input.id)) : setPressed(input)
       }
-      onRemove={() => job.inputs.remove(input.id)}
     />
   );
   const sources = <SourceOptions camera={camera} compact={inputs.length > 0} onOwnFiles={() => setPickingOwn(true)} />;
@@ -96,7 +93,7 @@ export function InputPicker({ camera = false, turning, unfolded = false }: Props
           onPress={() => setExpanded(!expanded)}
         />
       )}
-      {inputs.length > 0 && room > 0 && (
+      {inputs.length > 0 && job.inputs.room > 0 && (
         <Card style={styles.more}>
           <Text variant="tag" tone="muted" centered>
             {tool.maxInputs > 1 ? 'Add more from' : 'Pick another from'}

@@ -11,23 +11,18 @@ import { Titled } from '@/components/Titled';
 import { Touchable } from '@/components/Touchable';
 import { SPACE, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { isBlocked, isReady, type JobInput } from '@/services/job/inputs';
+import { isBlocked, isReady, rotationOf, type JobInput, type Rotations } from '@/services/job/inputs';
 import { describeFile } from '@/utils/describeFile';
-import type { Rotation } from '@/utils/geometry';
+import { turn } from '@/utils/geometry';
 
+import { useJob } from '../hooks/useJob';
 import { InputThumbnail } from './InputThumbnail';
-
-export interface Turning {
-  rotationOf(inputId: string): Rotation;
-  onTurn(inputId: string): void;
-}
 
 interface Props {
   input: JobInput;
   sortable: boolean;
-  turning?: Turning;
+  rotatable: boolean;
   onPress(): void;
-  onRemove(): void;
 }
 
 function statusLine(input: JobInput): string {
@@ -42,8 +37,10 @@ function statusLine(input: JobInput): string {
   );
 }
 
-export function InputRow({ input, sortable, turning, onPress, onRemove }: Props): ReactNode {
+export function InputRow({ input, sortable, rotatable, onPress }: Props): ReactNode {
   const theme = useTheme();
+  const { job, options, setOptions } = useJob<Rotations>();
+  const rotation = rotatable ? rotationOf(input, options) : 0;
   const lineTone = input.status === 'refused' ? 'error' : input.status === 'locked' ? 'warning' : 'muted';
   return (
     <Card style={[styles.row, !sortable && styles.withoutGrip]}>
@@ -55,18 +52,23 @@ export function InputRow({ input, sortable, turning, onPress, onRemove }: Props)
         </Sortable.Handle>
       )}
       <Touchable onPress={onPress} style={styles.file}>
-        <InputThumbnail input={input} rotation={turning?.rotationOf(input.id)} />
+        <InputThumbnail input={input} rotation={rotation} />
         <Titled isFileName title={input.name} line={statusLine(input)} lineTone={lineTone} />
       </Touchable>
-      {turning && isReady(input) && (
+      {rotatable && isReady(input) && (
         <IconButton
           label={`Rotate ${input.name}`}
           icon={RotateCw}
           color={theme.muted}
-          onPress={() => turning.onTurn(input.id)}
+          onPress={() => setOptions({ rotations: { ...options.rotations, [input.id]: turn(rotation) } })}
         />
       )}
-      <IconButton label={`Remove ${input.name}`} icon={X} color={theme.muted} onPress={onRemove} />
+      <IconButton
+        label={`Remove ${input.name}`}
+        icon={X}
+        color={theme.muted}
+        onPress={() => job.inputs.remove(input.id)}
+      />
     </Card>
   );
 }

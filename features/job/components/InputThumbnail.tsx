@@ -21,7 +21,7 @@ function thumbnailOf(input: JobInput): PreviewRequest | null {
     : { path: input.path, maxSide: PIXELS };
 }
 
-export function InputThumbnail({ input, rotation = 0 }: { input: JobInput; rotation?: Rotation }): ReactNode {
+export function InputThumbnail({ input, rotation }: { input: JobInput; rotation: Rotation }): ReactNode {
   const theme = useTheme();
   const preview = usePreview(thumbnailOf(input));
   if (input.status === 'locked') return <IconBadge icon={Lock} size={SIDE} tone="warning" />;

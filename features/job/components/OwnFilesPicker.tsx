@@ -10,14 +10,12 @@ import { useFiles } from '@/hooks/useServices';
 import type { OutputFile } from '@/services/library/outputFile';
 import { counted } from '@/utils/words';
 
-import { useInputSources } from '../hooks/useInputSources';
 import { useJob } from '../hooks/useJob';
 import { takesAll } from '../tool';
 import { ListOverlay } from './ListOverlay';
 
 export function OwnFilesPicker({ onClose }: { onClose(): void }): ReactNode {
   const { job, tool } = useJob();
-  const { room } = useInputSources();
   const usable = useFiles().filter((file) => takesAll(tool, [FILE_TYPES[file.mimeType].kind]));
   const [chosen, setChosen] = useState<OutputFile[]>([]);
   const several = tool.maxInputs > 1;
@@ -52,7 +50,7 @@ export function OwnFilesPicker({ onClose }: { onClose(): void }): ReactNode {
             action={{ label: 'Pick from somewhere else', onPress: onClose }}
           />
         }
-        onPress={(file) => (several ? setChosen(xor(chosen, [file]).slice(0, room)) : add([file]))}
+        onPress={(file) => (several ? setChosen(xor(chosen, [file]).slice(0, job.inputs.room)) : add([file]))}
       />
     </ListOverlay>
   );

@@ -5,17 +5,17 @@ import type { InputSource, JobInput } from '@/services/job/inputs';
 import { pickFromFiles, pickFromGallery, takePhoto } from '../services/pickers';
 import { useJob } from './useJob';
 
-type Pick = () => Promise<JobInput[] | undefined>;
+type PickInputs = () => Promise<JobInput[] | undefined>;
 
 /** The system's pickers, each adding what was picked to the job. `room` is how many more files fit. */
-export function useInputSources(): { room: number; gallery: Pick; camera: Pick; files: Pick } {
-  const { job, tool, inputs } = useJob();
+export function useInputSources(): { room: number; gallery: PickInputs; camera: PickInputs; files: PickInputs } {
+  const { job, tool } = useJob();
   const { engines } = useServices();
   const { attempt } = useFeedback();
-  const room = tool.maxInputs === 1 ? 1 : tool.maxInputs - inputs.filter(({ status }) => status !== 'refused').length;
+  const { room } = job.inputs;
 
   const adding =
-    (pick: () => Promise<InputSource[]>): Pick =>
+    (pick: () => Promise<InputSource[]>): PickInputs =>
     () =>
       attempt(async () => {
         const sources = await pick();

@@ -1,4 +1,5 @@
 import type { SavedFormat } from '@/services/engines/ScaledPicture';
+import type { Rotations } from '@/services/job/inputs';
 import { JPG_QUALITY, type Settings } from '@/services/settings';
 import type { Rotation, Size } from '@/utils/geometry';
 import { layoutOf, type Fit, type Layout, type WantedSize } from '@/utils/imageLayout';
@@ -15,9 +16,7 @@ export interface ResizeSettings extends WantedSize, KbRange {
   signature: boolean;
 }
 
-export interface ResizeOptions extends ResizeSettings {
-  /** By input id. */
-  rotations: Record<string, Rotation>;
+export interface ResizeOptions extends ResizeSettings, Rotations {
   /** Meets the target with fewer pixels, where the usual way is a low quality. */
   cleaner: boolean;
 }

@@ -2,7 +2,7 @@ import type { WrittenImage } from '@/engine/protocol/image';
 import { stage } from '@/services/engines/control';
 import type { ResizedImage } from '@/services/engines/resizeImage';
 import type { SavedFormat } from '@/services/engines/ScaledPicture';
-import type { ImageInput } from '@/services/job/inputs';
+import { rotationOf, type ImageInput } from '@/services/job/inputs';
 import type { RunContext } from '@/services/job/tool';
 import { AppError } from '@/utils/errors';
 import type { Size } from '@/utils/geometry';
@@ -15,7 +15,7 @@ import { outputFormat, unturnedLayout, type ResizeOptions } from './options';
 const MAX_ENLARGED_MEGAPIXELS = 50;
 
 /** One picture of an input: a TIFF may hold several. */
-export interface Picked {
+interface Picked {
   input: ImageInput;
   page: number;
 }
@@ -54,7 +54,7 @@ export async function resizePicture(
   { options, engines: { image }, storage, scratchPath, control }: RunContext<ResizeOptions, 'image'>,
 ): Promise<Resized> {
   const { signature } = options;
-  const rotation = options.rotations[input.id] ?? 0;
+  const rotation = rotationOf(input, options);
   const original = { path: input.path, page, ...input.facts.pages[page - 1] };
   const source: WrittenImage = signature
     ? await image.cleanSignature({ ...original, output: scratchPath('png') }, stage(control, 0, 0.2))
