@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
-export type BadgeTone = 'brand' | 'success' | 'error' | 'warning' | 'pdf' | 'image';
+export type BadgeTone = 'brand' | 'success' | 'error' | 'warning' | 'pdf';
 
 interface Props {
   icon: LucideIcon;

@@ -20,7 +20,6 @@ const light = {
   warningTint: '#FFFBEB',
   pdf: '#DC2626',
   pdfTint: '#FEE2E2',
-  image: '#8B5CF6',
   imageTint: '#EDE9FE',
 };
 
@@ -45,7 +44,6 @@ const dark: Palette = {
   warningTint: '#33270F',
   pdf: '#F87171',
   pdfTint: '#432330',
-  image: '#A78BFA',
   imageTint: '#312B5C',
 };
 

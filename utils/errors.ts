@@ -1,7 +1,7 @@
 import { MESSAGES, type MessageCode } from '@/constants/messages';
 
 /** An error as it crosses a worker's or the bridge's boundary. */
-export interface PlainError {
+interface PlainError {
   code: string;
   userMessage: string;
   detail?: string;

@@ -7,7 +7,7 @@ export interface Encoding {
 }
 
 /** The size of the file, in bytes. A search may ask twice about one encoding. */
-export type Weigh = (encoding: Encoding) => Promise<number>;
+type Weigh = (encoding: Encoding) => Promise<number>;
 
 /** Flights of encodings, from the heaviest down. A flight is tried only when none of the last one's fits. */
 export type Ladder = Encoding[][];

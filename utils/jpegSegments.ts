@@ -26,7 +26,7 @@ const HEAD_BYTES = 4;
 const MAX_PAYLOAD_BYTES = 65533;
 
 /** From its marker to the next one, so a scan takes in its compressed pixels. */
-export interface JpegSegment extends ByteRange {
+interface JpegSegment extends ByteRange {
   marker: number;
 }
 

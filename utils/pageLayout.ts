@@ -16,7 +16,7 @@ export interface PageSetup {
 }
 
 /** In pixels, as the picture will stand on the page. */
-export interface PictureSize extends Size {
+interface PictureSize extends Size {
   dpi?: number;
 }
 

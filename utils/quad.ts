@@ -52,7 +52,7 @@ export function uprightQuad(quad: Quad): Quad {
 }
 
 /** Maps (u, v) of the unit square to ((a u + b v + c) / w, (d u + e v + f) / w), where w = g u + h v + 1. */
-export type Perspective = Record<'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h', number>;
+type Perspective = Record<'a' | 'b' | 'c' | 'd' | 'e' | 'f' | 'g' | 'h', number>;
 
 /** The perspective that lays the unit square on a convex quadrilateral. */
 export function perspectiveOf([p0, p1, p2, p3]: Quad): Perspective {

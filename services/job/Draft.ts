@@ -11,7 +11,7 @@ const contentSchema = z.object({
   options: z.looseObject({}),
 });
 
-export type DraftContent = z.infer<typeof contentSchema>;
+type DraftContent = z.infer<typeof contentSchema>;
 
 /**
  * Unsaved work in a folder that start-up keeps. Each save is a new numbered file, and the last one goes only

@@ -13,9 +13,9 @@ import { isBlocked, isCopied, isProtected, isReady, mayOpenLater, type JobInput 
 import { runTool, type JobResult } from './runTool';
 import type { RunContext, ToolLogic } from './tool';
 
-export type JobState = 'idle' | 'picking' | 'configuring' | 'running' | 'succeeded' | 'failed' | 'cancelled';
+type JobState = 'idle' | 'picking' | 'configuring' | 'running' | 'succeeded' | 'failed' | 'cancelled';
 
-export interface JobRecord<Options> {
+interface JobRecord<Options> {
   id: string;
   state: JobState;
   options: Options;
@@ -131,11 +131,6 @@ export class Job<Options extends object = object> {
     } finally {
       if (!this.work) this.store.setState({ activity: null });
     }
-  }
-
-  /** A fresh path for a screen's own use, which lasts until `close`. */
-  temporaryPath(extension: string): string {
-    return `${this.folder}/prepared/${newId()}.${extension}`;
   }
 
   cancel(): void {

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import { throwIfCancelled, untilCancelled } from '@/utils/abort';
 import { AppError } from '@/utils/errors';
 import { counted } from '@/utils/words';
@@ -27,7 +29,7 @@ export async function runTool(
   if (inputs.length < tool.minInputs) {
     throw blocked[0]?.error ?? new AppError('tooFewInputs', `Add at least ${counted(tool.minInputs, 'file')}`);
   }
-  const inputBytes = inputs.reduce((total, input) => total + input.sizeBytes, 0);
+  const inputBytes = sumBy(inputs, (input) => input.sizeBytes);
   await requireFreeSpace(storage, inputBytes);
 
   const {

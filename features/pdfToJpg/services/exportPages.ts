@@ -58,7 +58,6 @@ export async function exportPages({
       mimeType: 'jpeg',
       widthPx: width,
       heightPx: height,
-      // Padded, so that the names sort in page order.
       nameSuffix: pageSuffix(page, pageCount),
     })),
     notes: [

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
@@ -16,7 +15,6 @@ export function ProtectScreen(): ReactNode {
   const { control, handleSubmit, setFocus } = useForm({ defaultValues: { password: '', confirmation: '' } });
   const typed = useWatch({ control, name: 'password' });
   const submit = handleSubmit(({ password }) => {
-    Keyboard.dismiss();
     setOptions({ newPassword: password });
     void job.start();
   });

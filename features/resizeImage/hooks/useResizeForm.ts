@@ -8,7 +8,7 @@ import { PERCENT, problemsOf, type ResizeOptions, type ResizeSettings } from '..
 const TYPED = ['widthPx', 'heightPx', 'minKb', 'targetKb'] as const;
 
 /** `locked` and `exact` are in pixels, with the ratio locked or not. */
-export type Sizing = 'locked' | 'exact' | 'percent';
+type Sizing = 'locked' | 'exact' | 'percent';
 
 export interface ResizeForm extends NumberForm<(typeof TYPED)[number], ResizeOptions> {
   options: ResizeOptions;
