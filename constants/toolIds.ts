@@ -1,3 +1,4 @@
+/** Stored files and drafts are named by these, so none may change or go. */
 export const TOOL_IDS = [
   'imageToPdf',
   'pdfToJpg',
