@@ -28,7 +28,7 @@ async function storedPixels(page) {
   return Buffer.from((await new Promise((resolve) => page.objs.get(id, resolve))).data);
 }
 
-test('three pictures, dragged into the order 3-1-2, make an A4 PDF that Files lists', async ({ app, page, file }) => {
+test('three pictures, dragged into the order 3-1-2, make an A4 PDF that Files lists', async ({ app, file }) => {
   const pictures = [plainPicture('red', 400, 600).jpeg(), plainPicture('lime').png(), plainPicture('blue').webp()];
   const names = ['1.jpg', '2.png', '3.webp'];
   await app.tap('Image to PDF');
@@ -37,14 +37,7 @@ test('three pictures, dragged into the order 3-1-2, make an A4 PDF that Files li
   await expect(app.button('Page 1 of 3')).toBeVisible();
 
   await app.button('Device files').scrollIntoViewIfNeeded();
-  const top = async (name) => (await page.getByTestId(`drag ${name}`).boundingBox()).y;
-  await page.getByTestId('drag 3.webp').hover();
-  await page.mouse.down();
-  await expect(async () => {
-    await page.mouse.move(40, Math.min(await top('1.jpg'), await top('2.png')) + 10, { steps: 15 });
-    expect(await top('1.jpg')).toBeGreaterThan((await top('3.webp')) + 40);
-  }).toPass();
-  await page.mouse.up();
+  await app.dragAbove('3.webp', '1.jpg');
   await app.run('Create');
 
   const [{ name, bytes }] = await app.delivered();

@@ -11,21 +11,12 @@ async function pageOf(pdf, destination) {
   return (await pdf.getPageIndex(page)) + 1;
 }
 
-test('PDFs of 2 and 3 pages merge into 5, in the order dragged', async ({ app, page, file }) => {
+test('PDFs of 2 and 3 pages merge into 5, in the order dragged', async ({ app, file }) => {
   await app.tap('Merge PDF');
   await app.pick([file('two.pdf', await numberedPdf('Two', 2)), file('three.pdf', await numberedPdf('Three', 3))]);
   await expect(app.text('One PDF of 5 pages')).toBeVisible();
 
-  const gripOf = (name) => page.getByTestId(`drag ${name}`).boundingBox();
-  await page.getByTestId('drag three.pdf').hover();
-  const top = await gripOf('two.pdf');
-  await page.mouse.down();
-  await expect(async () => {
-    await page.mouse.move(top.x + 20, top.y + 40, { steps: 5 });
-    await page.mouse.move(top.x + 20, top.y, { steps: 5 });
-    expect((await gripOf('two.pdf')).y).toBeGreaterThan(top.y + 30);
-  }).toPass();
-  await page.mouse.up();
+  await app.dragAbove('three.pdf', 'two.pdf');
   await app.snap('merge');
 
   await app.run('Merge 2 PDFs');

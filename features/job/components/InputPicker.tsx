@@ -73,6 +73,8 @@ export function InputPicker({ camera = false, rotatable = false, unfolded = fals
           rowGap={SPACE.sm}
           customHandle
           dragActivationDelay={0}
+          // By default a finger that moves before the next frame loses the drag.
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.02}
           overDrag="vertical"
           enableActiveItemSnap={false}

@@ -47,6 +47,26 @@ export class AppDriver {
     await chooser.setFiles(files);
   }
 
+  /** Drags a picked file by its grip, setting off before the next frame, as a quick finger does. */
+  async dragAbove(name: string, other: string) {
+    const { mouse } = this.page;
+    const grip = (file: string) => this.page.getByTestId(`drag ${file}`);
+    const boxOf = async (file: string) => (await grip(file).boundingBox())!;
+    // The list takes no drag until it has measured its rows, and nothing shows when that is.
+    await expect(async () => {
+      await mouse.up();
+      await grip(name).hover();
+      const [from, to] = [await boxOf(name), await boxOf(other)];
+      await Promise.all([mouse.down(), mouse.move(from.x + 20, from.y + 10)]);
+      await expect(async () => {
+        await mouse.move(to.x + 20, to.y + 30, { steps: 10 });
+        await mouse.move(to.x + 20, to.y + 10, { steps: 5 });
+        expect((await boxOf(other)).y).toBeGreaterThan((await boxOf(name)).y + 40);
+      }).toPass({ timeout: 10_000 });
+    }).toPass({ timeout: 60_000 });
+    await mouse.up();
+  }
+
   async enterPassword(password: string) {
     await this.type('Password', password);
     await this.tap('Continue');
