@@ -7,9 +7,11 @@ export function IframeEngineHost({ onConnect, onMessage }: EngineHostProps): Rea
   const connect = ({ currentTarget }: SyntheticEvent<HTMLIFrameElement>): void => {
     const page = currentTarget.contentWindow!;
     const { port1, port2 } = new MessageChannel();
-    port1.onmessage = (event: MessageEvent<string>) => onMessage(event.data);
+    // They wait outside the events, which would keep megabytes alive that a phone's WebView never holds.
+    const sent: string[] = [];
+    port1.onmessage = () => onMessage(sent.shift()!);
     Object.assign(page, {
-      ReactNativeWebView: { postMessage: (message: unknown) => port2.postMessage(String(message)) },
+      ReactNativeWebView: { postMessage: (message: unknown) => port2.postMessage(sent.push(String(message))) },
     });
     // Bound to this document, so that a page which is reloading never gets its forerunner's messages.
     const { document } = page;

@@ -1,7 +1,7 @@
-import { createStore, delMany, entries, promisifyRequest, setMany } from 'idb-keyval';
-
 import type { Storage } from '@/services/Device';
 import { newId } from '@/utils/ids';
+
+import { loadRows, saveRows } from './storedRows';
 
 interface StoredFile {
   blobKey: string;
@@ -11,10 +11,9 @@ interface StoredFile {
 
 // A path points to a blob's key, so moving a file doesn't write its bytes again.
 const PATH = 'path:';
-const database = createStore('pocketfold', 'storage');
 
 async function loadFiles(): Promise<Map<string, StoredFile>> {
-  const rows = new Map(await entries<string, unknown>(database));
+  const rows = await loadRows();
   const paths = [...rows].filter((row): row is [string, string] => row[0].startsWith(PATH));
   return new Map(paths.map(([key, blobKey]) => [key.slice(PATH.length), { blobKey, blob: rows.get(blobKey) as Blob }]));
 }
@@ -32,13 +31,10 @@ export async function openBrowserStorage(): Promise<Storage> {
   async function put(path: string, blob: Blob): Promise<void> {
     const blobKey = files.get(path)?.blobKey ?? newId();
     files.set(path, { blobKey, blob });
-    await setMany(
-      [
-        [PATH + path, blobKey],
-        [blobKey, blob],
-      ],
-      database,
-    );
+    await saveRows([
+      [PATH + path, blobKey],
+      [blobKey, blob],
+    ]);
   }
 
   const pathsUnder = (folder: string): string[] => [...files.keys()].filter((path) => path.startsWith(`${folder}/`));
@@ -84,11 +80,10 @@ export async function openBrowserStorage(): Promise<Storage> {
       const file = fileAt(from);
       files.delete(from);
       files.set(to, file);
-      await database('readwrite', (store) => {
-        store.delete(PATH + from);
-        store.put(file.blobKey, PATH + to);
-        return promisifyRequest(store.transaction);
-      });
+      await saveRows([
+        [PATH + from, undefined],
+        [PATH + to, file.blobKey],
+      ]);
     },
     async remove(target) {
       const keys = (files.has(target) ? [target] : pathsUnder(target)).flatMap((path) => {
@@ -97,7 +92,7 @@ export async function openBrowserStorage(): Promise<Storage> {
         if (url) URL.revokeObjectURL(url);
         return [PATH + path, blobKey];
       });
-      if (keys.length > 0) await delMany(keys, database);
+      await saveRows(keys.map((key) => [key, undefined]));
     },
     list: async (folder) => [...new Set(pathsUnder(folder).map((path) => path.slice(folder.length + 1).split('/')[0]))],
     async freeBytes() {
