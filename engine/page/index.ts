@@ -1,9 +1,11 @@
-import { uniq } from 'es-toolkit';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { noop, uniq } from 'es-toolkit';
 
 import { throwIfCancelled } from '@/utils/abort';
 import { AS_JSON, connect } from '@/utils/rpc';
 
 import type { AppFunctions, PageFunctions } from '../protocol/bridge';
+import { free } from '../worker/free';
 import { createLoader } from './createLoader';
 import type { Assignment } from './EngineWorker';
 import { MemoryBudget } from './MemoryBudget';
@@ -60,7 +62,7 @@ function poolFor(task: string): WorkerPool {
   return pool;
 }
 
-function assign(
+async function assign(
   callId: number,
   signal: AbortSignal,
   task: string,
@@ -69,14 +71,21 @@ function assign(
 ): Promise<unknown> {
   throwIfCancelled(signal);
   const claim = memory.newClaim();
+  const endings: Promise<void>[] = [];
   const assignment: Assignment = {
     task,
     request,
     signal,
     reserveMemory: claim.reserve,
-    append(path, parts, last) {
+    async append(path, { buffer, parts }, last) {
       loader.release(path);
-      return app.append(callId, path, parts, last);
+      const message = parts.map((part) => ('path' in part ? part : { base64: toBase64(part) }));
+      free(buffer);
+      const written = app.append(callId, path, message, last);
+      if (!last) return written;
+      // The worker goes on to its next task while the app closes the file.
+      written.catch(noop);
+      endings.push(written);
     },
     progress: (fraction, step) => void (reports && app.progress.asEvent(callId, fraction, step)),
     delegate(subtask, subrequest) {
@@ -85,5 +94,7 @@ function assign(
       return assign(callId, signal, subtask, subrequest, false);
     },
   };
-  return poolFor(task).run(assignment).finally(claim.release);
+  const result = await poolFor(task).run(assignment).finally(claim.release);
+  await Promise.all(endings);
+  return result;
 }

@@ -1,4 +1,10 @@
-import type { WirePart } from '../protocol/bridge';
+import type { FileRange } from '../protocol/bridge';
+
+/** One message's worth of an output. Its bytes are views of `buffer`, which moves to the page without a copy. */
+export interface Parcel {
+  buffer: Uint8Array<ArrayBuffer>;
+  parts: (Uint8Array<ArrayBuffer> | FileRange)[];
+}
 
 /** What the page calls on a worker. */
 export interface WorkerFunctions {
@@ -12,8 +18,8 @@ export interface PoolFunctions {
   read(path: string): Promise<Blob>;
   asset(name: string): Promise<Blob>;
   wasm(name: string): Promise<WebAssembly.Module>;
-  append(path: string, parts: WirePart[], last: boolean): Promise<void>;
-  reserveMemory(bytes: number): Promise<void>;
+  append(path: string, parcel: Parcel, last: boolean): Promise<void>;
+  reserveMemory(bytes: number, ceiling?: number): Promise<void>;
   progress(fraction: number, step: string | null): void;
   delegate(task: string, request: unknown): Promise<unknown>;
 }

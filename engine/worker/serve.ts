@@ -20,7 +20,8 @@ export function serve(tasks: WorkerModule): void {
       release: releaseKept,
     },
     {
-      post: (message) => self.postMessage(message),
+      post: (message) =>
+        self.postMessage(message, { transfer: message.m === 'append' ? [message.a[1].buffer.buffer] : [] }),
       on: (receive) => self.addEventListener('message', (event) => receive(event.data)),
     },
   );
@@ -32,7 +33,7 @@ export function serve(tasks: WorkerModule): void {
     asset: page.asset,
     wasm: page.wasm,
     reserveMemory: page.reserveMemory,
-    write: (path, parts) => writeOutput(parts, (message, last) => page.append(path, message, last)),
+    write: (path, parts) => writeOutput(parts, (parcel, last) => page.append(path, parcel, last)),
     delegate: () =>
       new Proxy({}, { get: (_, task: string) => (request: unknown) => page.delegate(task, request) }) as never,
     progress(fraction, step) {

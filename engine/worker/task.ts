@@ -18,10 +18,13 @@ type Delegate<Worker> = {
 
 export interface TaskContext extends Assets {
   read(path: string): Promise<Blob>;
-  /** Streams a new file into the app's storage, and resolves to its size. */
+  /** Streams a new file into the app's storage, and resolves to its size. It can be read once the task has ended. */
   write(path: string, parts: Iterable<OutputPart> | AsyncIterable<OutputPart>): Promise<number>;
-  /** Waits until other tasks leave room for this much. It replaces the task's earlier claim, and ends with the task. */
-  reserveMemory(bytes: number): Promise<void>;
+  /**
+   * Waits until other tasks leave room for this much, with all claims together under `ceiling` if one is given. It
+   * replaces the task's earlier claim, and ends with the task.
+   */
+  reserveMemory(bytes: number, ceiling?: number): Promise<void>;
   progress(fraction: number, step?: string): void;
   /**
    * Another worker's tasks, as `delegate<typeof import('./x.worker')>()`. They run in parallel, take anything that

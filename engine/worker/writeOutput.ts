@@ -1,6 +1,4 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-
-import type { WirePart } from '../protocol/bridge';
+import type { Parcel } from './channel';
 import type { OutputPart } from './task';
 
 const MESSAGE_BYTES = 768 * 1024;
@@ -10,30 +8,31 @@ const MESSAGE_RANGE_BYTES = 16 * 1024 * 1024;
 /** Packs parts into bridge-sized messages. One is in flight while the next is made. */
 export async function writeOutput(
   parts: Iterable<OutputPart> | AsyncIterable<OutputPart>,
-  send: (parts: WirePart[], last: boolean) => Promise<void>,
+  send: (parcel: Parcel, last: boolean) => Promise<void>,
 ): Promise<number> {
-  const buffer = new Uint8Array(MESSAGE_BYTES);
-  let message: WirePart[] = [];
-  let encoded = 0;
+  let buffer = new Uint8Array(MESSAGE_BYTES);
+  let message: Parcel['parts'] = [];
+  let listed = 0;
   let filled = 0;
   let rangeBytes = 0;
   let total = 0;
   let inFlight: Promise<void> = Promise.resolve();
 
-  function encodeBuffered(): void {
-    if (filled > encoded) message.push({ base64: toBase64(buffer.subarray(encoded, filled)) });
-    encoded = filled;
+  function listBuffered(): void {
+    if (filled > listed) message.push(buffer.subarray(listed, filled));
+    listed = filled;
   }
 
   async function flush(last: boolean): Promise<void> {
-    encodeBuffered();
+    listBuffered();
     await inFlight;
-    inFlight = send(message, last);
+    inFlight = send({ buffer, parts: message }, last);
     // Its failure surfaces at the next await.
     inFlight.catch(() => {});
     total += filled + rangeBytes;
     message = [];
-    encoded = filled = rangeBytes = 0;
+    buffer = new Uint8Array(last ? 0 : MESSAGE_BYTES);
+    listed = filled = rangeBytes = 0;
   }
 
   async function add(bytes: Uint8Array): Promise<void> {
@@ -54,7 +53,7 @@ export async function writeOutput(
         await add(new Uint8Array(await part.slice(offset, offset + MESSAGE_BYTES).arrayBuffer()));
       }
     } else {
-      encodeBuffered();
+      listBuffered();
       message.push(part);
       rangeBytes += part.end - part.start;
       if (rangeBytes >= MESSAGE_RANGE_BYTES) await flush(false);
