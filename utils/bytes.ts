@@ -14,8 +14,12 @@ export function joinBytes(parts: ArrayLike<number>[]): Uint8Array<ArrayBuffer> {
   return joined;
 }
 
+export function viewsIn(bytes: Uint8Array, ranges: ByteRange[]): Uint8Array[] {
+  return ranges.map(({ start, end }) => bytes.subarray(start, end));
+}
+
 export function bytesIn(bytes: Uint8Array, ranges: ByteRange[]): Uint8Array<ArrayBuffer> {
-  return joinBytes(ranges.map(({ start, end }) => bytes.subarray(start, end)));
+  return joinBytes(viewsIn(bytes, ranges));
 }
 
 export async function bytesOf(blob: Blob): Promise<Uint8Array<ArrayBuffer>> {

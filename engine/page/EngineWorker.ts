@@ -6,6 +6,8 @@ import type { Loader } from './createLoader';
 
 // A thumbnail that scrolled away usually finishes in this time, which saves restarting its worker.
 const CANCEL_GRACE_MS = 250;
+// An idle worker keeps its garbage and its grown heaps, so one that has read this much ends with its job.
+const SPENT_BYTES = 16e6;
 
 /** One task, with the ways in which it reaches the app and other workers. */
 export interface Assignment extends Pick<PoolFunctions, 'append' | 'progress' | 'delegate' | 'reserveMemory'> {
@@ -18,6 +20,7 @@ export interface Assignment extends Pick<PoolFunctions, 'append' | 'progress' | 
 export class EngineWorker {
   ended = false;
   taskCount = 0;
+  private bytesRead = 0;
   private readonly worker: Worker;
   private readonly peer: Peer<WorkerFunctions>;
   private assignment: Assignment | undefined;
@@ -28,12 +31,16 @@ export class EngineWorker {
     this.worker.onerror = (event) => this.end(failure('engineStopped', event.message));
     this.peer = connect<WorkerFunctions, PoolFunctions>(
       {
-        read,
+        read: async (path) => {
+          const file = await read(path);
+          this.bytesRead += file.size;
+          return file;
+        },
         asset,
         wasm,
         append: (...args) => this.current().append(...args),
         delegate: (...args) => this.current().delegate(...args),
-        reserveMemory: (bytes) => this.current().reserveMemory(bytes),
+        reserveMemory: (...args) => this.current().reserveMemory(...args),
         progress: (...args) => this.assignment?.progress(...args),
       },
       {
@@ -71,7 +78,7 @@ export class EngineWorker {
 
   release(pathPrefix: string, wipe: boolean): void {
     if (this.assignment) this.afterTask.push(() => this.release(pathPrefix, wipe));
-    else if (wipe) this.end();
+    else if (wipe || this.bytesRead > SPENT_BYTES) this.end();
     else if (!this.ended) void this.peer.release.asEvent(pathPrefix);
   }
 

@@ -5,22 +5,22 @@ const BUDGET_BYTES = 300e6;
 
 /** One task's share. */
 export interface MemoryClaim {
-  /** Replaces what was claimed before, and resolves once there is room. */
-  reserve(bytes: number): Promise<void>;
+  /** Replaces what was claimed before, and resolves once there is room in the budget, and under `ceiling`. */
+  reserve(bytes: number, ceiling?: number): Promise<void>;
   release(): void;
 }
 
 /** Shares memory among the workers, first come, first served. A task that needs more than all of it runs alone. */
 export class MemoryBudget {
   /** In order of arrival, so those that are granted come first. */
-  private readonly requests = new Map<MemoryClaim, { bytes: number; grant: () => void }>();
+  private readonly requests = new Map<MemoryClaim, { bytes: number; ceiling: number; grant: () => void }>();
 
   /** `makeRoom` frees what it can, just before such a task starts. */
   constructor(private readonly makeRoom: () => void = noop) {}
 
   newClaim(): MemoryClaim {
     const claim: MemoryClaim = {
-      reserve: (bytes) =>
+      reserve: (bytes, ceiling = BUDGET_BYTES) =>
         new Promise((resolve) => {
           const earlier = this.requests.get(claim);
           const grant = (): void => {
@@ -30,7 +30,7 @@ export class MemoryBudget {
           };
           // One that grows queues again, or two that both grew would wait on each other.
           if (earlier && bytes > earlier.bytes) this.requests.delete(claim);
-          this.requests.set(claim, { bytes, grant: once(grant) });
+          this.requests.set(claim, { bytes, ceiling, grant: once(grant) });
           this.admit();
         }),
       release: () => {
@@ -45,8 +45,8 @@ export class MemoryBudget {
 
   private admit(): void {
     let claimed = 0;
-    for (const { bytes, grant } of this.requests.values()) {
-      if (claimed > 0 && claimed + bytes > BUDGET_BYTES) return;
+    for (const { bytes, ceiling, grant } of this.requests.values()) {
+      if (claimed > 0 && claimed + bytes > Math.min(ceiling, BUDGET_BYTES)) return;
       claimed += bytes;
       grant();
     }

@@ -34,6 +34,18 @@ test('a task that comes to need less keeps its turn, and lets others in', async 
   expect(await granted()).toEqual([0, 1]);
 });
 
+test('a task under a lower ceiling waits for it, but never for an empty budget', async () => {
+  const budget = new MemoryBudget();
+  const [first, second] = [budget.newClaim(), budget.newClaim()];
+  const granted = jest.fn();
+  await first.reserve(60e6, 50e6);
+  const waiting = second.reserve(60e6, 100e6).then(granted);
+  await Promise.resolve();
+  expect(granted).not.toHaveBeenCalled();
+  await first.reserve(0);
+  await waiting;
+});
+
 test('room is made once, when a huge task gets its turn', () => {
   const makeRoom = jest.fn();
   const budget = new MemoryBudget(makeRoom);

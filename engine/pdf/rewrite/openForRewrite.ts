@@ -2,13 +2,14 @@ import { PDFHeader, PDFName, type PDFContext, type PDFDocument, type PDFPageLeaf
 
 import type { PdfSource } from '@/engine/protocol/pdfView';
 import type { TaskContext } from '@/engine/worker/task';
+import { bytesOf } from '@/utils/bytes';
 import { AppError, failure } from '@/utils/errors';
 
 import { newDocument } from './newDocument';
 import { decrypt, type Protection } from './protection';
 import { readPdf, type PdfContents } from './read/readPdf';
 import { removeSignatures } from './removeSignatures';
-import { bytesOf, readStored } from './storedBytes';
+import { readStored } from './storedBytes';
 
 export interface OpenedPdf {
   /** Its streams are views of the whole file: copy one before changing it or sending it to another worker. */

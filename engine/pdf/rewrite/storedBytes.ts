@@ -1,14 +1,11 @@
 import type { OutputPart, TaskContext } from '@/engine/worker/task';
+import { bytesOf } from '@/utils/bytes';
 import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 // Below this, asking the device to copy a range costs more than sending the bytes.
 const MIN_RANGE_BYTES = 32 * 1024;
 
 const pathsByBuffer = new WeakMap<ArrayBufferLike, string>();
-
-export async function bytesOf(blob: Blob): Promise<Uint8Array<ArrayBuffer>> {
-  return new Uint8Array(await blob.arrayBuffer());
-}
 
 /** The whole of a stored PDF. Views of these bytes can be written as ranges of the file. */
 export async function readStored(path: string, task: Pick<TaskContext, 'read'>): Promise<Uint8Array> {

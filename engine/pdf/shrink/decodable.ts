@@ -1,6 +1,6 @@
 import { PDFName, PDFNumber, PDFObjectCopier, type PDFRawStream } from 'pdf-lib';
 
-import { bytesIn } from '@/utils/bytes';
+import { bytesIn, viewsIn } from '@/utils/bytes';
 import type { Size } from '@/utils/geometry';
 import { jpegLayout, type JpegLayout } from '@/utils/jpegSegments';
 
@@ -54,17 +54,23 @@ async function asOnePagePdf(raster: Raster, { width, height }: Size): Promise<Bl
   return new Blob(parts);
 }
 
-/** What another worker needs to decode the picture at `size`. PDFium knows every filter and colour space. */
-export async function decodable(raster: Raster, size: Size): Promise<Decodable> {
-  const { stream, samples, width, height } = raster;
+/** Undefined unless the picture is a JPEG that a browser shows as a PDF reader does, and has room for. */
+export function plainJpegOf({ stream, samples, width, height }: Raster): JpegLayout | undefined {
   const layout = layoutOf(stream);
-  const plainJpeg =
+  const isPlain =
     layout?.width === width &&
     layout.height === height &&
     samples === { 1: 'gray', 3: 'rgb' }[layout.components] &&
     !`${valueAt(stream.dict, 'DecodeParms')}`.includes('/ColorTransform 0');
+  return isPlain && width * height <= MAX_BROWSER_PIXELS ? layout : undefined;
+}
+
+/** What another worker needs to decode the picture at `size`. PDFium knows every filter and colour space. */
+export async function decodable(raster: Raster, size: Size): Promise<Decodable> {
+  const { stream, width, height } = raster;
+  const layout = plainJpegOf(raster);
   // Without its EXIF and profile, which a browser would apply and a PDF doesn't.
-  return plainJpeg && width * height <= MAX_BROWSER_PIXELS
-    ? { kind: 'jpeg', file: new Blob([bytesIn(stream.contents, layout.picture)]), pixels: width * height }
+  return layout
+    ? { kind: 'jpeg', file: new Blob(viewsIn(stream.contents, layout.picture) as BlobPart[]), pixels: width * height }
     : { kind: 'pdf', file: await asOnePagePdf(raster, size), pixels: width * height };
 }

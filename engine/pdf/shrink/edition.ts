@@ -1,4 +1,4 @@
-import { clamp, groupBy, maxBy, sumBy } from 'es-toolkit';
+import { groupBy, maxBy, sumBy } from 'es-toolkit';
 import pMap from 'p-map';
 import type { PDFRawStream } from 'pdf-lib';
 
@@ -7,14 +7,11 @@ import type { TaskContext } from '@/engine/worker/task';
 
 import type { OpenedPdf } from '../rewrite/openForRewrite';
 import { writePdf } from '../rewrite/writePdf';
+import { plainJpegOf } from './decodable';
+import { paceFor, type Load } from './pace';
 import { rasterOf, recodedSize } from './rasters';
 import { bytesWithMask, recodePicture } from './recodePicture';
 import type { PlacedPicture } from './tidy';
-
-// More than there are workers, so that each finds its next picture waiting.
-const MAX_PICTURES_AT_ONCE = 6;
-// An encoder's heap never shrinks, so large pictures are kept to few workers.
-const MAX_PIXELS_AT_ONCE = 16_000_000;
 
 /** All of a document's pictures under one setting. */
 export interface Edition {
@@ -22,11 +19,17 @@ export interface Edition {
   pictures: (PlacedPicture & { version: PDFRawStream })[];
 }
 
-/** Zero for a picture that will be kept as it is. */
-export function recodedPixels({ original, placement }: PlacedPicture, dpi: number): number {
+/** Undefined for a picture that will be kept as it is. */
+function loadOf({ original, placement }: PlacedPicture, dpi: number): Load | undefined {
   const raster = rasterOf(original);
   const size = raster && recodedSize(raster, placement, dpi);
-  return size ? size.width * size.height : 0;
+  return (
+    size && {
+      storedPixels: raster.width * raster.height,
+      scaledPixels: size.width * size.height,
+      browserDecodes: plainJpegOf(raster) !== undefined,
+    }
+  );
 }
 
 export async function makeEdition(
@@ -35,15 +38,17 @@ export async function makeEdition(
   task: TaskContext,
   onProgress: (done: number) => void,
 ): Promise<Edition> {
+  const pace = paceFor(
+    sumBy(pictures, ({ original }) => bytesWithMask(original)),
+    pictures.flatMap((picture) => loadOf(picture, setting.dpi) ?? []),
+  );
   let done = 0;
   const withVersion = async (picture: PlacedPicture): Promise<Edition['pictures'][number]> => {
-    const version = await recodePicture(picture.original, picture.placement, setting, task);
+    const version = await recodePicture(picture.original, picture.placement, setting, pace, task);
     onProgress(++done);
     return { ...picture, version };
   };
-  const largest = pictures.reduce((most, picture) => Math.max(most, recodedPixels(picture, setting.dpi)), 1);
-  const concurrency = clamp(Math.floor(MAX_PIXELS_AT_ONCE / largest), 1, MAX_PICTURES_AT_ONCE);
-  return { setting, pictures: await pMap(pictures, withVersion, { concurrency }) };
+  return { setting, pictures: await pMap(pictures, withVersion, { concurrency: pace.pictures }) };
 }
 
 function mostChangedPage({ pictures }: Edition): number | undefined {

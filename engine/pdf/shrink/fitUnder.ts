@@ -6,9 +6,9 @@ import { PAPER } from '@/utils/geometry';
 
 import type { OpenedPdf } from '../rewrite/openForRewrite';
 import { partSize } from '../rewrite/storedBytes';
-import { makeEdition, recodedPixels, writeEdition, type Edition } from './edition';
+import { makeEdition, writeEdition, type Edition } from './edition';
 import { firstRungUnder, LADDER } from './ladder';
-import { rasterOf } from './rasters';
+import { rasterOf, recodedSize } from './rasters';
 import type { PlacedPicture } from './tidy';
 
 /** Encryption is random, so the same document may come out a few bytes longer than it measured. */
@@ -25,8 +25,10 @@ function asIfOnA4(picture: PlacedPicture): PlacedPicture {
 
 /** Rough, from typical photos and scans. It only steers the search. */
 function estimatedBytes(picture: PlacedPicture, { dpi, quality }: PictureSetting): number {
-  const pixels = recodedPixels(picture, dpi);
-  const bilevel = rasterOf(picture.original)?.samples === 'bilevel';
+  const raster = rasterOf(picture.original);
+  const size = raster && recodedSize(raster, picture.placement, dpi);
+  const pixels = size ? size.width * size.height : 0;
+  const bilevel = raster?.samples === 'bilevel';
   const bytes = bilevel ? 20 * Math.sqrt(pixels) : (9 * pixels ** 0.85) / (100 - quality) ** 0.7;
   return Math.min(bytes || Infinity, picture.original.contents.length);
 }

@@ -6,6 +6,7 @@ import type { Size } from '@/utils/geometry';
 
 import { numberAt, valueAt } from '../rewrite/entries';
 import { decodable } from './decodable';
+import type { Pace } from './pace';
 import { rasterOf, recodedSize, type Raster } from './rasters';
 import type { Coding } from './recode/encode';
 import { scannableDpi } from './scannableDpi';
@@ -61,6 +62,7 @@ export async function recodePicture(
   picture: PDFRawStream,
   drawn: Size,
   { dpi: wantedDpi, quality }: PictureSetting,
+  pace: Pace,
   task: TaskContext,
 ): Promise<PDFRawStream> {
   const { recodeRaster } = task.delegate<typeof import('./recode/recode.worker')>();
@@ -73,7 +75,7 @@ export async function recodePicture(
     const size = raster && recodedSize(raster, drawn, dpi);
     if (!size) return undefined;
     const coding = codingOf(raster, stream === mask);
-    const data = await recodeRaster({ source: await decodable(raster, size), size, coding, quality });
+    const data = await recodeRaster({ source: await decodable(raster, size), size, coding, quality, pace });
     return data && withPixels(raster, data, coding, size);
   }
 

@@ -1,4 +1,4 @@
-import { createSurface, encodeJpeg, previewOf, type Surface } from '@/engine/image/canvas';
+import { encodeJpeg, previewOf, type Surface } from '@/engine/image/canvas';
 import type { PdfPageSource, PdfSource } from '@/engine/protocol/pdfView';
 import type { Task, TaskContext } from '@/engine/worker/task';
 import { scaledSize, WHOLE } from '@/utils/geometry';
@@ -20,7 +20,8 @@ const BYTES_PER_PIXEL = 8;
 
 type PageAtDpi = PdfPageSource & { dpi: number };
 
-const easel = createSurface({ width: 1, height: 1 });
+// Without alpha, the JPEG encoder has nothing to blend.
+const easel = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true, alpha: false })!;
 
 /** One canvas serves every page, because making a new one takes longer than drawing a page of text. */
 function ontoEasel(pixels: ImageData): Surface {

@@ -18,8 +18,8 @@ async function decodeJpeg(file: Blob, size: Size): Promise<ImageData | undefined
   const picture = await createImageBitmap(file).catch(() => undefined);
   if (!picture) return undefined;
   const surface = resized(picture, size);
-  const pixels = pixelsOf(surface);
   picture.close();
+  const pixels = pixelsOf(surface);
   discard(surface);
   return pixels;
 }

@@ -1,25 +1,26 @@
+import { free } from '@/engine/worker/free';
 import type { TaskContext } from '@/engine/worker/task';
 import type { Size } from '@/utils/geometry';
 
+import { bytesToDecode, type Pace } from '../pace';
 import { decode, type Decodable } from './decode';
 import { encode, loadMozjpeg, type Coding } from './encode';
-
-/** A scaled pixel is held by the canvas, by its copy, and three times over by the encoder. */
-const BYTES_PER_PIXEL = { stored: 5, scaled: 18 };
 
 interface Request {
   source: Decodable;
   size: Size;
   coding: Coding;
   quality: number;
+  pace: Pace;
 }
 
 export const warm = loadMozjpeg;
 
 /** One of a PDF's pictures, scaled and encoded anew. Undefined if it doesn't decode. */
 export async function recodeRaster(request: Request, task: TaskContext): Promise<Uint8Array | undefined> {
-  const { source, size, coding, quality } = request;
-  await task.reserveMemory(source.pixels * BYTES_PER_PIXEL.stored + size.width * size.height * BYTES_PER_PIXEL.scaled);
+  const { source, size, coding, quality, pace } = request;
+  if (source.kind === 'jpeg') await task.reserveMemory(bytesToDecode(source.pixels), pace.decodingBytes);
   const pixels = await decode(source, size, task);
-  return pixels && encode(pixels, coding, quality, task);
+  await task.reserveMemory(0);
+  return pixels && encode(pixels, coding, quality, task).finally(() => free(pixels.data));
 }
