@@ -1,10 +1,10 @@
 import { basename } from 'node:path';
-import { constants, deflateRawSync } from 'node:zlib';
 import { PDFString, rgb } from 'pdf-lib';
 import sharp from 'sharp';
 
 import { numberedPdf } from '../fixtures/basics';
 import { handMadePdf } from '../fixtures/picturePdfs';
+import { inflatingPage } from '../fixtures/inflatingPdf';
 import { expect, test } from './support';
 import { colorNameAt } from './support/readers';
 
@@ -129,11 +129,7 @@ test('a page that inflates without end is refused by name of the limit, and the 
   runJob,
   file,
 }) => {
-  const { pdf, page, stream } = await handMadePdf();
-  const spaces = deflateRawSync(Buffer.alloc(10_000_000, ' '), { finishFlush: constants.Z_FULL_FLUSH });
-  page(stream(Buffer.concat([Buffer.of(0x78, 0x9c), ...Array(200).fill(spaces)]), { Filter: 'FlateDecode' }));
-  page('');
-  const inputs = [file('a.pdf', await pdf.save())];
+  const inputs = [file('a.pdf', inflatingPage())];
   expect((await runJob({ tool: 'pdfToJpg', inputs })).message).toContain('limit of 512 MB');
   expect((await runJob({ tool: 'pdfToJpg', inputs, options: { pages: [2] } })).outputs).toHaveLength(1);
   expect((await runJob({ tool: 'resizePdf', inputs })).message).toBe('Already optimized');
