@@ -3,7 +3,7 @@ import { PDFContext } from 'pdf-lib';
 import { createRename } from '@/engine/pdf/merge/createRename';
 import { scriptForGroup } from '@/engine/pdf/merge/fieldMentions';
 import { mergeContents } from '@/engine/pdf/merge/mergeContents';
-import { byteText, readNameTree } from '@/engine/pdf/merge/trees';
+import { byteText, readNameTree } from '@/engine/pdf/structure/trees';
 import { dictAt, dictsAt, itemsAt, textOf, valueAt } from '@/engine/pdf/rewrite/entries';
 import { readPdf } from '@/engine/pdf/rewrite/read/readPdf';
 

@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { PDFContext, PDFHexString, PDFName, PDFRawStream, PDFRef } from 'pdf-lib';
 
-import { byteString, byteText } from '@/engine/pdf/merge/trees';
+import { byteString, byteText } from '@/engine/pdf/structure/trees';
 import { dictsAt, textOf, valueAt } from '@/engine/pdf/rewrite/entries';
 import { readPdf } from '@/engine/pdf/rewrite/read/readPdf';
 import { Scanner } from '@/engine/pdf/rewrite/read/Scanner';

@@ -2,7 +2,7 @@ import { PDFArray, PDFHexString, type PDFDict, type PDFObject } from 'pdf-lib';
 
 import { nameAt, setEntries, textOf, valueAt } from '../rewrite/entries';
 import { createUnpacker } from '../rewrite/read/createUnpacker';
-import { unstreamed } from './unstreamed';
+import { unstreamed } from '../structure/unstreamed';
 
 const FIELD_LOOKUP = /\bgetField\s*\(\s*["']/g;
 // Acrobat writes "the sum of these fields" as AFSimple_Calculate("SUM", new Array("a", "b")), or with "a, b".

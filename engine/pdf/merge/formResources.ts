@@ -2,7 +2,7 @@ import { PDFDict, PDFName, type PDFContext } from 'pdf-lib';
 
 import { dictAt, valueAt } from '../rewrite/entries';
 import type { MergeInput } from './MergeInput';
-import { byteString, byteText } from './trees';
+import { byteString, byteText } from '../structure/trees';
 
 const DEFAULT_APPEARANCE = PDFName.of('DA');
 

@@ -1,6 +1,7 @@
-import { PDFBool, PDFDict, PDFName, PDFString, type PDFContext, type PDFObject } from 'pdf-lib';
+import { PDFDict, PDFName, PDFString, type PDFContext, type PDFObject } from 'pdf-lib';
 
 import { dictAt, dictsAt, itemsAt, nameAt, setEntries, textOf, valueAt } from '../rewrite/entries';
+import { needsAppearances } from '../structure/fieldTree';
 import { followGroupedFields } from './fieldMentions';
 import { mergeFormResources } from './formResources';
 import type { MergeInput } from './MergeInput';
@@ -9,11 +10,6 @@ import type { MergeInput } from './MergeInput';
 type Fields = Map<PDFDict, PDFObject>;
 
 const formOf = ({ catalog }: MergeInput): PDFDict | undefined => dictAt(catalog, 'AcroForm');
-
-/** Whether the form has each reader draw its fields anew. */
-export function needsAppearances(catalog: PDFDict): boolean {
-  return valueAt(dictAt(catalog, 'AcroForm'), 'NeedAppearances') === PDFBool.True;
-}
 
 /** Readers also fill in a widget that the form forgot to list, so those count too. */
 function topFields(input: MergeInput): Fields {

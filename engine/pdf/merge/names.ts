@@ -4,7 +4,7 @@ import { PDFArray, PDFName, PDFNumber, type PDFContext, type PDFObject } from 'p
 import { dictAt } from '../rewrite/entries';
 import { createRename, type Rename } from './createRename';
 import type { MergeInput } from './MergeInput';
-import { byteString, byteText, nameTree, readNameTree } from './trees';
+import { byteString, byteText, namedDestinations, nameTree, readNameTree } from '../structure/trees';
 
 const [DESTS, DEST, ACTION_TYPE, GO_TO, ACTION_DEST] = ['Dests', 'Dest', 'S', 'GoTo', 'D'].map(PDFName.of);
 
@@ -26,12 +26,7 @@ function renameDestinations({ catalog, dicts, pages }: MergeInput, rename: Renam
     else dict.set(key, byteString(rename(name)));
   }
 
-  // PDF 1.1 kept them in a plain dictionary, as some browsers still do.
-  const listed = dictAt(catalog, 'Dests')?.entries() ?? [];
-  return [
-    ...listed.map(([name, destination]) => [byteText(name)!, destination] as const),
-    ...readNameTree(dictAt(dictAt(catalog, 'Names'), 'Dests')),
-  ].map(([name, destination]) => {
+  return namedDestinations(catalog).map(([name, destination]) => {
     pinToPage(catalog.context.lookup(destination));
     return [rename(name), destination];
   });

@@ -2,7 +2,7 @@ import type { PDFContext, PDFObject } from 'pdf-lib';
 
 import { dictAt } from '../rewrite/entries';
 import type { MergeInput } from './MergeInput';
-import { numberTree, readNumberTree } from './trees';
+import { numberTree, readNumberTree } from '../structure/trees';
 
 /** A page labelled "iv" or "A-2" keeps its label. One without a label shows its place in the merged file. */
 export function mergePageLabels(context: PDFContext, inputs: MergeInput[]): PDFObject | undefined {

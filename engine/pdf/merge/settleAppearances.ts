@@ -4,7 +4,7 @@ import type { PDFDocument } from 'pdf-lib';
 import type { Assets } from '@/engine/worker/task';
 
 import { dictAt, itemsAt } from '../rewrite/entries';
-import { needsAppearances } from './forms';
+import { needsAppearances } from '../structure/fieldTree';
 import type { MergeInput } from './MergeInput';
 
 /**

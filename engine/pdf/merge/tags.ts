@@ -1,9 +1,17 @@
-import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFContext, type PDFObject, type PDFRef } from 'pdf-lib';
+import { PDFDict, PDFName, PDFNumber, type PDFContext, type PDFObject, type PDFRef } from 'pdf-lib';
 
 import { dictAt, itemsAt, setEntries, valueAt } from '../rewrite/entries';
 import { createRename, type Rename } from './createRename';
 import type { MergeInput } from './MergeInput';
-import { byteString, byteText, nameTree, numberTree, readNameTree, readNumberTree } from './trees';
+import {
+  byteString,
+  byteText,
+  kidsOfTag,
+  nameTree,
+  numberTree,
+  readNameTree,
+  readNumberTree,
+} from '../structure/trees';
 
 const PARENT_KEYS = ['StructParent', 'StructParents'].map(PDFName.of);
 const HEADERS = PDFName.of('Headers');
@@ -42,9 +50,7 @@ function renameIds(input: MergeInput, rename: Rename): [string, PDFObject][] {
 }
 
 function moveTopElements(input: MergeInput, root: PDFRef): PDFObject[] {
-  const tags = tagsOf(input);
-  const only = tags?.get(PDFName.of('K'));
-  const items = valueAt(tags, 'K') instanceof PDFArray || !only ? itemsAt(tags, 'K') : [only];
+  const items = kidsOfTag(tagsOf(input));
   for (const element of items.map((item) => input.catalog.context.lookup(item))) {
     if (!(element instanceof PDFDict)) continue;
     setEntries(element, { P: root, Lang: valueAt(element, 'Lang') ?? valueAt(input.catalog, 'Lang') });

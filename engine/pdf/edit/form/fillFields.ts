@@ -3,7 +3,7 @@ import { PDFHexString, PDFName, type PDFDocument } from 'pdf-lib';
 import type { PdfEdits } from '@/engine/protocol/pdfEdit';
 import { isTickBox } from '@/utils/marks/pdfField';
 
-import { needsAppearances } from '../../merge/forms';
+import { needsAppearances } from '../../structure/fieldTree';
 import { dictAt } from '../../rewrite/entries';
 import type { Appearances } from '../Appearances';
 import { AS, drawField, drawFields, holdsValue } from './drawFields';

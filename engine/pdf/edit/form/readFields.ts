@@ -1,11 +1,12 @@
 import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFDocument, type PDFObject } from 'pdf-lib';
 
 import { DEFAULT_FONT_SIZE } from '@/utils/marks/annotation';
-import type { PdfField } from '@/utils/marks/pdfField';
+import { isTickBox, type PdfField } from '@/utils/marks/pdfField';
 
-import { unstreamed } from '../../merge/unstreamed';
+import { unstreamed } from '../../structure/unstreamed';
 import { dictAt, nameAt, numberAt, numbersAt, textOf, valueAt, valuesAt } from '../../rewrite/entries';
 import { createUnpacker, type Unpack } from '../../rewrite/read/createUnpacker';
+import { ancestorsOf, fullNameOf, namePartsOf } from '../../structure/fieldTree';
 import { colorOf, rectOf, rotationAt } from '../pdfValues';
 
 /** A field's box, with the dictionaries behind it. */
@@ -32,13 +33,6 @@ const HIDDEN_OR_NO_VIEW = 2 | 32;
 const ALIGNMENTS = ['start', 'centre', 'right'] as const;
 export const OFF = PDFName.of('Off');
 const UNTICKED = /^(off|no|false|)$/i;
-
-/** Itself first. */
-function ancestorsOf(node: PDFDict): PDFDict[] {
-  const chain = new Set([node]);
-  for (const link of chain) chain.add(dictAt(link, 'Parent') ?? link);
-  return [...chain];
-}
 
 /** Programs that fill forms also write a value as a number or a name. */
 function valueText(value: PDFObject | undefined): string | undefined {
@@ -102,7 +96,6 @@ function readWidget(
   const frame = frameOf(annotation);
   if (!kind || !(frame.rect.w > 0 && frame.rect.h > 0)) return undefined;
 
-  const names = chain.flatMap((node) => textOf(valueAt(node, 'T')) ?? []);
   const value =
     kind === 'button' ? valueAt(dictAt(annotation, 'MK'), 'CA') : unstreamed(inherited(valueAt, 'V'), unpack);
   const onState = onStateOf(annotation);
@@ -116,9 +109,14 @@ function readWidget(
     page,
     index,
     kind,
-    name: [...names].reverse().join('.') || `page ${page}, annotation ${index}`,
+    name: fullNameOf(annotation) || `page ${page}, annotation ${index}`,
     label:
-      textOf(inherited(valueAt, 'TU'))?.trim() || names[0]?.replace(/\[\d+\]$/, '').replaceAll('_', ' ') || 'Field',
+      textOf(inherited(valueAt, 'TU'))?.trim() ||
+      namePartsOf(annotation)
+        .at(-1)
+        ?.replace(/\[\d+\]$/, '')
+        .replaceAll('_', ' ') ||
+      'Field',
     // What is typed goes into the draft, where no password may be.
     fillable: shows && !is('readOnly') && !is('password') && kind !== 'button' && !(value instanceof PDFDict),
     values: is('password') ? [] : textsIn(annotation, value).filter(Boolean),
@@ -130,7 +128,7 @@ function readWidget(
     align: kind === 'button' ? 'centre' : (ALIGNMENTS[inherited(numberAt, 'Q') ?? 0] ?? 'start'),
     flow: wraps ? 'wrap' : is('comb') && maxLength ? { cells: maxLength } : 'line',
   };
-  if (kind === 'checkbox' || kind === 'radio') {
+  if (isTickBox(field)) {
     // Readers show a box's own state, whatever the field's value says.
     field.values = valueText(valueAt(annotation, 'AS') ?? value) === onState.decodeText() ? [field.onValue] : [];
   }

@@ -2,7 +2,7 @@ import { PDFDict, type PDFObject } from 'pdf-lib';
 
 import type { KeptPage } from '@/engine/protocol/pdfEdit';
 
-import { numberTree, readNumberTree } from '../../merge/trees';
+import { numberTree, readNumberTree } from '../../structure/trees';
 import { dictAt, numberAt, setEntries } from '../../rewrite/entries';
 
 /** A page labelled "iv" or "A-2" has that printed on it, so it keeps the label wherever it goes. */

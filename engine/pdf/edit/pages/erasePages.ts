@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit';
 import type { PDFDict } from 'pdf-lib';
 
 import { dictAt, dictsAt } from '../../rewrite/entries';
+import { listedFields } from '../../structure/fieldTree';
 import { dropFromList, erase, type Gone } from '../erase';
 import { pruneNavigation } from './pruneNavigation';
 import { pruneResources } from './pruneResources';
@@ -9,9 +10,7 @@ import { pruneTags } from './pruneTags';
 
 /** A field goes, and its value with it, when the last of its boxes has. */
 function pruneFields(form: PDFDict | undefined, gone: Gone): void {
-  const fields = new Set(dictsAt(form, 'Fields'));
-  for (const field of fields) dictsAt(field, 'Kids').forEach((kid) => fields.add(kid));
-  for (const field of [...fields].reverse()) {
+  for (const field of listedFields(form).reverse()) {
     const kids = dictsAt(field, 'Kids');
     if (kids.length > 0 && kids.every((kid) => gone.has(kid))) gone.add(field);
     else dropFromList(field, 'Kids', gone);

@@ -1,42 +1,20 @@
-import { sumBy } from 'es-toolkit';
 import { PDFArray, PDFDict, PDFName, type PDFObject } from 'pdf-lib';
 
-import { byteText, nameTree, readNameTree } from '../../merge/trees';
-import { dictAt, dictsAt, nameAt, numberAt, setEntries, valueAt } from '../../rewrite/entries';
+import { byteText, namedDestinations, nameTree, readNameTree } from '../../structure/trees';
+import { dictAt, dictsAt, nameAt, setEntries, valueAt } from '../../rewrite/entries';
+import { bookmarksUnder, withChildren, type Bookmark } from '../../structure/bookmarkTree';
 import { dropFromList, type Gone } from '../erase';
-
-type Bookmark = { ref: PDFObject | undefined; item: PDFDict };
 
 /** A bookmark's title quotes its page. Those under it that lead elsewhere move up into its place. */
 function pruneBookmarks(root: Bookmark, isDead: (item: PDFDict) => boolean, gone: Gone): void {
-  const { context } = root.item;
   const seen = new Set([root.item]);
-
-  function survivorsUnder(parent: PDFDict): Bookmark[] {
-    const survivors: Bookmark[] = [];
-    for (let ref = parent.get(PDFName.of('First')); ;) {
-      const item = context.lookup(ref);
-      if (!(item instanceof PDFDict) || seen.has(item)) return survivors;
-      seen.add(item);
-      if (isDead(item)) gone.add(item);
-      survivors.push(...(gone.has(item) ? survivorsUnder(item) : [relinked({ ref, item })]));
-      ref = item.get(PDFName.of('Next'));
-    }
-  }
-
-  function relinked(parent: Bookmark): Bookmark {
-    const kids = survivorsUnder(parent.item);
-    kids.forEach(({ item }, at) =>
-      setEntries(item, { Parent: parent.ref, Prev: kids[at - 1]?.ref, Next: kids[at + 1]?.ref }),
-    );
-    const rows = sumBy(kids, ({ item }) => 1 + Math.max(0, numberAt(item, 'Count') ?? 0));
-    const closed = (numberAt(parent.item, 'Count') ?? 0) < 0;
-    const Count = rows > 0 ? context.obj(closed ? -rows : rows) : undefined;
-    setEntries(parent.item, { First: kids[0]?.ref, Last: kids[kids.length - 1]?.ref, Count });
-    return parent;
-  }
-
-  relinked(root);
+  const survivorsUnder = (parent: Bookmark): Bookmark[] =>
+    bookmarksUnder(parent.item, seen).flatMap((child) => {
+      if (!isDead(child.item)) return withChildren(child, survivorsUnder(child));
+      gone.add(child.item);
+      return survivorsUnder(child);
+    });
+  withChildren(root, survivorsUnder(root));
 }
 
 /** Removes the bookmarks, links and named destinations that lead to a page that is gone. */
@@ -45,7 +23,7 @@ export function pruneNavigation(catalog: PDFDict, keptPages: PDFDict[], gone: Go
   const names = dictAt(catalog, 'Names');
   const inTree = readNameTree(dictAt(names, 'Dests'));
   const inDictionary = dictAt(catalog, 'Dests')?.entries() ?? [];
-  const named = new Map([...inDictionary.map(([name, to]) => [byteText(name), to] as const), ...inTree]);
+  const named = new Map<string | undefined, PDFObject>(namedDestinations(catalog));
 
   function leadsNowhere(destination: PDFObject | undefined): boolean {
     const found = context.lookup(named.get(byteText(destination)) ?? destination);

@@ -1,15 +1,10 @@
-import { PDFArray, PDFDict, PDFName, type PDFObject } from 'pdf-lib';
+import { PDFDict, type PDFObject } from 'pdf-lib';
 
-import { nameTree, numberTree, readNameTree, readNumberTree } from '../../merge/trees';
-import { dictAt, itemsAt, numberAt, setEntries, valueAt } from '../../rewrite/entries';
+import { kidsOfTag, nameTree, numberTree, readNameTree, readNumberTree } from '../../structure/trees';
+import { dictAt, numberAt, setEntries, valueAt } from '../../rewrite/entries';
 import type { Gone } from '../erase';
 
 const WITHOUT_WORDING = { ActualText: undefined, Alt: undefined, E: undefined, T: undefined };
-
-function kidsOf(element: PDFDict): PDFObject[] {
-  const only = element.get(PDFName.of('K'));
-  return !only || valueAt(element, 'K') instanceof PDFArray ? itemsAt(element, 'K') : [only];
-}
 
 /** Tags repeat a page's words for screen readers, so those of a page that is gone go too. */
 export function pruneTags(root: PDFDict | undefined, gone: Gone): void {
@@ -24,7 +19,7 @@ export function pruneTags(root: PDFDict | undefined, gone: Gone): void {
     seen.add(node);
 
     const page = valueAt(node, 'Pg') ?? pageAbove;
-    const kids = kidsOf(node);
+    const kids = kidsOfTag(node);
     const left = kids.map((kid) => prune(context.lookup(kid), page));
     const kept = kids.filter((_, index) => left[index] !== 'none');
     const isEmptied = kids.length > 0 ? kept.length === 0 : gone.has(page) || gone.has(valueAt(node, 'Obj'));

@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import {
   arrayAsString,
+  PDFArray,
   PDFHexString,
   PDFName,
   PDFNumber,
@@ -10,7 +11,7 @@ import {
   type PDFObject,
 } from 'pdf-lib';
 
-import { dictsAt, itemsAt } from '../rewrite/entries';
+import { dictAt, dictsAt, itemsAt, valueAt } from '../rewrite/entries';
 
 /** A string's or a name's bytes, one a character, which is how PDF compares and sorts them. */
 export function byteText(object: PDFObject | undefined): string | undefined {
@@ -57,4 +58,18 @@ export function nameTree(context: PDFContext, pairs: [string, PDFObject][]): PDF
 
 export function numberTree(context: PDFContext, pairs: [number, PDFObject][]): PDFObject {
   return context.register(context.obj({ Nums: [...new Map(pairs)].sort(([a], [b]) => a - b).flat() }));
+}
+
+export function namedDestinations(catalog: PDFDict): [string, PDFObject][] {
+  // PDF 1.1 kept them in a plain dictionary, as some browsers still do.
+  const plain = dictAt(catalog, 'Dests')?.entries() ?? [];
+  return plain
+    .map(([name, destination]): [string, PDFObject] => [byteText(name)!, destination])
+    .concat(readNameTree(dictAt(dictAt(catalog, 'Names'), 'Dests')));
+}
+
+/** What stands under a tag, which is one kid or a list of them. A reference stays a reference. */
+export function kidsOfTag(tag: PDFDict | undefined): PDFObject[] {
+  const only = tag?.get(PDFName.of('K'));
+  return !only || valueAt(tag, 'K') instanceof PDFArray ? itemsAt(tag, 'K') : [only];
 }
