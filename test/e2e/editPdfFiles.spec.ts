@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 
+import { inkOf } from '@/utils/marks/annotation';
+
 import { numberedPdf } from '../fixtures/basics';
 import { contractPdf, CROP, entangledPdf, turnedPagesPdf } from '../fixtures/editable';
+import { onePage, rawPdf, rawStream, shownText } from '../fixtures/rawPdf';
 import { expect, test } from './support';
 import { annotationsOn, everythingIn } from './support/editing';
-import { openPdf, pagesOf, pageTexts, renderPage } from './support/readers';
+import { colorNameAt, openPdf, pagesOf, pageTexts, renderPage } from './support/readers';
 
 function textBox(page, text, rect, fontSize = 24) {
   return { id: text, page, type: 'text', rect, text, fontSize, color: '#000000', points: null };
@@ -65,18 +68,62 @@ test('a form is filled, drawn, and otherwise left as it was', async ({ runJob, f
   expect(fields.flatMap(({ textContent }) => textContent ?? [])).toEqual(['Пётр ₹', 'nine hundred']);
 });
 
+test('a replaced value stays neither as the default nor in a copy of its field', async ({ runJob, file }) => {
+  const field = '<</Subtype/Widget/Rect[20 20 180 50]/FT/Tx/T(name)/V(SECRET)/DV(SECRET)/AP<</N 8 0 R>>>>';
+  const form = rawPdf({
+    ...onePage(''),
+    1: '<</Type/Catalog/Pages 2 0 R/AcroForm<</Fields[7 0 R]>>>>',
+    3: '<</Type/Page/Parent 2 0 R/Annots[6 0 R]>>',
+    6: field,
+    7: field,
+    8: rawStream(shownText('SECRET', 5), '/BBox[0 0 160 30]'),
+  });
+  const options = { fieldValues: [{ name: 'name', values: ['New'] }] };
+  const [output] = (await runJob({ tool: 'editPdf', inputs: [file('form.pdf', form)], options })).outputs;
+  expect(everythingIn(readFileSync(output))).not.toContain('SECRET');
+  const pdf = await openPdf(output);
+  expect(await annotationsOn(pdf, 1)).toMatchObject([{ fieldValue: 'New' }]);
+  expect((await pdf.getFieldObjects()).name).toMatchObject([{ value: 'New' }]);
+});
+
+test('a mark on a tinted field shows, also in a reader that draws fields last', async ({ runJob, file }) => {
+  const form = rawPdf({
+    ...onePage(''),
+    1: '<</Type/Catalog/Pages 2 0 R/AcroForm<</Fields[6 0 R 7 0 R]/DA(/Helv 9 Tf 0 g)>>>>',
+    3: '<</Type/Page/Parent 2 0 R/Contents 4 0 R/Annots[6 0 R 7 0 R]>>',
+    4: rawStream('0 0 200 200 re f'),
+    6: '<</Subtype/Widget/F 4/Rect[0 100 200 200]/FT/Tx/T(drawn)/MK<</BG[1 1 0]>>/AP<</N 8 0 R>>>>',
+    7: '<</Subtype/Widget/F 4/Rect[0 0 200 100]/FT/Tx/T(undrawn)/MK<</BG[1 1 0]>>>>',
+    8: rawStream('1 1 0 rg 0 0 100 200 re f 0 g 0 0 100 40 re f', '/BBox[0 0 100 200]/Matrix[0 1 -1 0 0 0]'),
+  });
+  const points = [20, 180].map((y) => ({ x: 40, y }));
+  const annotations = [{ id: 'line', page: 1, type: 'ink', color: '#FF0000', ...inkOf([points], 10) }];
+  const inputs = [file('form.pdf', form)];
+  const [output] = (await runJob({ tool: 'editPdf', inputs, options: { annotations } })).outputs;
+  const [fieldsLast] = (await runJob({ tool: 'pdfToJpg', inputs: [output] })).outputs;
+  for (const picture of [fieldsLast, await renderPage(await openPdf(output), 1)]) {
+    const row = (y) => Promise.all([0.2, 0.5, 0.9].map((x) => colorNameAt(picture, x, y)));
+    expect(await row(0.25)).toEqual(['red', 'yellow', 'black']);
+    expect(await row(0.75)).toEqual(['red', 'yellow', 'yellow']);
+  }
+});
+
 test('nothing of a deleted page stays in the file, and the others lose nothing', async ({ runJob, file }) => {
   const source = file('entangled.pdf', await entangledPdf());
   const secretsIn = (path) => new Set(everythingIn(readFileSync(path)).match(/SECRET \w+/g));
-  expect(secretsIn(source).size).toBe(8);
+  expect(secretsIn(source).size).toBe(11);
 
   const pages = [
     { page: 3, turn: 90 },
     { page: 1, turn: 0 },
   ];
-  const [output] = (await runJob({ tool: 'editPdf', inputs: [source], options: { pages } })).outputs;
+  const annotations = [textBox(2, 'Typed before the page went', { x: 50, y: 500, w: 400, h: 40 })];
+  const [output] = (await runJob({ tool: 'editPdf', inputs: [source], options: { pages, annotations } })).outputs;
   expect([...secretsIn(output)]).toEqual([]);
-  expect(everythingIn(readFileSync(output))).toContain('Kept tag');
+  const everything = everythingIn(readFileSync(output));
+  expect(everything).toContain('Kept tag');
+  expect(everything).toContain('Kept title');
+  expect(everything).not.toContain('NotoSans');
 
   const pdf = await openPdf(output);
   expect(await pageTexts(pdf)).toEqual(['Three', expect.stringMatching(/^Letterhead\s+One$/)]);

@@ -1,10 +1,10 @@
-import { PDFHexString, PDFName, type PDFDocument } from 'pdf-lib';
+import { PDFHexString, PDFName, type PDFDict, type PDFDocument } from 'pdf-lib';
 
 import type { PdfEdits } from '@/engine/protocol/pdfEdit';
-import { isTickBox } from '@/utils/marks/pdfField';
+import { isTickBox, type PdfField } from '@/utils/marks/pdfField';
 
-import { needsAppearances } from '../../structure/fieldTree';
-import { dictAt } from '../../rewrite/entries';
+import { ancestorsOf, fullNameOf, listedFields, needsAppearances } from '../../structure/fieldTree';
+import { dictAt, setEntries, textOf, valueAt } from '../../rewrite/entries';
 import type { Appearances } from '../Appearances';
 import { AS, drawField, drawFields, holdsValue } from './drawFields';
 import { OFF, readWidgets, type Widget } from './readFields';
@@ -17,12 +17,30 @@ function setState({ annotation, owner, onState }: Widget, state: PDFName): void 
   annotation.set(AS, onState === state ? state : OFF);
 }
 
+/** A value may also stand as rich text, as the places of the chosen options, and as the default. */
+function forgetValue(dict: PDFDict): void {
+  const [value, byDefault] = ['V', 'DV'].map((key) => textOf(valueAt(dict, key)));
+  if (value && value === byDefault) setEntries(dict, { DV: undefined });
+  setEntries(dict, { V: undefined, RV: undefined, I: undefined });
+}
+
 function setTexts({ field, annotation, owner }: Widget, values: string[]): void {
-  // The old value may also stand as rich text, and as the places of the chosen options.
-  for (const key of ['V', 'RV', 'I']) [annotation, owner].forEach((dict) => dict.delete(PDFName.of(key)));
+  [annotation, owner].forEach(forgetValue);
   const texts = values.map((value) => PDFHexString.fromText(value));
   owner.set(V, texts.length > 1 ? owner.context.obj(texts) : (texts[0] ?? PDFHexString.of('')));
   field.values = values;
+}
+
+/** Some programs list a second copy of a field, which no page shows but readers take the value from. */
+function updateCopies({ catalog }: PDFDocument, filled: Widget[]): void {
+  const shown = new Set(filled.flatMap(({ annotation }) => ancestorsOf(annotation)));
+  const valuesByName = new Map(filled.map(({ field, owner }) => [field.name, owner.get(V)]));
+  for (const copy of listedFields(dictAt(catalog, 'AcroForm'))) {
+    const value = valuesByName.get(fullNameOf(copy));
+    if (!value || shown.has(copy)) continue;
+    forgetValue(copy);
+    setEntries(copy, { V: value, AP: undefined, AS: undefined });
+  }
 }
 
 /** Adobe Reader shows a form's XFA copy in place of its pages and fields, and that copy knows of no edit. */
@@ -34,21 +52,23 @@ export async function fillFields(
   document: PDFDocument,
   fieldValues: PdfEdits['fieldValues'],
   appearances: Appearances,
+  isOnKeptPage: (field: PdfField) => boolean,
 ): Promise<void> {
   if (fieldValues.length === 0) return;
-  const widgets = readWidgets(document);
   const valuesByName = new Map(fieldValues.map(({ name, values }) => [name, values]));
-  const statesByValue = new Map(widgets.map(({ field, onState }) => [field.onValue, onState]));
+  const filled = readWidgets(document).filter(
+    ({ field }) => isOnKeptPage(field) && holdsValue(field) && valuesByName.has(field.name),
+  );
+  const statesByValue = new Map(filled.map(({ field, onState }) => [field.onValue, onState]));
 
-  dropXfa(document);
-
-  for (const widget of widgets) {
-    const values = holdsValue(widget.field) && valuesByName.get(widget.field.name);
-    if (!values) continue;
+  for (const widget of filled) {
+    const values = valuesByName.get(widget.field.name)!;
     if (isTickBox(widget.field)) setState(widget, statesByValue.get(values[0]) ?? OFF);
     else setTexts(widget, values);
     await drawField(widget, appearances);
   }
+  updateCopies(document, filled);
+  dropXfa(document);
   if (needsAppearances(document.catalog))
-    await drawFields(document, appearances, ({ name }) => !valuesByName.has(name));
+    await drawFields(document, appearances, (field) => isOnKeptPage(field) && !valuesByName.has(field.name));
 }

@@ -121,7 +121,9 @@ function readWidget(
     fillable: shows && !is('readOnly') && !is('password') && kind !== 'button' && !(value instanceof PDFDict),
     values: is('password') ? [] : textsIn(annotation, value).filter(Boolean),
     onValue: onState.asString(),
-    options: options.flatMap(([exported, label = exported]) => (exported ? { value: exported, label } : [])),
+    options: options.flatMap(([exported, label = exported]) =>
+      exported && label.trim() ? { value: exported, label } : [],
+    ),
     takesSeveral: is('several'),
     takesOther: is('edit'),
     maxLength,

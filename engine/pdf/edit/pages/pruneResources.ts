@@ -10,7 +10,7 @@ import { namesInContent } from './namesInContent';
 // Colour spaces hold no content, and some apply without being named.
 const KINDS = ['XObject', 'Font', 'Pattern', 'Shading', 'ExtGState', 'Properties'];
 
-const MAY_SHARE_PICTURES = 'These pages can’t be deleted safely: a damaged page that stays may share their pictures.';
+const MAY_SHARE_PICTURES = 'These pages can’t be deleted safely: a damaged page that stays may share their images.';
 
 /** `anything` stands for content that can't be read, and so may use every resource. */
 type Wanted = PDFName | 'anything';
