@@ -15,6 +15,8 @@ import type { PdfField } from '@/utils/marks/pdfField';
 
 import { useEditor, useEdits } from '../hooks/useEditor';
 import { filledField } from '../services/edits';
+import { fieldTitle } from '../services/fieldTitle';
+import { FieldInPlace } from './FieldInPlace';
 
 export function FieldChoiceSheet({ field, onClose }: { field: PdfField; onClose(): void }): ReactNode {
   const theme = useTheme();
@@ -25,7 +27,8 @@ export function FieldChoiceSheet({ field, onClose }: { field: PdfField; onClose(
     onClose();
   };
   return (
-    <Sheet title={field.label} onClose={onClose}>
+    <Sheet title={fieldTitle(field)} onClose={onClose}>
+      <FieldInPlace field={field} />
       <View role={takesSeveral ? 'group' : 'radiogroup'} aria-label={field.label}>
         {options.map(({ value, label }, index) => {
           const chosen = values.includes(value);

@@ -11,6 +11,7 @@ import { counted } from '@/utils/words';
 
 import { useEditor, useKeptPages } from '../hooks/useEditor';
 import { fieldAfter, filledField } from '../services/edits';
+import { fieldTitle } from '../services/fieldTitle';
 import { typedText } from '../services/typedText';
 import { FieldInPlace } from './FieldInPlace';
 
@@ -43,7 +44,7 @@ export function FieldDialog({ field, onClose }: { field: PdfField; onClose(): vo
         key={String(multiline)}
         control={control}
         name="text"
-        label={field.label}
+        label={fieldTitle(field)}
         hint={field.maxLength ? `Up to ${counted(field.maxLength, 'character')}` : undefined}
         autoFocus
         autoCorrect={false}

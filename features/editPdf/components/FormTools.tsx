@@ -23,7 +23,7 @@ import { SignatureStrokes } from './SignatureStrokes';
 
 /** What a form without fields needs. */
 const FORM_TOOLS = [
-  { tool: 'tick', label: 'Tick', icon: Check },
+  { tool: 'tick', label: 'Check mark', icon: Check },
   { tool: 'cross', label: 'Cross', icon: X },
   { tool: 'date', label: 'Today’s date', icon: Calendar },
   { tool: 'signature', label: 'Signature', icon: Signature },

@@ -5,6 +5,7 @@ import { centreOf, mapPoint, pageToUpright, shownSize } from '@/utils/pageSpace'
 import type { Editor } from './Editor';
 import { stretched } from './fitText';
 import { handleOf, resizingRotation, scaled, shifted } from './markGeometry';
+import type { MarkTool } from './markTools';
 import { draggedRect, onPage } from './newMarks';
 import { newHighlight, newRectangle, tapOnPage, type Touch } from './tapOnPage';
 
@@ -23,12 +24,15 @@ function pulledByHandle(editor: Editor, mark: Annotation, from: Touch, to: Point
 /** One finger's way across a page: it draws a highlight or a rectangle, or moves or resizes the selected mark. */
 export class Drag {
   private to: Point;
+  /** Kept, because the user may pick up another while the engine is still busy with this drag. */
+  private readonly tool: MarkTool | null;
 
   constructor(
     private readonly editor: Editor,
     readonly from: Touch,
   ) {
     this.to = from.point;
+    this.tool = editor.state.tool;
   }
 
   moveTo(point: Point): void {
@@ -40,11 +44,11 @@ export class Drag {
   }
 
   drop(): void {
-    const { editor, from } = this;
+    const { editor, from, tool } = this;
     editor.inTurn(() => {
-      const { dragged, tool } = editor.state;
-      if (dragged && tool === 'highlight') editor.put(dragged);
-      else if (dragged) editor.place(dragged);
+      const { dragged } = editor.state;
+      if (dragged && tool === 'rect') editor.place(dragged);
+      else if (dragged) editor.put(dragged);
       else if (tool) tapOnPage(editor, { ...from, point: onPage(this.to, from.page) });
       editor.store.setState({ dragged: null });
     });
@@ -55,11 +59,11 @@ export class Drag {
   }
 
   private markAt(to: Point): Annotation | Promise<Annotation> | null {
-    const { editor, from } = this;
+    const { editor, from, tool } = this;
     const { page, point, grain } = from;
-    const { selected, state } = editor;
-    if (state.tool === 'highlight') return newHighlight(editor, from, to, draggedRect(page, point, to));
-    if (state.tool === 'rect') return newRectangle(editor, page, draggedRect(page, point, to));
+    const { selected } = editor;
+    if (tool === 'highlight') return newHighlight(editor, from, to, draggedRect(page, point, to));
+    if (tool === 'rect') return newRectangle(editor, page, draggedRect(page, point, to));
     if (selected?.page !== page.page) return null;
 
     const toHandle = distance(point, handleOf(selected, page, FRAME_GAP * grain));

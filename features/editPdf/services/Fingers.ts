@@ -69,7 +69,9 @@ export class Fingers {
     const sheet = points.length > 0 && this.sheetAt(points[Math.floor(points.length / 2)]);
     if (!sheet) return;
     const onPage = points.map((point) => mapPoint(sheet.toPage, point));
-    this.lastInkId = drawStroke(this.editor, touchOn(sheet, points[0], zoom), onPage, this.lastInkId);
+    this.editor.inTurn(() => {
+      this.lastInkId = drawStroke(this.editor, touchOn(sheet, points[0], zoom), onPage, this.lastInkId);
+    });
   }
 
   private sheetAt({ y }: Point): Sheet | undefined {

@@ -10,7 +10,7 @@ export const MARK_TOOLS = {
   ink: { palette: INK, color: INK.blue, hint: `Draw with one finger. ${TWO_FINGERS}` },
   rect: { palette: INK, color: INK.red, hint: `Drag out a rectangle. ${TWO_FINGERS}` },
   note: { palette: MARKER, color: MARKER.yellow, hint: 'Tap where the note goes' },
-  tick: { palette: FORM_INK, color: INK.black, hint: 'Tap each box to tick' },
+  tick: { palette: FORM_INK, color: INK.black, hint: 'Tap each box to check' },
   cross: { palette: FORM_INK, color: INK.black, hint: 'Tap each box to cross' },
   date: { palette: FORM_INK, color: INK.black, hint: 'Tap where the date starts' },
   signature: { palette: FORM_INK, color: INK.blue, hint: 'Tap where the signature goes' },

@@ -29,7 +29,7 @@ export const START_SIZES = {
   band: { width: 120, height: 16 },
   note: { width: 26, height: 26 },
   figure: { width: 16, height: 16 },
-  signature: { width: 160, height: 56 },
+  signature: { width: 160, height: 36 },
 } satisfies Record<string, Size>;
 const THINNEST_AREA = 8;
 
