@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { INK } from '@/constants/markColors';
+
 import { numberedPdf } from '../fixtures/basics';
 import { contractPdf, CROP, turnedPagesPdf } from '../fixtures/editable';
 import { expect, test } from './support';
-import { annotationsOn, answer, goToPage, sheet, swipe } from './support/editing';
+import { annotationsOn, answer, goToPage, restingBox, sheet, swipe } from './support/editing';
 import { openPdf, pageTexts } from './support/readers';
 
 const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
@@ -18,6 +20,16 @@ async function edit(app, path) {
 async function saved(app) {
   await app.run('Save');
   return (await app.delivered())[0].bytes;
+}
+
+/** Empty while one revision is giving way to the next. */
+function storedDraft(app) {
+  return app.page.evaluate(async () => {
+    const { storage } = window.device;
+    const folder = `drafts/${await storage.list('drafts')}/state`;
+    const revisions = await storage.list(folder);
+    return revisions.length === 1 ? storage.readText(`${folder}/${revisions[0]}`).catch(() => '') : '';
+  });
 }
 
 test('acceptance 11: a new file holds a highlight and a text box, and the source is unchanged', async ({
@@ -97,8 +109,8 @@ test('marks are saved within a point of where they showed, on turned and cropped
     await app.tap('Done');
 
     const [paper, box] = [
-      await page.picture.boundingBox(),
-      await app.button(new RegExp(`^Text box: .* ${number},`)).boundingBox(),
+      await restingBox(page.picture),
+      await restingBox(app.button(new RegExp(`^Text box: .* ${number},`))),
     ];
     const [left, top] = [box.x - paper.x, box.y - paper.y];
     shown.push([left, top, left + box.width, top + box.height].map((pixels) => (pixels * width) / paper.width));
@@ -134,8 +146,8 @@ test('one finger scrolls until a tool is chosen, and two always move and zoom', 
   const [[, topBefore]] = await page.onScreen([0, 0]);
   // prettier-ignore
   await swipe(app, [[90, 130], [30, 110]], [[150, 150], [260, 190]]);
-  await expect.poll(async () => (await page.picture.boundingBox()).width).toBeGreaterThan(600);
-  expect((await page.picture.boundingBox()).y).toBeLessThan(topBefore);
+  await expect.poll(async () => (await restingBox(page.picture)).width).toBeGreaterThan(600);
+  expect((await restingBox(page.picture)).y).toBeLessThan(topBefore);
   await expect(app.button('Undo')).toBeDisabled();
 
   // Something that fills the view has a pixel of its own for each of the screen's.
@@ -149,9 +161,10 @@ test('one finger scrolls until a tool is chosen, and two always move and zoom', 
   await app.choose('Freehand ink');
   await app.tap('Zoom out');
   await app.tap('Zoom out');
-  await expect.poll(async () => (await page.picture.boundingBox()).width).toBeLessThan(390);
+  await expect.poll(async () => (await restingBox(page.picture)).width).toBeLessThan(390);
+  // Twice, because a slow swipe doesn't glide on.
   // prettier-ignore
-  await swipe(app, [[200, 600], [200, 100]]);
+  for (const x of [200, 210]) await swipe(app, [[x, 600], [x, 100]]);
   await expect(app.button(/Go to page$/)).toHaveText(/\b7(?!00)\d\d\b/);
   await expect(app.button('Undo')).toBeDisabled();
 });
@@ -167,9 +180,12 @@ test('marks survive a restart, and leaving asks first', async ({ app, file }) =>
   await app.tap('Undo');
   await app.tap('Undo');
   await app.tap('Redo');
+  await app.tap('Rectangle');
+  await app.choose('Green');
   await app.tap('Back');
   await app.tap('Stay');
 
+  await expect.poll(() => storedDraft(app)).toContain(INK.green);
   await app.page.reload();
   await app.tap('Edit PDF');
   await expect(app.button('Rectangle')).toBeVisible();
