@@ -2,7 +2,7 @@ import { between, type Point, type Rect, type Rotation, type Size } from '../geo
 import { mapPoint, shownSize, uprightToPage } from '../pageSpace';
 
 /** A step of a path, under its SVG letter. */
-export type PathStep = [command: 'M' | 'L' | 'C' | 'Z', ...points: Point[]];
+type PathStep = [command: 'M' | 'L' | 'C' | 'Z', ...points: Point[]];
 
 export interface Shape {
   path: PathStep[];

@@ -16,7 +16,7 @@ import { createSavedSignature } from './savedSignature';
 import type { SourcePdf } from './SourcePdf';
 
 /** What the editor is asking the user for. A field is always the source file's, without the user's values. */
-export type Question =
+type Question =
   | { about: 'markText'; mark: Annotation }
   | { about: 'fieldText' | 'fieldChoice'; field: PdfField }
   | { about: 'fillAndSign' }
