@@ -28,6 +28,11 @@ function colorSpaceOf(context: PDFContext, { components, palette, profile }: Pdf
 function dictOf(context: PDFContext, image: PdfImage): PDFDict {
   const { width, height, coding, components, bitsPerComponent, alpha } = image;
   const predictor = { Predictor: 15, Colors: components, BitsPerComponent: bitsPerComponent, Columns: width };
+  const filters = {
+    jpeg: { Filter: 'DCTDecode' },
+    png: { Filter: 'FlateDecode', DecodeParms: predictor },
+    group4: { Filter: 'CCITTFaxDecode', DecodeParms: { K: -1, Columns: width, Rows: height } },
+  };
   const mask: PdfImage = { ...image, components: 1, profile: undefined, alpha: undefined };
   return context.obj({
     Type: 'XObject',
@@ -37,8 +42,7 @@ function dictOf(context: PDFContext, image: PdfImage): PDFDict {
     BitsPerComponent: bitsPerComponent,
     ColorSpace: colorSpaceOf(context, image),
     Decode: components === 4 ? INVERTED_CMYK : undefined,
-    Filter: coding === 'jpeg' ? 'DCTDecode' : 'FlateDecode',
-    DecodeParms: coding === 'png' ? predictor : undefined,
+    ...filters[coding],
     SMask: alpha && streamOf(context, dictOf(context, mask), alpha),
   });
 }

@@ -7,8 +7,8 @@ import type { Orientation } from '@/utils/orientation';
 /** A picture in a form that a PDF holds. The size is that of the stored pixels. */
 export interface PdfImage extends Size {
   orientation: Orientation;
-  /** A JPEG, or the compressed rows of a PNG. */
-  coding: 'jpeg' | 'png';
+  /** A JPEG, the compressed rows of a PNG, or a fax. */
+  coding: 'jpeg' | 'png' | 'group4';
   components: number;
   bitsPerComponent: number;
   data: OutputPart[];
