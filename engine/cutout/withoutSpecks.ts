@@ -1,4 +1,5 @@
-import { mappedMask, type Mask } from '@/engine/pixels/grid';
+import type { Mask } from '@/engine/pixels/grid';
+import { islandsOf } from '@/engine/pixels/islands';
 
 const SHOWS = 0.3;
 /** Of the weightiest island's weight. */
@@ -6,30 +7,11 @@ const SPECK = 0.03;
 
 /** Clears the islands that are tiny or faint beside the main one. They would show as dirt, and upset centring. */
 export function withoutSpecks(mask: Mask): Mask {
-  const { width, data } = mask;
-  const islandOf = new Int32Array(data.length);
-  const weights = [0];
-  const reached: number[] = [];
-  const reach = (cell: number): void => {
-    if (!(data[cell] > SHOWS) || islandOf[cell]) return;
-    islandOf[cell] = weights.length;
-    reached.push(cell);
-  };
-
-  let heaviest = 0;
-  for (let seed = 0; seed < data.length; seed++) {
-    reach(seed);
-    if (reached.length === 0) continue;
-    let weight = 0;
-    for (let cell = reached.pop(); cell !== undefined; cell = reached.pop()) {
-      weight += (data[cell] - SHOWS) ** 2;
-      reach(cell - width);
-      reach(cell + width);
-      if (cell % width > 0) reach(cell - 1);
-      if (cell % width < width - 1) reach(cell + 1);
-    }
-    weights.push(weight);
-    heaviest = Math.max(heaviest, weight);
-  }
-  return mappedMask(mask, (value, cell) => (islandOf[cell] && weights[islandOf[cell]] < SPECK * heaviest ? 0 : value));
+  const data = mask.data.slice();
+  const islands = islandsOf(mask, (cell) => data[cell] > SHOWS);
+  const weights = islands.map((cells) => cells.reduce((sum, cell) => sum + (data[cell] - SHOWS) ** 2, 0));
+  const heaviest = weights.reduce((most, weight) => Math.max(most, weight), 0);
+  const specks = islands.filter((_, index) => weights[index] < SPECK * heaviest);
+  for (const cells of specks) for (const cell of cells) data[cell] = 0;
+  return { ...mask, data };
 }

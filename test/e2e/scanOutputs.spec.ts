@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 
-import { A4, handShadow, PENCIL_AT, viewOf } from '../fixtures/scenes';
+import { A4, banded, BANDS, handShadow, PENCIL_AT, viewOf } from '../fixtures/scenes';
 import { expect, test } from './support';
 import { colorNameAt, openPdf, renderPage } from './support/readers';
 import { grayIn, scenePhoto } from './support/scans';
@@ -55,7 +55,21 @@ for (const filter of ['gray', 'bw']) {
     for (const left of [0.12, 0.75])
       expect(await grayIn(page, [left, PENCIL_AT - 0.008, left + 0.1, PENCIL_AT + 0.008])).toBeLessThan(245);
     expect(await grayIn(page, [0.14, 0.09, 0.21, 0.13])).toBeLessThan(80);
-    expect(readFileSync(outputs[0], 'latin1').includes('/BitsPerComponent 1')).toBe(filter === 'bw');
+    expect(readFileSync(outputs[0], 'latin1').includes('/CCITTFaxDecode')).toBe(filter === 'bw');
+  });
+
+  test(`${filter} keeps the bands that run off a page, and the writing on them`, async ({ runJob, file }) => {
+    const inputs = [file('page.jpg', await scenePhoto({ sheet: null, desk: banded, light: handShadow }))];
+    const { outputs } = await runJob({ tool: 'scan', inputs, options: { filter, saveAs: 'images' } });
+    const grayAt = (u, v) => grayIn(outputs[0], [u - 0.001, v - 0.005, u + 0.001, v + 0.005]);
+
+    for (const { middle, writing } of BANDS) {
+      const [stroke, between] = [await grayAt(0.205, middle), await grayAt(0.2115, middle)];
+      if (writing === 'light') expect(stroke - between).toBeGreaterThan(80);
+      if (writing === 'dark') expect(between - stroke).toBeGreaterThan(40);
+      else expect(await grayAt(0.05, middle)).toBeLessThan(175);
+    }
+    expect(await grayIn(outputs[0], [0.02, 0.75, 0.98, 0.98])).toBeGreaterThan(253);
   });
 }
 

@@ -17,8 +17,8 @@ const FAINTEST_MARK = 0.11;
 const STROKE_EDGE = 0.42;
 // A stroke has clear ground beside it. A stain, a crease or a card's background art fades slowly, and stays white.
 const DEEPEST_STAIN = 0.25;
-// A wide patch that is darker than this share of the paper is black.
-const SOLID = 0.5;
+// On a ground that turns black, a stroke that takes this share of the paper's light gets a white outline.
+const BOLD = 0.2;
 const [BLACK, WHITE] = [0, 255].map(grayPixel);
 
 /** The darkest pixel in each block. */
@@ -41,15 +41,15 @@ function noiseOf(lumas: Uint8Array): number {
 }
 
 /** The level below which a pixel is ink. It follows the nearest stroke, so pencil and print both keep their width. */
-function thresholdsOf(lumas: Uint8Array, size: Size, { ground, paper }: Lighting): Grid {
+function thresholdsOf(lumas: Uint8Array, size: Size, { ground, paper, solid }: Lighting): Grid {
   const blocks = darkestByBlock(lumas, size);
   const darkest = filtered(blocks, 'min', 1);
   const clearest = filtered(blocks, 'max', 3);
   const noise = noiseOf(lumas);
-  const [groundIn, paperIn] = [ground, paper].map((plane) => stretchedRows(plane, darkest));
+  const [groundIn, paperIn, solidIn] = [ground, paper, solid].map((plane) => stretchedRows(plane, darkest));
   const data = new Float32Array(darkest.data.length);
   for (let y = 0, at = 0; y < darkest.height; y++) {
-    const [grounds, papers] = [groundIn(y), paperIn(y)];
+    const [grounds, papers, solids] = [groundIn(y), paperIn(y), solidIn(y)];
     for (let x = 0; x < darkest.width; x++, at++) {
       const faintest = Math.max(FAINTEST_MARK * grounds[x], 5 * noise);
       const depth = grounds[x] - darkest.data[at];
@@ -58,7 +58,8 @@ function thresholdsOf(lumas: Uint8Array, size: Size, { ground, paper }: Lighting
         STROKE_EDGE * depth,
         isStroke ? 0.7 * faintest : Math.max(faintest, DEEPEST_STAIN * grounds[x]),
       );
-      data[at] = Math.max(grounds[x] - edge, SOLID * papers[x]);
+      const isBold = isStroke && depth > BOLD * papers[x] && grounds[x] < solids[x] * papers[x];
+      data[at] = Math.max(grounds[x] - edge, isBold ? 0 : solids[x] * papers[x]);
     }
   }
   return { ...darkest, data };
