@@ -4,7 +4,7 @@ import { trueShape } from '@/engine/scan/proportions';
 import { distance } from '@/utils/geometry';
 import { frameQuad } from '@/utils/quad';
 
-import { handShadow, letter, photograph, viewOf, woodenDesk } from '../fixtures/scenes';
+import { banded, handShadow, letter, photograph, viewOf, woodenDesk } from '../fixtures/scenes';
 import { fc } from './property';
 
 const SMALL = { width: 240, height: 320 };
@@ -54,6 +54,11 @@ test.each([
     'beside the facing page of a book',
     { desk: beside((u, v) => (u > 0.5 || v < 0 || v > 1 ? null : u > -0.015 ? [170, 168, 165] : PAPER)) },
   ],
+  ['with a dark letterhead', { sheet: (u, v) => (v < 0.12 ? [30, 55, 120] : letter(u, v)) }],
+  [
+    'that is a card with a stripe at one end',
+    { sheet: (u) => (u > 0.8 ? [20, 110, 120] : PAPER), aspect: 1.586, away: 3 },
+  ],
 ])('a page %s is found', (_, scene) => {
   expect(errorIn(scene)).toBeLessThan(6);
 });
@@ -78,6 +83,7 @@ test.each([
     'a picture on a page that fills the photo',
     { desk: (x, y) => (x > 0.25 && x < 0.75 && y > 0.35 && y < 0.6 ? [60, 90, 120] : letter(x, y)) },
   ],
+  ['what lies between the bands of a page that fills the photo', { desk: banded }],
 ])('%s is not taken for a page', (_, scene) => {
   expect(findCorners(photograph({ ...SMALL, sheet: null, ...scene }))).toBeNull();
 });

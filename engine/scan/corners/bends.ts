@@ -1,23 +1,13 @@
-import { maxBy, meanBy, range } from 'es-toolkit';
+import { maxBy, range } from 'es-toolkit';
 
 import { between, distance, type Point } from '@/utils/geometry';
 import { mapQuad, type Quad } from '@/utils/quad';
 
 import type { Edges } from './edges';
-import { lineThrough } from './lines';
-import { supportAt } from './support';
+import { supportAlong } from './support';
 
 const SLIDES = range(3, 22);
-const SHARES = range(20).map((step) => (step + 0.5) / 20);
 const CLEAR_GAIN = 0.25;
-
-function supportAlong(edges: Edges, from: Point, to: Point): number {
-  const line = lineThrough(from, to);
-  return meanBy(SHARES, (share) => {
-    const { x, y } = between(from, to, share);
-    return Math.abs(supportAt(edges, line, x, y));
-  });
-}
 
 /** Slides a corner outwards along the side from `straight`, if the near half of the side from `bent` leads there. */
 function slid(edges: Edges, corner: Point, straight: Point, bent: Point): Point {

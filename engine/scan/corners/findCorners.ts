@@ -7,6 +7,7 @@ import { followBends } from './bends';
 import { cutAtBinding } from './binding';
 import { findEdges, type Edges } from './edges';
 import { evidenceFor, type Evidence } from './evidence';
+import { isBandedPage, withLetterheads } from './letterhead';
 import { findLines } from './lines';
 import { findOutlines, type Outline } from './outlines';
 import { isCredible, rate } from './rating';
@@ -52,8 +53,9 @@ export function findCorners(photo: Pixels): Quad | null {
   const edges = findEdges(scene);
   const best = bestOutline(scene, edges);
   if (!best || best.rating < LEAST_RATING || liesOnLargerPage(best.corners, best.evidence, scene)) return null;
+  if (isBandedPage(best)) return null;
 
-  const sheet = followBends(best.corners, edges);
+  const sheet = followBends(withLetterheads(best.corners, scene, edges), edges);
   const leaf = best.evidence.borders.length === 1 ? cutAtBinding(sheet, best.onBorder.indexOf(true), scene) : sheet;
   const corners = mapQuad(refineCorners(photo, rescaledQuad(leaf, scene, photo), 3 * scene.scale), ({ x, y }) => ({
     x: clamp(x, 0, photo.width),

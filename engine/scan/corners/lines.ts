@@ -23,7 +23,6 @@ export function lineThrough(from: Point, to: Point): Line {
   return { normalX, normalY, offset: from.x * normalX + from.y * normalY };
 }
 
-/** A `share` below 0 or above 1 lies past one end. */
 /** Not finite for parallel lines. */
 export function crossing(a: Line, b: Line): Point {
   const sine = a.normalX * b.normalY - a.normalY * b.normalX;
