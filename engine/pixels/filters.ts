@@ -2,29 +2,36 @@ import { createGrid, type Grid } from './grid';
 
 type Filter = 'max' | 'min';
 
-/** Filters each column and writes it as a row, so two passes cover a square and end the right way round. */
-function sweep({ width, height, data }: Grid, kind: Filter, radius: number): Grid {
-  const swept = new Float32Array(data.length);
-  const row = new Float64Array(width);
-  // (a + b ± |a - b|) / 2 is the larger or the smaller without a branch, which noise would make unpredictable.
-  const sign = kind === 'max' ? 1 : -1;
-  for (let y = 0; y < height; y++) {
-    const [first, last] = [Math.max(0, y - radius), Math.min(height - 1, y + radius)];
-    row.set(data.subarray(first * width, (first + 1) * width));
-    for (let start = (first + 1) * width; start <= last * width; start += width) {
-      for (let x = 0; x < width; x++) {
-        const value = data[start + x];
-        row[x] = (row[x] + value + sign * Math.abs(row[x] - value)) / 2;
-      }
-    }
-    for (let x = 0; x < width; x++) swept[x * height + y] = row[x];
-  }
-  return { width: height, height: width, data: swept };
+/** (a + b ± |a - b|) / 2 is the larger or the smaller without a branch, which noise would make unpredictable. */
+function extreme(sign: number, first: number, second: number, third: number): number {
+  const ofTwo = (first + second + sign * Math.abs(first - second)) / 2;
+  return (ofTwo + third + sign * Math.abs(ofTwo - third)) / 2;
 }
 
-/** Each pixel becomes the largest or the smallest of the square around it. */
+/** Compares each cell with the two that lie `across` and `down` from it, either way. */
+function sweep({ width, height, data }: Grid, to: Float32Array, sign: number, across: number, down: number): void {
+  for (let y = 0, at = 0; y < height; y++) {
+    const above = Math.max(0, y - down) * width;
+    const below = Math.min(height - 1, y + down) * width;
+    for (let x = 0; x < width; x++, at++) {
+      const before = data[above + Math.max(0, x - across)];
+      to[at] = extreme(sign, data[at], before, data[below + Math.min(width - 1, x + across)]);
+    }
+  }
+}
+
+/** Each pixel becomes the largest or the smallest of the square around it. Each pass triples the square's side. */
 export function filtered(plane: Grid, kind: Filter, radius: number): Grid {
-  return sweep(sweep(plane, kind, radius), kind, radius);
+  const sign = kind === 'max' ? 1 : -1;
+  const [result, half] = [createGrid(plane), createGrid(plane)];
+  result.data.set(plane.data);
+  for (let reached = 0; reached < radius;) {
+    const step = Math.min(2 * reached + 1, radius - reached);
+    sweep(result, half.data, sign, step, 0);
+    sweep(half, result.data, sign, 0, step);
+    reached += step;
+  }
+  return result;
 }
 
 /** Erases dark marks up to twice `radius` wide, and leaves the edges of anything larger where they are. */
