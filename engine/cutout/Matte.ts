@@ -6,6 +6,8 @@ import { WHOLE, type Rect } from '@/utils/geometry';
 import { ColorWindow, WINDOW_PIXELS } from './ColorWindow';
 import { spreadColors } from './spreadColors';
 
+/** The longer side of the small copy on which a picture's edges are worked out. */
+export const MATTE_SIDE = 1024;
 const NOISE = 5;
 /** A pixel this near to clear or to solid shows the pure colour of its side. */
 const PURE = 0.05;

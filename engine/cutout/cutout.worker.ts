@@ -1,20 +1,20 @@
-import { createSurface, pixelsOf, previewOf, type Surface } from '@/engine/image/canvas';
+import { discard, fitsCanvas, pixelsOf, previewOf, type Surface } from '@/engine/image/canvas';
 import { encodeJpegStrips } from '@/engine/image/encodeJpegStrips';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
 import type { Strip } from '@/engine/image/strips';
 import { boundsOf, resizedMask } from '@/engine/pixels/grid';
+import { opaquePixels, surfaceOf } from '@/engine/pixels/surfaces';
 import type { BrushStroke, Subject } from '@/engine/protocol/cutout';
 import { keepOpen } from '@/engine/worker/keepOpen';
-import type { Task, TaskContext } from '@/engine/worker/task';
+import type { OutputPart, Task, TaskContext } from '@/engine/worker/task';
 import { ownFrame, productSquare } from '@/utils/cutoutLayout';
 import { AppError } from '@/utils/errors';
 import { limitedSize, type Rect, type Size } from '@/utils/geometry';
 
 import { cutStrips, stripsOnColor } from './cutStrips';
 import { readMask, writeMask } from './maskFile';
-import { Matte } from './Matte';
-import { MATTE_SIDE, mattingCopy } from './mattingCopy';
+import { Matte, MATTE_SIDE } from './Matte';
 import { refineMask } from './refineMask';
 
 /** Out of 255. Fainter wisps don't count when the subject is centred. */
@@ -33,21 +33,19 @@ async function openSubject(
 ): Promise<OpenSubject> {
   const refined = await readMask(mask, context);
   const picture = await openPicture(source, context);
-  const pixels = mattingCopy(picture);
+  const pixels = opaquePixels(picture, limitedSize(picture, MATTE_SIDE));
   return { picture, matte: new Matte(pixels, resizedMask(refined, pixels)) };
 }
 
 function cutSurface({ picture, matte }: OpenSubject, strokes: BrushStroke[], size: Size): Surface {
-  const surface = createSurface(size);
-  for (const { data, width, top } of cutStrips(picture, matte, strokes, ownFrame(size))) {
-    surface.putImageData(new ImageData(data, width), 0, top);
-  }
-  return surface;
+  return surfaceOf(size, cutStrips(picture, matte, strokes, ownFrame(size)));
 }
 
+/** Discards the surface. */
 function visibleBounds(surface: Surface): Rect | null {
-  const { data } = pixelsOf(surface);
-  return boundsOf(surface.canvas, (cell) => data[cell * 4 + 3] >= VISIBLE);
+  const { data, width, height } = pixelsOf(surface);
+  discard(surface);
+  return boundsOf({ width, height }, (cell) => data[cell * 4 + 3] >= VISIBLE);
 }
 
 function* withProgress(strips: Iterable<Strip>, { height }: Size, context: TaskContext): Generator<Strip> {
@@ -57,9 +55,16 @@ function* withProgress(strips: Iterable<Strip>, { height }: Size, context: TaskC
   }
 }
 
+/** A canvas encodes four times as fast, to a file that is a sixth larger. */
+async function* transparentPng(size: Size, strips: Iterable<Strip>): AsyncGenerator<OutputPart> {
+  if (!fitsCanvas(size)) return yield* encodePng({ ...size, colors: 'rgba' }, strips);
+  const surface = surfaceOf(size, strips);
+  yield surface.canvas.convertToBlob().finally(() => discard(surface));
+}
+
 export const refineSubject: Task<'refineSubject'> = async ({ mask, output, ...source }, context) => {
   const picture = await openPicture(source, context);
-  const pixels = mattingCopy(picture);
+  const pixels = opaquePixels(picture, limitedSize(picture, MATTE_SIDE));
   picture.close();
   await writeMask(output, refineMask(pixels, await readMask(mask, context)), context);
   return { ...source, mask: output };
@@ -87,7 +92,7 @@ export const writeCutout: Task<'writeCutout'> = async (request, context) => {
     await context.write(
       output,
       background === 'transparent'
-        ? encodePng({ ...size, colors: 'rgba' }, strips)
+        ? transparentPng(size, strips)
         : [await encodeJpegStrips(size, stripsOnColor(strips, background), quality, context)],
     );
     return { ...size, path: output };

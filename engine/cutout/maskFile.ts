@@ -1,6 +1,6 @@
-import { pixelsOf, resized } from '@/engine/image/canvas';
 import { encodePng } from '@/engine/image/encodePng';
-import { createGrid, mappedMask, type Mask } from '@/engine/pixels/grid';
+import { gridOf, type Mask } from '@/engine/pixels/grid';
+import { opaquePixels } from '@/engine/pixels/surfaces';
 import type { TaskContext } from '@/engine/worker/task';
 
 export async function writeMask(path: string, { width, height, data }: Mask, context: TaskContext): Promise<void> {
@@ -11,8 +11,7 @@ export async function writeMask(path: string, { width, height, data }: Mask, con
 
 export async function readMask(path: string, context: TaskContext): Promise<Mask> {
   const picture = await createImageBitmap(await context.read(path));
-  const pixels = pixelsOf(resized(picture, picture));
+  const pixels = opaquePixels(picture);
   picture.close();
-  const { data } = pixels;
-  return mappedMask(createGrid(pixels), (_, cell) => data[cell * 4] / 255);
+  return gridOf(pixels, (cell) => pixels.data[cell * 4] / 255);
 }

@@ -1,16 +1,11 @@
-import { createSurface, discard, pixelsOf, resized, type Picture, type Surface } from '@/engine/image/canvas';
+import { createSurface, pixelsOf, resized, type Picture } from '@/engine/image/canvas';
 import { warp } from '@/engine/image/warp';
 import type { Pixels } from '@/engine/pixels/grid';
+import { opaquePixels } from '@/engine/pixels/surfaces';
 import { scaledSize, type Rect, type Size } from '@/utils/geometry';
 import { frameQuad, mapQuad, rescaledQuad } from '@/utils/quad';
 
 import { toPicture, type Pose, type Square } from './pose';
-
-export function surfaceOf({ data, width, height }: Pixels): Surface {
-  const surface = createSurface({ width, height });
-  surface.putImageData(new ImageData(data, width, height), 0, 0);
-  return surface;
-}
 
 /** A picture and its halves, from which any part can be drawn at any angle and scale without skipping pixels. */
 export class Pyramid implements Size {
@@ -45,10 +40,7 @@ export class Pyramid implements Size {
     const quad = mapQuad(frameQuad({ width: rect.w, height: rect.h }), ({ x, y }) =>
       toPicture(pose, { x: rect.x + x, y: rect.y + y }),
     );
-    const opaque = resized(level, level, 'white');
-    const pixels = warp(pixelsOf(opaque), rescaledQuad(quad, this, level), size);
-    discard(opaque);
-    return pixels;
+    return warp(opaquePixels(level), rescaledQuad(quad, this, level), size);
   }
 
   close(): void {

@@ -1,5 +1,6 @@
 import type { Matte } from '@/engine/cutout/Matte';
 import { createSurface, type Surface } from '@/engine/image/canvas';
+import { surfaceOf } from '@/engine/pixels/surfaces';
 import type { Portrait } from '@/engine/protocol/face';
 import type { TaskContext } from '@/engine/worker/task';
 import { AppError } from '@/utils/errors';
@@ -11,7 +12,7 @@ import { findFaces } from './findFaces';
 import { coveredArea, measureHead, reachOf, traceEdge } from './measure';
 import { outlinePerson, type Cover } from './outlinePerson';
 import { fromPicture, type Pose } from './pose';
-import { surfaceOf, type Pyramid } from './Pyramid';
+import type { Pyramid } from './Pyramid';
 
 function onlyFace(faces: Face[]): Face {
   if (faces.length === 1) return faces[0];
@@ -62,7 +63,7 @@ export class Sitter {
       this.matte.cut(pixels, { x: (x - area.x) / area.w, y: (y - area.y) / area.h, w: w / area.w, h: h / area.h });
     }
     const surface = createSurface(size, background);
-    surface.drawImage(surfaceOf(pixels).canvas, left, top);
+    surface.drawImage(surfaceOf(pixels, [pixels]).canvas, left, top);
     return surface;
   }
 }

@@ -1,9 +1,9 @@
 import { interleavedInput } from '@/engine/models/modelInput';
 import { tfliteModel } from '@/engine/models/tflite';
 import type { Assets } from '@/engine/worker/task';
-import { distance, type Point } from '@/utils/geometry';
+import { between, distance, type Point } from '@/utils/geometry';
 
-import { direction, midpoint, pointIn, type Pose, type Square } from './pose';
+import { direction, pointIn, type Pose, type Square } from './pose';
 import type { Pyramid } from './Pyramid';
 
 export const MESH_MODEL = 'face-mesh.tflite';
@@ -37,15 +37,15 @@ async function fitOnce(
   if (presence < leastPresence) return undefined;
 
   const at = (index: number): Point => pointIn(view, mesh[index * 3] / MESH_PIXELS, mesh[index * 3 + 1] / MESH_PIXELS);
-  const between = ([first, second]: number[]): Point => midpoint(at(first), at(second));
-  const [leftEye, rightEye] = [LANDMARKS.leftEye, LANDMARKS.rightEye].map(between);
+  const midway = ([first, second]: number[]): Point => between(at(first), at(second), 0.5);
+  const [leftEye, rightEye] = [LANDMARKS.leftEye, LANDMARKS.rightEye].map(midway);
   const [forehead, chin] = [LANDMARKS.forehead, LANDMARKS.chin].map(at);
   const angle = direction(leftEye, rightEye);
   return {
-    eyes: { origin: midpoint(leftEye, rightEye), angle },
+    eyes: { origin: between(leftEye, rightEye, 0.5), angle },
     chin,
-    middle: between(LANDMARKS.cheeks),
-    box: { origin: midpoint(forehead, chin), angle, side: distance(forehead, chin) },
+    middle: midway(LANDMARKS.cheeks),
+    box: { origin: between(forehead, chin, 0.5), angle, side: distance(forehead, chin) },
   };
 }
 

@@ -1,15 +1,15 @@
-import { MATTE_SIDE } from '@/engine/cutout/mattingCopy';
-import { Matte } from '@/engine/cutout/Matte';
+import { Matte, MATTE_SIDE } from '@/engine/cutout/Matte';
 import { personMask } from '@/engine/cutout/personMask';
 import { refineMask } from '@/engine/cutout/refineMask';
 import { withoutSpecks } from '@/engine/cutout/withoutSpecks';
 import { mappedMask, resizedMask, sampleGrid, type Mask } from '@/engine/pixels/grid';
 import { unit } from '@/engine/pixels/numbers';
+import { surfaceOf } from '@/engine/pixels/surfaces';
 import type { Assets } from '@/engine/worker/task';
 import { limitedSize, scaledSize, type Point, type Rect } from '@/utils/geometry';
 
 import type { Pose } from './pose';
-import { surfaceOf, type Pyramid } from './Pyramid';
+import type { Pyramid } from './Pyramid';
 
 /** The head and the top of the shoulders, in eye-to-chin lengths from between the eyes. */
 const CLOSE_UP = { x: -1.6, y: -1.7, w: 3.2, h: 3.4 };
@@ -35,10 +35,10 @@ export async function outlinePerson(
   assets: Assets,
 ): Promise<{ cover: Cover; matte: Matte }> {
   const pixels = picture.seamlessPart(eyes, area, limitedSize({ width: area.w, height: area.h }, MATTE_SIDE));
-  const wide = resizedMask(await personMask(surfaceOf(pixels).canvas, assets), scaledSize(pixels, 0.5));
+  const wide = resizedMask(await personMask(surfaceOf(pixels, [pixels]).canvas, assets), scaledSize(pixels, 0.5));
 
   const head = { x: CLOSE_UP.x * chinY, y: CLOSE_UP.y * chinY, w: CLOSE_UP.w * chinY, h: CLOSE_UP.h * chinY };
-  const closeUp = surfaceOf(picture.seamlessPart(eyes, head, CLOSE_UP_SIZE));
+  const closeUp = surfaceOf(CLOSE_UP_SIZE, [picture.seamlessPart(eyes, head, CLOSE_UP_SIZE)]);
   const close = coverOf(await personMask(closeUp.canvas, assets), head);
 
   const coarse = mappedMask(wide, (value, index) => {

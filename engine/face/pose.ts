@@ -25,10 +25,6 @@ export function pointIn(square: Square, across: number, down: number): Point {
   return toPicture(square, { x: (across - 0.5) * square.side, y: (down - 0.5) * square.side });
 }
 
-export function midpoint(a: Point, b: Point): Point {
-  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
-}
-
 export function direction(from: Point, to: Point): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
 }
