@@ -1,12 +1,10 @@
 import { blobOf, deflated } from '@/engine/image/deflate';
 import { encodeJpegStrips } from '@/engine/image/encodeJpegStrips';
 import type { StoredPicture } from '@/engine/image/formats/storedPicture';
-import { encodeGroup4 } from '@/engine/image/group4';
 import { decodeStored, waitForRoom } from '@/engine/image/openPicture';
 import { readPictureFile } from '@/engine/image/pictureFile';
 import { pngRows, type Channels } from '@/engine/image/pngRows';
 import { hasTransparency, pictureStrips } from '@/engine/image/strips';
-import { lumasOf } from '@/engine/pixels/luma';
 import type { ImageSource } from '@/engine/protocol/image';
 import type { TaskContext } from '@/engine/worker/task';
 import { bytesOf } from '@/utils/bytes';
@@ -36,20 +34,6 @@ async function reencoded(stored: StoredPicture, context: TaskContext): Promise<P
   }
 }
 
-function isBlackAndWhite({ bitsPerComponent, palette, profile }: Pixels): boolean {
-  return bitsPerComponent === 1 && !palette && !profile;
-}
-
-/** As a fax, a scanned page takes about half the room of its PNG. A dithered picture takes more, and stays as it is. */
-async function faxed(png: Pixels, pngBytes: number, stored: StoredPicture, context: TaskContext): Promise<Pixels> {
-  const picture = await decodeStored(stored, context);
-  const blacks = lumasOf(pictureStrips(picture), picture);
-  picture.close();
-  for (let at = 0; at < blacks.length; at++) blacks[at] = Number(blacks[at] < 128);
-  const fax = encodeGroup4(blacks, png.width);
-  return fax.length < pngBytes ? { ...png, coding: 'group4', data: [fax] } : png;
-}
-
 export async function preparePdfImage({ path, page = 1 }: ImageSource, context: TaskContext): Promise<PdfImage> {
   const { format, bytes, pages } = await readPictureFile(path, context);
   const stored = pages[page - 1];
@@ -60,9 +44,7 @@ export async function preparePdfImage({ path, page = 1 }: ImageSource, context: 
       format === 'png'
         ? await pngImage(bytes, path)
         : stored.toPng && !stored.lossy && (await pngImage(await bytesOf(await stored.toPng())));
-    let pixels = unchanged || (await reencoded(stored, context));
-    if (format === 'png' && isBlackAndWhite(pixels)) pixels = await faxed(pixels, bytes.length, stored, context);
-    return { ...pixels, orientation: stored.orientation };
+    return { ...(unchanged || (await reencoded(stored, context))), orientation: stored.orientation };
   } catch (error) {
     throw toAppError(error, 'unreadable');
   }

@@ -5,6 +5,7 @@ import { profileComponents } from '@/engine/image/iccProfile';
 import { viewOf } from '@/utils/bytes';
 
 import { inflate } from '../rewrite/inflate';
+import { asFax } from './asFax';
 import { inFile, type PdfImage } from './pdfImage';
 import { splitAlpha } from './splitAlpha';
 
@@ -43,11 +44,11 @@ export async function pngImage(
     colorType & COLOR_TYPE_BITS.alpha
       ? await splitAlpha(contents('IDAT'), { width, height }, { color: (colors * depth) / 8, alpha: depth / 8 })
       : { data: storedAt ? inFile(storedAt, chunks.IDAT) : contents('IDAT') };
+  const fax = storedAt && depth === 1 && colorType === 0 ? asFax(contents('IDAT'), layout) : undefined;
   return {
-    ...pixels,
+    ...(fax ? { coding: 'group4', data: [fax] } : { coding: 'png', ...pixels }),
     width,
     height,
-    coding: 'png',
     components: palette ? 1 : colors,
     bitsPerComponent: depth,
     palette,

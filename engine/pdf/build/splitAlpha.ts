@@ -1,9 +1,8 @@
-import { Unzlib } from 'fflate';
-
 import { blobOf, deflated } from '@/engine/image/deflate';
 import type { Size } from '@/utils/geometry';
 
-const INFLATE_STEP_BYTES = 16 * 1024;
+import { inflatedRows } from './inflatedRows';
+
 const BATCH_ROWS = 64;
 
 /** What each PNG filter makes of opaque alpha, in a row's first pixel and in its others. */
@@ -15,32 +14,6 @@ const FILTERED_OPAQUE = {
 interface PixelBytes {
   color: number;
   alpha: number;
-}
-
-/** Yields one buffer again and again, and stops at the last row, however much more the data would inflate to. */
-function* rowsOf(compressed: Uint8Array[], rowBytes: number, height: number): Generator<Uint8Array> {
-  const inflated: Uint8Array[] = [];
-  const inflater = new Unzlib((piece) => inflated.push(piece));
-  const row = new Uint8Array(rowBytes);
-  let filled = 0;
-  let rowsLeft = height;
-  for (const chunk of compressed) {
-    for (let start = 0; start < chunk.length; start += INFLATE_STEP_BYTES) {
-      inflater.push(chunk.subarray(start, start + INFLATE_STEP_BYTES));
-      for (let piece of inflated.splice(0)) {
-        while (piece.length >= rowBytes - filled) {
-          row.set(piece.subarray(0, rowBytes - filled), filled);
-          piece = piece.subarray(rowBytes - filled);
-          filled = 0;
-          yield row;
-          if (--rowsLeft === 0) return;
-        }
-        row.set(piece, filled);
-        filled += piece.length;
-      }
-    }
-  }
-  throw new RangeError('The PNG is cut short');
 }
 
 function isOpaque(alpha: Uint8Array, rowBytes: number, pixelBytes: number): boolean {
@@ -70,7 +43,7 @@ export async function splitAlpha(
     const color = new Uint8Array((1 + width * pixel.color) * BATCH_ROWS);
     let colorEnd = 0;
     let alphaEnd = 0;
-    for (const row of rowsOf(compressed, 1 + width * (pixel.color + pixel.alpha), height)) {
+    for (const row of inflatedRows(compressed, 1 + width * (pixel.color + pixel.alpha), height)) {
       color[colorEnd++] = alpha[alphaEnd++] = row[0];
       for (let at = 1; at < row.length;) {
         for (let byte = 0; byte < pixel.color; byte++) color[colorEnd++] = row[at++];
