@@ -1,5 +1,5 @@
-import { discard, pixelsOf, resized } from '@/engine/image/canvas';
 import { openPicture } from '@/engine/image/openPicture';
+import { opaquePixels } from '@/engine/pixels/surfaces';
 import type { Task } from '@/engine/worker/task';
 import { limitedSize } from '@/utils/geometry';
 import { rescaledQuad, UNIT, type Quad } from '@/utils/quad';
@@ -9,11 +9,9 @@ import { findCorners } from './corners/findCorners';
 const SEARCHED_SIDE = 960;
 
 function cornersIn(photo: ImageBitmap): Quad | null {
-  const surface = resized(photo, limitedSize(photo, SEARCHED_SIDE), 'white');
+  const pixels = opaquePixels(photo, limitedSize(photo, SEARCHED_SIDE));
   photo.close();
-  const pixels = pixelsOf(surface);
-  discard(surface);
-  const corners = findCorners({ data: pixels.data, width: pixels.width, height: pixels.height });
+  const corners = findCorners(pixels);
   return corners && rescaledQuad(corners, pixels, UNIT);
 }
 

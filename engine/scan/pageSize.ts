@@ -4,7 +4,7 @@ import type { Quad } from '@/utils/quad';
 
 import { trueShape } from './proportions';
 
-// A4 at 220 dpi, at which a full page of print stays under 100 KB.
+// A4 at 220 dpi, at which even a dense page stays under 100 KB.
 const BW_PIXELS = 4_700_000;
 // With one bit a pixel, letters keep their shape only if a small photo is enlarged first.
 const MOST_ENLARGEMENT = 2;

@@ -1,3 +1,4 @@
+import { mean, range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
@@ -31,6 +32,22 @@ test('a page is cut upright and in its true proportions from a photo that is sto
   expect(width).toBeGreaterThan(wanted[2].x - wanted[3].x - 10);
   expect(await colorNameAt(outputs[0], 0.17, 0.11)).toBe('red');
   expect(await grayIn(outputs[0], [0, 0, 0.004, 1])).toBeGreaterThan(225);
+});
+
+test('a steeply tilted page comes out with straight lines and no seams', async ({ runJob, file }) => {
+  const sheet = (u, v) => (v > 0.1 && v < 0.9 && Math.abs(u - v) < 0.004 ? [20, 20, 20] : [200, 200, 200]);
+  const inputs = [file('page.jpg', await scenePhoto({ sheet, tilt: 40, pan: 15, away: 1.4 }))];
+  const { outputs } = await runJob({ tool: 'scan', inputs, options: { saveAs: 'images' } });
+  const { data, info } = await sharp(outputs[0]).greyscale().raw().toBuffer({ resolveWithObject: true });
+
+  const rows = range(Math.round(0.15 * info.height), 0.8 * info.height).map((y) => {
+    const row = data.subarray(y * info.width, (y + 1) * info.width);
+    const wanted = ((y + 0.5) / info.height) * info.width - 0.5;
+    const line = mean(range(20, info.width - 20).filter((x) => row[x] < 110));
+    return { offset: line - wanted, lightest: Math.max(...row.subarray(wanted + 30, -20)) };
+  });
+  expect(Math.max(...rows.map(({ offset }) => Math.abs(offset)))).toBeLessThan(4);
+  expect(Math.max(...rows.map(({ lightest }) => lightest))).toBeLessThan(210);
 });
 
 test('where there is no page, the whole photo is kept', async ({ runJob, file }) => {

@@ -14,8 +14,8 @@ import { isSearched, pageOf, type ScanOptions } from './options';
 // A4 at 300 dpi. More would only make the PDF larger.
 const PDF_PAGE_PIXELS = 2480 * 3508;
 const READING_QUALITY = 92;
-// A page in hand takes about 20 bytes a pixel of its photo, and the job stays under 500 MB.
-const PIXELS_AT_ONCE = 20e6;
+// A page in hand takes about 15 bytes a pixel of its photo, and the job stays under 500 MB.
+const PIXELS_AT_ONCE = 26e6;
 
 type Run = RunContext<ScanOptions, 'image'>;
 
