@@ -18,9 +18,8 @@ export interface NumberForm<Name, Options> {
   submit(action: () => void): void;
 }
 
-/** A third decimal would be read back as thousands. */
 function textOf(value: number | null | undefined): string {
-  return typeof value === 'number' ? String(round(value, 2)) : '';
+  return String(value ?? '');
 }
 
 /** Text fields for those of a job's options that are numbers. The options follow each keystroke. */
@@ -58,9 +57,9 @@ export function useNumberForm<Name extends string, Options extends Record<Name, 
           validate: (text: string) =>
             (text.trim() && readTypedNumber(text, unit).problem) || problemsOf({ ...options, ...read(text) })[name],
           onBlur() {
-            // Shows how "2 MB" or "1.600" was understood.
+            // Shows how "2 MB" or "1.600" was understood. A third decimal would be read back as thousands.
             const { value } = readTypedNumber(getValues()[name], unit);
-            if (value !== null) setValue<string>(name, textOf(value));
+            if (value && value === round(value, 2)) setValue<string>(name, textOf(value));
             // One field's problem may have been solved in another.
             void trigger(names.filter((other) => getFieldState(other).invalid));
           },
