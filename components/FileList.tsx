@@ -12,13 +12,15 @@ interface Props {
   files: OutputFile[];
   /** Given only while files are being selected. */
   selectedIds?: string[];
+  /** Shows the order in which they were selected. */
+  numbered?: boolean;
   empty?: ReactElement;
   onPress(file: OutputFile): void;
   onLongPress?(file: OutputFile): void;
 }
 
 /** Fills its parent, and draws only the rows in view. */
-export function FileList({ files, selectedIds, empty, onPress, onLongPress }: Props): ReactNode {
+export function FileList({ files, selectedIds, numbered, empty, onPress, onLongPress }: Props): ReactNode {
   return (
     <Panel style={styles.fill}>
       <FlashList
@@ -36,6 +38,7 @@ export function FileList({ files, selectedIds, empty, onPress, onLongPress }: Pr
           <FileRow
             file={item}
             selected={selectedIds?.includes(item.id)}
+            position={numbered ? selectedIds?.indexOf(item.id) : undefined}
             onPress={() => onPress(item)}
             onLongPress={onLongPress && (() => onLongPress(item))}
           />

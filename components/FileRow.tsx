@@ -15,6 +15,7 @@ import { formatBytes } from '@/utils/sizes';
 
 import { IconBadge } from './IconBadge';
 import { Picture } from './Picture';
+import { Text } from './Text';
 import { Titled } from './Titled';
 import { Touchable } from './Touchable';
 
@@ -24,6 +25,8 @@ interface Props {
   file: OutputFile;
   /** Given only while files are being selected. */
   selected?: boolean;
+  /** Among the selected files, from 0. */
+  position?: number;
   onPress(): void;
   onLongPress?(): void;
 }
@@ -44,7 +47,7 @@ function Thumbnail({ file }: { file: OutputFile }): ReactNode {
   );
 }
 
-export function FileRow({ file, selected, ...handlers }: Props): ReactNode {
+export function FileRow({ file, selected, position, ...handlers }: Props): ReactNode {
   const theme = useTheme();
   const selecting = selected !== undefined;
   const Mark = selecting ? (selected ? CircleCheck : Circle) : ChevronRight;
@@ -56,6 +59,11 @@ export function FileRow({ file, selected, ...handlers }: Props): ReactNode {
         title={file.name}
         line={`${formatBytes(file.sizeBytes)} · ${format(file.createdAt, 'd MMM yyyy, HH:mm')}`}
       />
+      {selected && position !== undefined && (
+        <Text variant="label" tone="brand">
+          {position + 1}
+        </Text>
+      )}
       <Mark size={selecting ? 22 : 18} color={selected ? theme.brand : theme.muted} />
     </Touchable>
   );

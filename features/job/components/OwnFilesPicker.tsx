@@ -31,7 +31,8 @@ export function OwnFilesPicker({ onClose }: { onClose(): void }): ReactNode {
       line={several ? 'Tap files in the order you want them' : 'Tap the file to use'}
       onClose={onClose}
       footer={
-        several && (
+        several &&
+        usable.length > 0 && (
           <Button
             label={chosen.length > 0 ? `Add ${counted(chosen.length, 'file')}` : 'Add'}
             disabled={chosen.length === 0}
@@ -41,6 +42,7 @@ export function OwnFilesPicker({ onClose }: { onClose(): void }): ReactNode {
       }
     >
       <FileList
+        numbered
         files={usable}
         selectedIds={several ? chosen.map((file) => file.id) : undefined}
         empty={
