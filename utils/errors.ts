@@ -23,6 +23,11 @@ export function failure(code: MessageCode, cause?: unknown): AppError {
   return new AppError(code, MESSAGES[code], detail as string | undefined);
 }
 
+/** Caused by the state that the phone is in, and not by a file or an option. */
+export function isTemporary({ code }: AppError): boolean {
+  return ['engineStopped', 'lowStorage', 'unexpected'].includes(code);
+}
+
 function isPlainError(thrown: unknown): thrown is PlainError {
   return typeof thrown === 'object' && thrown !== null && 'userMessage' in thrown;
 }

@@ -144,6 +144,12 @@ export class Job<Options extends object = object> {
     this.followInputs();
   }
 
+  runAgain(change: Partial<Options> = {}): Promise<void> {
+    this.adjust();
+    this.setOptions(change);
+    return this.start();
+  }
+
   /** Ends the visit and deletes its files. Unsaved work stays as a draft unless it is discarded. */
   async close({ discard = false } = {}): Promise<void> {
     if (this.closed) return;

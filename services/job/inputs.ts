@@ -1,7 +1,7 @@
 import type { InputKind } from '@/constants/fileTypes';
 import type { ImageFacts } from '@/engine/protocol/image';
 import type { PdfFacts, PdfSource } from '@/engine/protocol/pdfView';
-import type { AppError } from '@/utils/errors';
+import { isTemporary, type AppError } from '@/utils/errors';
 import type { Rotation } from '@/utils/geometry';
 
 import type { OutsideFile } from '../Device';
@@ -48,9 +48,8 @@ export function isCopied(input: InputFile): boolean {
   return input.sizeBytes > 0;
 }
 
-/** Refused for the state that the phone is in, and not for what the file holds. */
 export function mayOpenLater(input: JobInput): boolean {
-  return isBlocked(input) && ['engineStopped', 'lowStorage', 'unexpected'].includes(input.error.code);
+  return isBlocked(input) && isTemporary(input.error);
 }
 
 export function isProtected(input: JobInput): boolean {

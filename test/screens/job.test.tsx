@@ -72,6 +72,17 @@ test('Progress shows the step and percentage, and Adjust after Cancel keeps the 
   expect(screen.getByText('a.pdf')).toBeVisible();
 });
 
+test('a job that lacked room can be tried again in one tap', async () => {
+  const services = await openTool();
+  await pick(services, 'a.pdf');
+  services.device.storage.free = 0;
+  await tap('Run');
+  await screen.findByText(/^Not enough free storage/);
+  services.device.storage.free = 1e6;
+  await tap('Try again');
+  expect(await screen.findByText('Your file is ready')).toBeVisible();
+});
+
 test('Use in another tool opens it with the output picked', async () => {
   const services = await openTool();
   await pick(services, 'a.pdf');
@@ -121,4 +132,14 @@ test('leaving unsaved work asks first, and a kept draft comes back', async () =>
   await tap('Back');
   await tap('Discard');
   await waitFor(() => expect([...services.device.storage.files.keys()]).toEqual([]));
+});
+
+test('leaving doesn’t promise a draft that couldn’t be stored', async () => {
+  const services = await openTool({ hasUnsavedWork: (inputs) => inputs.length > 0 });
+  await pick(services, 'a.pdf', 'b.pdf');
+  jest.spyOn(services.device.storage, 'write').mockRejectedValue(new Error('ENOSPC'));
+  await tap('Remove b.pdf');
+  expect(await screen.findByText('Your draft isn’t being kept: storage is full')).toBeVisible();
+  await tap('Back');
+  expect(await screen.findByText(/^A draft would lack your latest changes/)).toBeVisible();
 });

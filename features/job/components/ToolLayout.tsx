@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { Screen, type ScreenLayoutProps } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { isBlocked } from '@/services/job/inputs';
@@ -39,7 +38,15 @@ export function ToolLayout({ action, onAction, disabled, footer, ...screen }: Pr
       footer={
         (inputs.length > 0 || footer) && (
           <>
-            {draftError && <Notice tone="error">{`Your draft isn’t being kept. ${draftError.message}`}</Notice>}
+            {draftError && (
+              <Text
+                variant="tag"
+                tone="error"
+                role="alert"
+                centered
+                maxFontSizeMultiplier={1.3}
+              >{`Your draft isn’t being kept${draftError.code === 'lowStorage' ? ': storage is full' : ''}`}</Text>
+            )}
             {footer}
             {remark && ready.length > 0 && !opening && (
               <Text variant="caption" tone="muted" centered>

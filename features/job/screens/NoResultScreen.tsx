@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { MESSAGES } from '@/constants/messages';
+import { isTemporary } from '@/utils/errors';
 
 import { ResultHeadline } from '../components/ResultHeadline';
 import { useJob } from '../hooks/useJob';
@@ -16,11 +17,22 @@ export function NoResultScreen(): ReactNode {
   const { job, tool } = useJob();
   const { state, error } = job.record;
   const title = error ? 'That didn’t work' : state === 'cancelled' ? MESSAGES.cancelled : 'Deleted';
+  const worthRetrying = error !== null && isTemporary(error);
   return (
     <Screen
       title="Result"
       line={tool.title}
-      footer={<Button label="Adjust" icon={SlidersHorizontal} onPress={() => job.adjust()} />}
+      footer={
+        <>
+          <Button
+            look={worthRetrying ? 'secondary' : 'primary'}
+            label="Adjust"
+            icon={SlidersHorizontal}
+            onPress={() => job.adjust()}
+          />
+          {worthRetrying && <Button label="Try again" onPress={() => job.runAgain()} />}
+        </>
+      }
     >
       <ResultHeadline icon={error ? CircleAlert : Ban} tone={error ? 'error' : 'warning'} title={title}>
         <Text tone="muted" role="alert" centered>

@@ -9,19 +9,14 @@ import type { ResizeOptions } from '../services/options';
 
 export function ResizeResult({ result }: ResultExtrasProps): ReactNode {
   const { job, options } = useJob<ResizeOptions>();
-  const makeCleaner = (): void => {
-    job.adjust();
-    job.setOptions({ cleaner: true });
-    void job.start();
-  };
   return (
     result.details.blocky === true && (
       <Card>
         <MenuRow
           label="Make a cleaner version"
-          hint={`The quality went low to fit. With fewer pixels it looks better, and is still under ${options.targetKb} KB.`}
+          hint={`The quality went low to fit. With fewer pixels it looks better at ${options.targetKb} KB.`}
           icon={Sparkles}
-          onPress={makeCleaner}
+          onPress={() => job.runAgain({ cleaner: true })}
         />
       </Card>
     )
