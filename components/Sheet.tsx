@@ -49,7 +49,7 @@ export function Sheet({ title, onClose, children }: OverlayProps): ReactNode {
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, marginTop: 10 },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, marginTop: 10, marginBottom: SPACE.xs },
   content: { ...COLUMN, paddingHorizontal: 20, gap: 10 },
   title: { flex: 1 },
 });

@@ -23,7 +23,7 @@ export function NativePdfPreview({ path, password, jumpTo, onPageChange }: PdfPr
 
   if (state === 'failed')
     return (
-      <EmptyState icon={FileX} tone="error" title={MESSAGES.unreadable} line="Open with shows it in another app." />
+      <EmptyState icon={FileX} tone="error" title={MESSAGES.unreadable} line="Open with may show it in another app." />
     );
   return (
     <Pdf

@@ -56,5 +56,7 @@ export function PdfContent({ file }: { file: OutputFile }): ReactNode {
   if (facts.status === 'loading') return <LoadingState label="Opening" />;
   if (facts.status === 'ready') return <Pages {...source} pageCount={facts.value.pageCount} />;
   if (facts.error.code === 'wrongPassword') return <Locked file={file} />;
-  return <EmptyState icon={FileX} tone="error" title={facts.error.message} />;
+  return (
+    <EmptyState icon={FileX} tone="error" title={facts.error.message} line="Open with may show it in another app." />
+  );
 }

@@ -67,5 +67,5 @@ export function HomeScreen(): ReactNode {
 const styles = StyleSheet.create({
   grid: { padding: TILE_GAP, gap: TILE_GAP },
   tiles: { flexDirection: 'row', gap: TILE_GAP },
-  section: { paddingLeft: SPACE.sm, minHeight: TOUCH_TARGET, marginVertical: -SPACE.xs },
+  section: { paddingLeft: SPACE.sm, minHeight: TOUCH_TARGET, alignContent: 'center', marginVertical: -SPACE.xs },
 });

@@ -8,8 +8,7 @@ import type { Tool } from '../tool';
 function invitation({ accepts, minInputs, maxInputs }: Tool): string {
   if (accepts.length > 1) return 'Pick images or a PDF';
   const [one, many] = accepts[0] === 'pdf' ? ['a PDF', 'PDFs'] : ['an image', 'images'];
-  if (maxInputs === 1) return `Pick ${one}`;
-  return minInputs > 1 ? `Pick ${minInputs} to ${maxInputs} ${many}` : `Pick ${one}, or up to ${maxInputs}`;
+  return maxInputs === 1 ? `Pick ${one}` : `Pick ${minInputs} to ${maxInputs} ${many}`;
 }
 
 export function EmptyPicker({ tool, children }: { tool: Tool; children: ReactNode }): ReactNode {

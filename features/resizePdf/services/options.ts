@@ -1,5 +1,5 @@
 export const LEVELS = {
-  low: { label: 'Low', gist: 'Best quality', quality: 85, dpi: 200 },
+  low: { label: 'Low', gist: 'Sharpest', quality: 85, dpi: 200 },
   medium: { label: 'Medium', gist: 'Balanced', quality: 70, dpi: 150 },
   high: { label: 'High', gist: 'Smallest file', quality: 50, dpi: 100 },
 };
