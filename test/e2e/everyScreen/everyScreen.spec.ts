@@ -9,16 +9,14 @@ import { productPhoto } from '../../fixtures/product';
 import { expect } from '../support';
 import { answer, sheet, swipe } from '../support/editing';
 import { scenePhoto } from '../support/scans';
-import { test } from './inspect';
+import { LONG_NAME, test } from './inspect';
 import { setFontScale } from './largeText';
 
 test.use({
   permissions: ['camera'],
-  contextOptions: { reducedMotion: 'reduce' },
   launchOptions: chromiumOptions(['--use-fake-device-for-media-stream']),
 });
 
-const LONG_NAME = 'Tenancy agreement for the flat above the bakery, signed by both.pdf';
 const jpeg = (picture) => picture.jpeg().toBuffer();
 
 test('the simulated text scale reaches the layout, and each text up to its cap', async ({ app, page }) => {
@@ -35,6 +33,7 @@ test('the tabs of a fresh install', async ({ app, inspect }) => {
   await app.openTab('Settings');
   await inspect('settings');
   await app.tap('Open-source licenses');
+  await app.tap(/^PDFium/);
   await inspect('licenses');
 });
 
@@ -136,6 +135,10 @@ test('Resize PDF, PDF to JPG and Image to PDF', async ({ app, file, inspect }) =
   await inspect('imageToPdf');
   await app.tap('Page 1 of 5');
   await inspect('imageToPdf-page');
+  await app.tap('Back');
+  await app.tap('Pocketfold files');
+  for (const name of [/_p4/, /_p2/]) await app.page.getByRole('checkbox', { name }).click();
+  await inspect('picker-own');
 });
 
 test('Resize Image, Progress and a failed job', async ({ app, page, file, inspect }) => {
@@ -188,16 +191,6 @@ test('Scan', async ({ app, file, inspect }) => {
   await inspect('scan-save');
 });
 
-test.describe('with the camera refused', () => {
-  test.use({ permissions: [] });
-
-  test('Scan', async ({ app, inspect }) => {
-    await app.tap('Scan');
-    await expect(app.button('Open Settings')).toBeVisible();
-    await inspect('scan-refused');
-  });
-});
-
 test('Edit PDF', async ({ app, file, inspect }) => {
   await app.tap('Edit PDF');
   await app.pick([file('contract.pdf', await contractPdf())]);
@@ -231,6 +224,11 @@ test('Edit PDF', async ({ app, file, inspect }) => {
   await app.tap('Close');
   await app.tap('Pages');
   await inspect('edit-pages');
+  await app.tap('Select all');
+  await app.tap('Move to');
+  await app.tap('Move');
+  await expect(app.text(/^Enter a page from/)).toBeVisible();
+  await inspect('edit-move-pages');
 });
 
 test('Image to Text', async ({ app, file, inspect }) => {

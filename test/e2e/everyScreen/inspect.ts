@@ -5,6 +5,8 @@ import { test as base, expect } from '../support';
 import { allowFontScale, setFontScale } from './largeText';
 import { layoutFaults } from './layoutFaults';
 
+export const LONG_NAME = 'Tenancy agreement for the flat above the bakery, signed by both.pdf';
+
 const PHONE = { name: 'phone', width: 390, height: 844, fontScale: 1 };
 const SIZES = [
   { name: 'tablet', width: 820, height: 1180, fontScale: 1 },
@@ -31,6 +33,7 @@ async function lastingFaults(page: Page) {
 }
 
 async function seriousViolations(page: Page, options = {}) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(
     (rules) => window.axe.run([...document.querySelectorAll('#root, [aria-modal]')].at(-1), rules),
     { iframes: false, resultTypes: ['violations'], ...options },
@@ -46,13 +49,14 @@ async function keepPicture(page: Page, name: string) {
 
 /** `inspect` checks what is on screen at every size, and ends on the phone in light mode. */
 export const test = base.extend<{ inspect(screen: string): Promise<void> }>({
+  contextOptions: { reducedMotion: 'reduce' },
+
   context: async ({ context }, provide) => {
     await allowFontScale(context);
     await provide(context);
   },
 
   inspect: async ({ app: { page } }, provide) => {
-    await page.evaluate(axe.source);
     const faults: string[] = [];
     await provide(async (screen) => {
       const note = (condition, found) => faults.push(...found.map((fault) => `${screen}, ${condition}: ${fault}`));
