@@ -80,6 +80,22 @@ test('Delete waits for a Save to device that is still reading the files', async 
   await waitFor(() => expect(storage.files.size).toBe(0));
 });
 
+test('a delete that ends late doesn’t close the next screen', async () => {
+  const services = await fakeServices();
+  const [first, second] = await addOutputs(services, 'jpeg', 'txt');
+  let finishSaving;
+  services.device.save.mockReturnValue(new Promise((resolve) => (finishSaving = resolve)));
+  await renderApp(services);
+  for (const button of [first.name, 'Save to device', 'Delete']) await tap(button);
+  const [inDialog] = screen.getAllByRole('button', { name: 'Delete' });
+  await act(async () => void fireEvent.press(inDialog));
+  for (const button of ['Back', second.name]) await tap(button);
+
+  await act(async () => finishSaving('your photo library'));
+  await waitFor(() => expect(services.library.files).toEqual([second]));
+  expect(screen.getByText('content')).toBeVisible();
+});
+
 test('selecting can be ended after the last file was deleted elsewhere', async () => {
   const services = await fakeServices();
   const files = await addOutputs(services, 'pdf');

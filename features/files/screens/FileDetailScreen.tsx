@@ -35,6 +35,8 @@ export function FileDetailScreen({ route, navigation }: ScreenProps<'FileDetail'
   const { kind } = FILE_TYPES[file.mimeType];
   const Content = CONTENT[kind];
   const close = (): void => setAsking(undefined);
+  // A delete may wait for a save, and the user may have moved on by then.
+  const leave = (): void => void (navigation.isFocused() && navigation.goBack());
 
   return (
     <Screen
@@ -64,7 +66,7 @@ export function FileDetailScreen({ route, navigation }: ScreenProps<'FileDetail'
     >
       <Content file={file} />
       {asking === 'rename' && <RenameDialog file={file} onClose={close} />}
-      {asking === 'delete' && <DeleteDialog files={[file]} onDeleted={() => navigation.goBack()} onClose={close} />}
+      {asking === 'delete' && <DeleteDialog files={[file]} onDeleted={leave} onClose={close} />}
       {asking === 'tool' && (
         <ToolSheet
           title="Use in another tool"
