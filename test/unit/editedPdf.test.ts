@@ -1,8 +1,8 @@
 import { PDFContext, PDFName } from 'pdf-lib';
 
 import { decodeStyle } from '@/engine/pdf/edit/marks/savedStyle';
-import { namesInContent } from '@/engine/pdf/edit/pages/namesInContent';
 import { pruneResources } from '@/engine/pdf/edit/pages/pruneResources';
+import { createContentsReader, namesIn } from '@/engine/pdf/structure/contents';
 
 import { fc } from './property';
 
@@ -18,14 +18,14 @@ test('every name in a content stream is found, whatever ends it and wherever it 
   fc.assert(
     fc.property(fc.constantFrom(0, 65_530), uses, (indent, used) => {
       const stream = PDFContext.create().flateStream(' '.repeat(indent) + used.flat().join(''));
-      expect(new Set(namesInContent(stream))).toEqual(new Set(used.map(([name]) => name)));
+      expect(new Set(namesIn(createContentsReader()([stream])))).toEqual(new Set(used.map(([name]) => name)));
     }),
     { numRuns: 40 },
   );
 });
 
 test('content that can’t be unpacked is not taken for content that uses nothing', () => {
-  expect(namesInContent(PDFContext.create().stream('/Photo Do', { Filter: 'FlateDecode' }))).toBeUndefined();
+  expect(createContentsReader()([PDFContext.create().stream('/Photo Do', { Filter: 'FlateDecode' })])).toBeUndefined();
 });
 
 test('a damaged page keeps its own pictures, but stops the deletion of a page that it may share one with', () => {

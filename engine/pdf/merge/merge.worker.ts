@@ -6,7 +6,7 @@ import { AppError, toAppError } from '@/utils/errors';
 import { newDocument } from '../rewrite/newDocument';
 import { fillDocument, openInto } from '../rewrite/openForRewrite';
 import { writePdf } from '../rewrite/writePdf';
-import { mergeDuplicates } from '../shrink/mergeDuplicates';
+import { mergeDuplicates } from '../structure/mergeDuplicates';
 import { mergeContents } from './mergeContents';
 import { settleAppearances } from './settleAppearances';
 

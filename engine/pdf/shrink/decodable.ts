@@ -9,7 +9,7 @@ import { newDocument } from '../rewrite/newDocument';
 import { pdfParts } from '../rewrite/pdfParts';
 import type { Raster } from './rasters';
 import type { Decodable } from './recode/decode';
-import { filtersOf, restated } from './streams';
+import { filtersOf, restated } from '../structure/streams';
 
 /** The browser decodes a JPEG whole. PDFium is slower, but goes row by row. */
 const MAX_BROWSER_PIXELS = 26_000_000;

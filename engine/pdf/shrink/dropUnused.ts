@@ -1,13 +1,12 @@
 import { PDFDict, PDFName, type PDFDocument, type PDFObject, type PDFRawStream } from 'pdf-lib';
 
 import { dictAt, valueAt, valuesAt } from '../rewrite/entries';
-import { createContentsReader, spelledName, xObjectsOf } from './contents';
-import { reachableObjects } from './reachable';
-import { isStream } from './streams';
+import { createContentsReader, namesIn, xObjectsOf } from '../structure/contents';
+import { reachableObjects } from '../structure/reachable';
+import { isStream } from '../structure/streams';
 
 /** Page thumbnails, and the working copy that a drawing program keeps of its own. No viewer needs either. */
 const BAGGAGE = ['Thumb', 'PieceInfo'].map((key) => PDFName.of(key));
-const ANY_NAME = /\/[^\s\0()<>[\]{}/%]*/g;
 
 /** Forms, patterns and drawn glyphs, which may borrow the resources of the page that they are on. */
 function borrowers(document: PDFDocument): (PDFObject | undefined)[] {
@@ -33,23 +32,21 @@ export function dropUnused(document: PDFDocument, drawn: Map<PDFRawStream, unkno
   }
 
   /** Null if any of the streams can't be read. */
-  function namesIn(streams: (PDFObject | undefined)[]): Set<PDFName> | null {
+  function namesInAll(streams: (PDFObject | undefined)[]): Set<PDFName> | null {
     const names = new Set<PDFName>();
     for (const stream of streams) {
       const content = readContents([stream]);
       if (!content) return null;
-      const spellings = new Set(new TextDecoder('latin1').decode(content).match(ANY_NAME));
-      spellings.forEach((spelling) => names.add(spelledName(spelling.slice(1))));
+      namesIn(content).forEach((name) => names.add(name));
     }
     return names;
   }
 
   const unnamed = [...pagesByList].flatMap(([list, pages]) => {
-    // A name with escapes may be spelled in bytes that the text decoder changes.
-    const undrawn = list.keys().filter((name) => !drawn.has(list.lookup(name) as PDFRawStream) && !/#/.test(`${name}`));
-    const named = undrawn.length > 0 && namesIn(pages.flatMap((page) => valuesAt(page, 'Contents')));
+    const undrawn = list.keys().filter((name) => !drawn.has(list.lookup(name) as PDFRawStream));
+    const named = undrawn.length > 0 && namesInAll(pages.flatMap((page) => valuesAt(page, 'Contents')));
     return named ? undrawn.filter((name) => !named.has(name)).map((name) => ({ list, name })) : [];
   });
-  const borrowed = unnamed.length > 0 && namesIn(borrowers(document));
+  const borrowed = unnamed.length > 0 && namesInAll(borrowers(document));
   for (const { list, name } of unnamed) if (borrowed && !borrowed.has(name)) list.delete(name);
 }

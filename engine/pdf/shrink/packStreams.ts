@@ -2,7 +2,7 @@ import { zlibSync } from 'fflate';
 import { PDFName, type PDFRawStream } from 'pdf-lib';
 
 import { nameAt, valueAt } from '../rewrite/entries';
-import { filtersOf, restated, unpacked } from './streams';
+import { filtersOf, restated, unpacked } from '../structure/streams';
 
 const MAX_UNPACKED_BYTES = 32_000_000;
 

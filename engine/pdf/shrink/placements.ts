@@ -5,9 +5,9 @@ import { chained, type Matrix } from '@/utils/orientation';
 
 import { dictAt, nameAt, numberAt, numbersAt, valueAt, valuesAt } from '../rewrite/entries';
 import { LIMITS, pastLimit } from '../rewrite/limits';
-import { createContentsReader, spelledName, xObjectsOf } from './contents';
+import { createContentsReader, spelledName, xObjectsOf } from '../structure/contents';
 import { drawingCalls, IDENTITY, type DrawingCall } from './drawingCalls';
-import { isStream } from './streams';
+import { isStream } from '../structure/streams';
 
 /** The largest size, in points, at which a picture is drawn. For a form it is the largest scale. */
 export interface Placement extends Size {

@@ -4,7 +4,7 @@ import { POINTS_PER_INCH, scaledSize, type Size } from '@/utils/geometry';
 
 import { numberAt, valueAt, valuesAt } from '../rewrite/entries';
 import { canvasRoom } from '../view/pagePixels';
-import { filtersOf, isStream } from './streams';
+import { filtersOf, isStream } from '../structure/streams';
 
 /**
  * How a picture's samples are handled. `bilevel`, `gray` and `rgb` ones are scaled as they are and keep their colour

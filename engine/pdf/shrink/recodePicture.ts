@@ -10,7 +10,7 @@ import type { Pace } from './pace';
 import { rasterOf, recodedSize, type Raster } from './rasters';
 import type { Coding } from './recode/encode';
 import { scannableDpi } from './scannableDpi';
-import { filtersOf, isStream, restated } from './streams';
+import { filtersOf, isStream, restated } from '../structure/streams';
 
 /** A new encoding costs sharpness, so it must come under this share of the old one's bytes. */
 const WORTH_REPLACING = 0.92;

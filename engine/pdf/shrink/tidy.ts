@@ -4,11 +4,11 @@ import type { PDFDocument, PDFRawStream } from 'pdf-lib';
 import { nameAt, valueAt } from '../rewrite/entries';
 import { withoutMetadata } from './decodable';
 import { dropUnused } from './dropUnused';
-import { mergeDuplicates } from './mergeDuplicates';
+import { mergeDuplicates } from '../structure/mergeDuplicates';
 import { packed } from './packStreams';
 import { findPlacements, paperOf, type Placement } from './placements';
-import { createSubstitute, reachableObjects } from './reachable';
-import { isStream } from './streams';
+import { createSubstitute, reachableObjects } from '../structure/reachable';
+import { isStream } from '../structure/streams';
 import { drawnUnmeasured } from './unmeasured';
 
 export interface PlacedPicture {

@@ -1,9 +1,9 @@
 import { PDFDict, type PDFObject } from 'pdf-lib';
 
 import { valueAt } from '../rewrite/entries';
-import { createContentsReader, spelledName, xObjectsOf } from './contents';
+import { createContentsReader, spelledName, xObjectsOf } from '../structure/contents';
 import { drawingCalls } from './drawingCalls';
-import { isStream } from './streams';
+import { isStream } from '../structure/streams';
 
 /**
  * What is drawn at an unknown size, by those of `objects` that weren't `followed`: patterns, soft masks, drawn glyphs,

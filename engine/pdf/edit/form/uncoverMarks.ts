@@ -6,7 +6,7 @@ import type { Annotation } from '@/utils/marks/annotation';
 import { fieldDrawing, type PdfField } from '@/utils/marks/pdfField';
 
 import { dictAt, itemsAt, numberAt, setEntries, valueAt } from '../../rewrite/entries';
-import { restated } from '../../shrink/streams';
+import { restated } from '../../structure/streams';
 import type { Appearances } from '../Appearances';
 import { componentsOf, edgesOf, pageOf } from '../pdfValues';
 import { readWidgets } from './readFields';

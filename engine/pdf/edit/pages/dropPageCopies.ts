@@ -1,7 +1,7 @@
 import { arrayAsString, PDFRawStream, typedArrayFor, type PDFDict } from 'pdf-lib';
 
 import { setEntries, valueAt } from '../../rewrite/entries';
-import { restated, unpacked } from '../../shrink/streams';
+import { restated, unpacked } from '../../structure/streams';
 
 const MAX_METADATA_BYTES = 10_000_000;
 const THUMBNAIL = /<(x[am]pGImg:image)>[^<]*<\/\1>|x[am]pGImg:image="[^"]*"/g;

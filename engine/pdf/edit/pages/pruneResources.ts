@@ -4,8 +4,9 @@ import { PDFDict, PDFRawStream, type PDFName, type PDFObject } from 'pdf-lib';
 import { AppError } from '@/utils/errors';
 
 import { dictAt, dictsAt, nameAt, valueAt, valuesAt } from '../../rewrite/entries';
-import { xObjectsOf } from '../../shrink/contents';
-import { namesInContent } from './namesInContent';
+import { LIMITS } from '../../rewrite/limits';
+import { namesIn, xObjectsOf } from '../../structure/contents';
+import { isStream, unpacked } from '../../structure/streams';
 
 // Colour spaces hold no content, and some apply without being named.
 const KINDS = ['XObject', 'Font', 'Pattern', 'Shading', 'ExtGState', 'Properties'];
@@ -20,9 +21,10 @@ function valuesOf(object: PDFObject | undefined): (PDFObject | undefined)[] {
 }
 
 function wantedBy(contents: (PDFObject | undefined)[]): Wanted[] {
-  return contents.flatMap((stream): Wanted[] =>
-    stream instanceof PDFRawStream ? (namesInContent(stream) ?? ['anything']) : [],
-  );
+  return contents.filter(isStream).flatMap((stream): Wanted[] => {
+    const content = unpacked(stream, LIMITS.unpackedBytes);
+    return content ? namesIn(content) : ['anything'];
+  });
 }
 
 /**

@@ -4,7 +4,7 @@ import { PDFArray, PDFDict, PDFName, PDFNumber, PDFRef, type PDFDocument, type P
 import { viewOf } from '@/utils/bytes';
 
 import { dictAt, itemsAt, nameAt, valueAt } from '../rewrite/entries';
-import { isStream } from './streams';
+import { isStream } from '../structure/streams';
 
 const RESOURCE_KINDS = ['XObject', 'Font', 'ColorSpace', 'ExtGState', 'Pattern', 'Shading'];
 /** Two of these are two things, however alike they look. */

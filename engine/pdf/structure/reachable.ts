@@ -1,6 +1,6 @@
 import { PDFArray, PDFDict, type PDFDocument, type PDFObject, type PDFRawStream, type PDFRef } from 'pdf-lib';
 
-import { isStream } from './streams';
+import { isStream } from '../structure/streams';
 
 type Container = PDFDict | PDFArray | PDFRawStream;
 
