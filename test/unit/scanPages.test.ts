@@ -1,3 +1,7 @@
+import { withoutMarks } from '@/engine/pixels/filters';
+import { gridOf } from '@/engine/pixels/grid';
+import { ramp } from '@/engine/pixels/numbers';
+import { findBands } from '@/engine/scan/filters/bands';
 import { layOutCards, layOutSheets, paperOfRegion } from '@/features/scan/services/layout';
 import { inPreview, withCorner } from '@/features/scan/services/outline';
 import { afterCapture, isReadyToCapture, NOT_TRACKING, tracked } from '@/features/scan/services/tracking';
@@ -67,4 +71,24 @@ test.each(['a4', 'letter'])('two upright cards keep their true size and stay apa
   );
   expect([front.w, front.h]).toEqual([mmToPoints(53.98), mmToPoints(85.6)]);
   expect(back.y).toBeGreaterThan(front.y + front.h);
+});
+
+test('no shadow is taken for a printed band, however sharp it is and whatever writing crosses it', () => {
+  const scenes = fc.record({
+    reach: fc.integer({ min: 40, max: 120 }),
+    softness: fc.integer({ min: 1, max: 30 }),
+    depth: fc.constantFrom(0.3, 0.45, 0.6),
+    ink: fc.constantFrom(0.3, 0.7, 0.8),
+  });
+  fc.assert(
+    fc.property(scenes, ({ reach, softness, depth, ink }) => {
+      const page = gridOf({ width: 160, height: 120 }, (cell) => {
+        const [x, y] = [cell % 160, Math.floor(cell / 160)];
+        const light = 1 - depth * ramp(Math.hypot(x, y), reach + softness, reach);
+        return 230 * light * (x > 8 && x < 152 && y < 100 && y % 8 === 7 ? ink : 1);
+      });
+      expect(findBands(page, withoutMarks(page, 5))).toHaveLength(0);
+    }),
+    { numRuns: 30, examples: [[{ reach: 107.18, softness: 14.01, depth: 0.49, ink: 0.68 }]] },
+  );
 });

@@ -33,26 +33,38 @@ function steepnessOf(plane: Grid): Grid {
   return gridOf(plane, (cell) => lightest[cell] - darkest[cell]);
 }
 
-/** A mark is written on a patch if it has that patch all round it. */
-function writingOn(patches: Int32Array[], patchOf: Int32Array, page: Grid): Band['writing'][] {
+/** For each cell, the lightest of the nearest patch cells to its left, to its right, above and below. */
+function lightestAround({ width, data }: Grid, patchOf: Int32Array): Float32Array {
+  const [lightest, nearest] = [new Float32Array(data.length), data.slice()];
+  for (const step of [1, -1, width, -width]) {
+    const way = Math.sign(step);
+    for (let cell = way > 0 ? step : data.length - 1 + step; cell >= 0 && cell < data.length; cell += way) {
+      if (patchOf[cell] >= 0) continue;
+      nearest[cell] = nearest[cell - step];
+      lightest[cell] = Math.max(lightest[cell], nearest[cell]);
+    }
+  }
+  return lightest;
+}
+
+/** How many cells of light and of dark writing each patch has. A mark counts if it has one patch all round it. */
+function writingOn(patches: Int32Array[], patchOf: Int32Array, page: Grid): { light: number; dark: number }[] {
   const { width, data } = page;
   const steps = [-width, -1, 1, width];
+  const ground = lightestAround(page, patchOf);
   const areas = patches.map(() => ({ light: 0, dark: 0 }));
   for (const mark of islandsOf(page, (cell) => patchOf[cell] < 0)) {
     if (mark.some((cell) => (cell + 1) % width < 2 || cell < width || cell + width >= data.length)) continue;
-    const around: number[] = [];
-    for (const cell of mark) for (const step of steps) if (patchOf[cell + step] >= 0) around.push(cell + step);
-    const patch = patchOf[around[0]];
-    if (around.some((cell) => patchOf[cell] !== patch)) continue;
-    const ground = quantileBy(around, 0.5, (cell) => data[cell]);
+    const around = new Set<number>();
+    for (const cell of mark) for (const step of steps) if (patchOf[cell + step] >= 0) around.add(patchOf[cell + step]);
+    if (around.size > 1) continue;
+    const [patch] = around;
     for (const cell of mark) {
-      if (ground < LETTERED.palest * data[cell]) areas[patch].light++;
-      else if (data[cell] < LETTERED.palest * ground) areas[patch].dark++;
+      if (ground[cell] < LETTERED.palest * data[cell]) areas[patch].light++;
+      else if (data[cell] < LETTERED.palest * ground[cell]) areas[patch].dark++;
     }
   }
-  return areas.map(({ light, dark }) =>
-    Math.max(light, dark) < LEAST_WRITING * data.length ? 'none' : light > 2 * dark ? 'light' : 'dark',
-  );
+  return areas;
 }
 
 function isStripe({ w, h }: Rect, area: number): boolean {
@@ -72,6 +84,7 @@ export function findBands(page: Grid, ground: Grid): Band[] {
   const patchOf = new Int32Array(data.length).fill(-1);
   patches.forEach((cells, patch) => cells.forEach((cell) => (patchOf[cell] = patch)));
   const writings = writingOn(patches, patchOf, page);
+  const least = LEAST_WRITING * data.length;
   const beside = filtered(ground, 'max', ACROSS).data;
   // Light writing runs together in the ground, while dark writing would make any edge near it seem sharp.
   const [steepestInPage, steepestInGround] = [page, ground].map((plane) =>
@@ -79,19 +92,14 @@ export function findBands(page: Grid, ground: Grid): Band[] {
   );
 
   return patches.flatMap((cells, patch) => {
-    const writing = writings[patch];
-    const lettered = writing === 'light';
+    const { light, dark } = writings[patch];
+    const writing = light > least ? 'light' : dark > least ? 'dark' : 'none';
+    const lettered = light > Math.max(least, dark);
     const { palest, softest } = lettered ? LETTERED : PLAIN;
     const rim = [...cells.filter((cell) => data[cell] < palest * beside[cell] - EVEN.noise)];
     if (rim.length < (lettered ? 1 : Math.min(page.width, page.height))) return [];
-    if (
-      !lettered &&
-      !isStripe(
-        boundsOf(page, (cell) => patchOf[cell] === patch)!,
-        cells.length / data.length,
-      )
-    )
-      return [];
+    const bounds = boundsOf(page, (cell) => patchOf[cell] === patch)!;
+    if (!lettered && !isStripe(bounds, cells.length / data.length)) return [];
     const steepest = lettered ? steepestInPage() : steepestInGround();
     if (quantileBy(rim, 0.5, (cell) => steepest[cell] / (beside[cell] - data[cell])) < softest) return [];
     return { cells, writing, tone: quantileBy(rim, 0.25, (cell) => (data[cell] + 1) / beside[cell]) };
