@@ -19,11 +19,16 @@ export interface OpenedPdf {
 
 export type OpenedContents = PdfContents & Pick<OpenedPdf, 'protection'>;
 
+interface RewriteSource extends PdfSource {
+  /** Working out the protection takes two more runs of qpdf, which a tool that replaces it can spare. */
+  keepsProtection?: boolean;
+}
+
 type Repairer = typeof import('../view/pdfium.worker');
 
 /** Reads a file into a context: as it is if it is sound, else as qpdf rewrites it, else as PDFium repairs it. */
-export async function openInto(context: PDFContext, source: PdfSource, task: TaskContext): Promise<OpenedContents> {
-  const { path, password } = source;
+export async function openInto(context: PDFContext, source: RewriteSource, task: TaskContext): Promise<OpenedContents> {
+  const { path, password, keepsProtection = true } = source;
   let fault: unknown;
 
   function read(bytes: Uint8Array, protection: Protection | null): OpenedContents | undefined {
@@ -39,7 +44,7 @@ export async function openInto(context: PDFContext, source: PdfSource, task: Tas
   async function readOrNormalise(bytes: Uint8Array): Promise<OpenedContents | undefined> {
     const contents = read(bytes, null);
     if (contents) return contents;
-    const decrypted = await decrypt(bytes, password, task);
+    const decrypted = await decrypt(bytes, password, keepsProtection, task);
     return decrypted && read(decrypted.plain, decrypted.protection);
   }
 
@@ -66,7 +71,7 @@ export function fillDocument({ context, catalog }: PDFDocument, contents: Omit<P
 }
 
 /** The way in for every tool that rewrites a PDF. `writePdf` is the way out. */
-export async function openForRewrite(source: PdfSource, task: TaskContext): Promise<OpenedPdf> {
+export async function openForRewrite(source: RewriteSource, task: TaskContext): Promise<OpenedPdf> {
   const document = await newDocument();
   const contents = await openInto(document.context, source, task);
   fillDocument(document, contents);

@@ -1,14 +1,16 @@
 import type { PdfSource, WrittenPdf } from '@/engine/protocol/pdfView';
-import type { Task, TaskContext } from '@/engine/worker/task';
+import type { Assets, Task, TaskContext } from '@/engine/worker/task';
 
 import { openForRewrite } from './openForRewrite';
 import { passwordProtection, type Protection } from './protection';
-import { startQpdf } from './qpdf';
 import { writePdf } from './writePdf';
 
-export const warm = startQpdf;
-
 const OPENING_SHARE = 0.2;
+
+/** WebAssembly is compiled as it first runs, so this makes a key that nothing uses. */
+export function warm(assets: Assets): Promise<Protection> {
+  return passwordProtection('rehearsal', assets);
+}
 
 async function copyUnder(
   protection: Protection | null,
@@ -16,7 +18,7 @@ async function copyUnder(
   task: TaskContext,
 ): Promise<WrittenPdf> {
   task.progress(0, 'Reading');
-  const { document } = await openForRewrite(source, task);
+  const { document } = await openForRewrite({ ...source, keepsProtection: false }, task);
   return writePdf({ document, protection }, output, task, (fraction) =>
     task.progress(OPENING_SHARE + (1 - OPENING_SHARE) * fraction, protection ? 'Encrypting' : 'Writing'),
   );

@@ -65,21 +65,23 @@ export async function passwordProtection(password: string, assets: Assets): Prom
 }
 
 /**
- * The file as qpdf rewrites it, decrypted and in the plainest syntax, with the protection that it had.
+ * The file as qpdf rewrites it, decrypted and in the plainest syntax, with the protection that it had if that is kept.
  * `undefined` means a wrong password, or damage that qpdf can't mend.
  */
 export async function decrypt(
   input: Uint8Array,
   password: string | null,
+  keepsProtection: boolean,
   assets: Assets,
 ): Promise<{ plain: Uint8Array; protection: Protection | null } | undefined> {
   const qpdf = await startQpdf(assets);
   for (const spelling of spellings(password ?? '')) {
+    const plain = qpdf([HEX_PASSWORDS, `--password=${spelling}`, ...PLAINEST, 'input'], { input });
+    if (!plain) continue;
+    if (!keepsProtection) return { plain, protection: null };
     const copying = ['--empty', '--copy-encryption=input', `--encryption-file-password=${spelling}`];
     const model = qpdf([HEX_PASSWORDS, ...copying], { input });
-    if (!model) continue;
-    const plain = qpdf([HEX_PASSWORDS, `--password=${spelling}`, ...PLAINEST, 'input'], { input });
-    return plain && { plain, protection: protectionOf(model, spelling, qpdf) };
+    return model && { plain, protection: protectionOf(model, spelling, qpdf) };
   }
   return undefined;
 }
