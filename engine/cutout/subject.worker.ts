@@ -1,14 +1,14 @@
-import { encodeJpeg, resized } from '@/engine/image/canvas';
+import { discard, encodeJpeg, resized } from '@/engine/image/canvas';
 import { openPicture } from '@/engine/image/openPicture';
 import { hasTransparency } from '@/engine/image/strips';
 import type { Assets, Task } from '@/engine/worker/task';
 import { failure } from '@/utils/errors';
 
 import { writeMask } from './maskFile';
+import { modelsOn } from './modelsOn';
 import { loadPersonModel } from './personMask';
 import { loadSalientModel } from './salientMask';
 import { subjectMask } from './subjectMask';
-import { modelsOn } from './modelsOn';
 
 const COPY_SIDE = 1600;
 const COPY_QUALITY = 97;
@@ -24,9 +24,13 @@ export const findSubject: Task<'findSubject'> = async ({ copy, output, ...source
   picture.close();
   context.progress(0.2);
 
-  const mask = await subjectMask(modelsOn(canvas, context));
-  if (!mask) throw failure('noSubject');
-  const file = await (hasTransparency(canvas) ? canvas.convertToBlob() : encodeJpeg(surface, COPY_QUALITY));
-  await Promise.all([context.write(copy, [file]), writeMask(output, mask, context)]);
-  return { path: copy, mask: output };
+  try {
+    const mask = await subjectMask(modelsOn(canvas, context));
+    if (!mask) throw failure('noSubject');
+    const file = await (hasTransparency(canvas) ? canvas.convertToBlob() : encodeJpeg(surface, COPY_QUALITY));
+    await Promise.all([context.write(copy, [file]), writeMask(output, mask, context)]);
+    return { path: copy, mask: output };
+  } finally {
+    discard(surface);
+  }
 };

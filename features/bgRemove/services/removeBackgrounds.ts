@@ -42,6 +42,9 @@ export async function removeBackgrounds(context: RunContext<BgRemoveOptions, 'im
       );
   });
 
+  // The cutting workers keep their garbage, which the next search has no room for.
+  makeRoomFor(inputs, engines, CUTTING_COST);
+
   const outputs = compact(written);
   if (outputs.length === 0) throw misses[0].error;
   return { outputs, notes: misses.map(({ name, error }) => `Left out ${name}: ${error.message}`) };

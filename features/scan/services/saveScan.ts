@@ -1,9 +1,10 @@
-import { clamp } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 
 import type { WrittenImage } from '@/engine/protocol/image';
 import type { RecognizedWord } from '@/engine/protocol/ocr';
 import type { ScanPage } from '@/engine/protocol/scan';
 import { mapWithProgress, stage, type Control } from '@/services/engines/control';
+import type { ImageInput } from '@/services/job/inputs';
 import type { RunContext, ToolOutcome } from '@/services/job/tool';
 import { pageSuffix } from '@/utils/names';
 import { rescaledQuad, UNIT } from '@/utils/quad';
@@ -22,10 +23,15 @@ type Run = RunContext<ScanOptions, 'image'>;
 interface CutPage {
   page: ScanPage;
   image: WrittenImage;
+  toRead: WrittenImage;
 }
 
 function typeOf({ filter }: ScanPage): 'png' | 'jpeg' {
   return filter === 'bw' ? 'png' : 'jpeg';
+}
+
+function pixelsIn({ facts }: ImageInput): number {
+  return facts.width * facts.height;
 }
 
 function cutPages({ inputs, options, settings, engines, scratchPath }: Run, control: Control): Promise<CutPage[]> {
@@ -33,31 +39,33 @@ function cutPages({ inputs, options, settings, engines, scratchPath }: Run, cont
     quality: settings.defaultJpgQuality,
     maxPixels: options.saveAs === 'pdf' ? PDF_PAGE_PIXELS : undefined,
   };
-  const largest = Math.max(...inputs.map(({ facts }) => facts.width * facts.height));
+  const largest = Math.max(...inputs.map(pixelsIn));
   const concurrency = clamp(Math.floor(PIXELS_AT_ONCE / largest), 1, 3);
   return mapWithProgress(inputs, control, { step: 'Straightening page', concurrency }, async (input, each) => {
     const page = pageOf(input, options);
     if (!isSearched(input, options))
       page.corners = await engines.image.findPageCorners({ path: input.path }, stage(each, 0, 0.4));
     const request = { ...page, ...encoding, output: scratchPath(typeOf(page)) };
-    return { page, image: await engines.image.writeScanPage(request, stage(each, 0.4, 1)) };
+    const image = await engines.image.writeScanPage(request, stage(each, 0.4, 1));
+    if (page.filter !== 'bw' || !options.searchable || options.saveAs !== 'pdf') return { page, image, toRead: image };
+
+    // Letters read better with their grey edges.
+    const inGray = { ...request, filter: 'gray' as const, quality: READING_QUALITY, output: scratchPath('jpeg') };
+    return { page, image, toRead: await engines.image.writeScanPage(inGray, stage(each, 0.7, 1)) };
   });
 }
 
-function readPages(
-  cut: CutPage[],
-  { options, engines, scratchPath }: Run,
-  control: Control,
-): Promise<RecognizedWord[][]> {
-  return mapWithProgress(cut, control, { step: 'Reading page', concurrency: 1 }, async ({ page, image }, each) => {
-    // Letters read better with their grey edges.
-    const inGray = { ...page, filter: 'gray' as const, quality: READING_QUALITY, maxPixels: PDF_PAGE_PIXELS };
-    const { path } =
-      page.filter === 'bw'
-        ? await engines.image.writeScanPage({ ...inGray, output: scratchPath('jpeg') }, stage(each, 0, 0.1))
-        : image;
-    return (await engines.ocr.recognizeText({ path, language: options.language }, each)).words;
-  });
+/** Only ending the workers frees their garbage, and several photos leave too much of it to work beside. */
+function freeWorkers({ inputs, engines }: Run): void {
+  if (sumBy(inputs, pixelsIn) > PIXELS_AT_ONCE / 2) engines.release(inputs[0].path, true);
+}
+
+async function readPages(cut: CutPage[], run: Run, control: Control): Promise<RecognizedWord[][]> {
+  const texts = await mapWithProgress(cut, control, { step: 'Reading page', concurrency: 1 }, ({ toRead }, each) =>
+    run.engines.ocr.recognizeText({ path: toRead.path, language: run.options.language }, each),
+  );
+  freeWorkers(run);
+  return texts.map(({ words }) => words);
 }
 
 /** "page 2" or "pages 1, 3": those that fail the test, if any do. */
@@ -99,6 +107,7 @@ export async function saveScan(run: Run): Promise<ToolOutcome> {
   const { inputs, options, control } = run;
   const cutShare = options.saveAs === 'images' ? 1 : options.searchable ? 0.2 : 0.9;
   const cut = await cutPages(run, stage(control, 0, cutShare));
+  freeWorkers(run);
   const outcome = options.saveAs === 'pdf' ? await asPdf(cut, run, stage(control, cutShare, 1)) : asImages(cut);
   const { corners } = cut[0].page;
   return { ...outcome, details: { corners: corners && rescaledQuad(corners, UNIT, inputs[0].facts) } };
