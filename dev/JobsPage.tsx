@@ -52,7 +52,7 @@ async function run(services: Services, { tool: toolId, sources, passwords, optio
     ms,
     message: error?.message ?? result?.message ?? null,
     detail: error?.detail,
-    notes: result?.notes ?? [],
+    notes: result ? [...result.warnings, ...result.notes] : [],
     details: result?.details ?? {},
     files: services.library.files.filter(({ id }) => outputIds.has(id)),
   };

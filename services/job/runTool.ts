@@ -15,6 +15,7 @@ export interface JobResult {
   message: string | null;
   fellShort: boolean;
   notes: string[];
+  warnings: string[];
   details: Record<string, unknown>;
 }
 
@@ -37,6 +38,7 @@ export async function runTool(
     message = null,
     fellShort = false,
     notes = [],
+    leftOut = [],
     details = {},
   } = await untilCancelled(tool.run(context), control.signal);
 
@@ -52,10 +54,7 @@ export async function runTool(
     message,
     fellShort,
     details,
-    notes: [
-      ...notes,
-      ...(staysProtected ? ['Still protected, with the same password and permissions.'] : []),
-      ...blocked.map(({ name, error }) => `Left out ${name}: ${error.message}`),
-    ],
+    notes: [...notes, ...(staysProtected ? ['Still protected, with the same password and permissions.'] : [])],
+    warnings: [...blocked, ...leftOut].map(({ name, error }) => `Left out ${name}: ${error.message}`),
   };
 }

@@ -1,6 +1,7 @@
 import type { InputKind } from '@/constants/fileTypes';
 import type { ToolId } from '@/constants/toolIds';
 import type { TaskName } from '@/engine/protocol';
+import type { AppError } from '@/utils/errors';
 
 import type { Storage } from '../Device';
 import type { Engines } from '../engines';
@@ -21,6 +22,11 @@ export interface RunContext<Options, Kind extends InputKind = InputKind> {
   scratchPath(extension: string): string;
 }
 
+export interface LeftOut {
+  name: string;
+  error: AppError;
+}
+
 export interface ToolOutcome {
   /** Scratch files, which the runner moves into Files. */
   outputs: NewOutput[];
@@ -30,6 +36,8 @@ export interface ToolOutcome {
   fellShort?: boolean;
   /** Sentences that Result adds. */
   notes?: string[];
+  /** Inputs that failed without stopping the others. */
+  leftOut?: LeftOut[];
   /** Facts for the tool's own part of Result. */
   details?: Record<string, unknown>;
 }

@@ -41,7 +41,7 @@ test('files are told by their bytes, and a bad one blocks only itself', async ()
     outsideFile(services, 'extra.pdf'),
   ]);
   await job.start();
-  expect(job.record.result.notes).toEqual([
+  expect(job.record.result.warnings).toEqual([
     "Left out page.pdf: Can't open this file",
     'Left out photo.pdf: This is an image, and this tool takes PDFs',
     'Left out extra.pdf: This tool takes up to 4 files at a time',

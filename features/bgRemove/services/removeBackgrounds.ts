@@ -3,9 +3,9 @@ import { compact } from 'es-toolkit';
 import { TRANSPARENT } from '@/constants/backgrounds';
 import { mapWithProgress, stage } from '@/services/engines/control';
 import type { ImageInput } from '@/services/job/inputs';
-import type { RunContext, ToolOutcome } from '@/services/job/tool';
+import type { LeftOut, RunContext, ToolOutcome } from '@/services/job/tool';
 import type { NewOutput } from '@/services/library/Library';
-import { toAppError, type AppError } from '@/utils/errors';
+import { toAppError } from '@/utils/errors';
 
 import { strokesOn, type BgRemoveOptions } from './options';
 import { CUTTING_COST, isMiss, makeRoomFor, subjectOf } from './subjects';
@@ -18,7 +18,7 @@ export async function removeBackgrounds(context: RunContext<BgRemoveOptions, 'im
   const { background, squarePx } = options;
   const mimeType = background === TRANSPARENT ? 'png' : 'jpeg';
 
-  const misses: { name: string; error: AppError }[] = [];
+  const misses: LeftOut[] = [];
   const leaveOut = ({ name }: ImageInput, thrown: unknown): undefined => {
     if (!isMiss(thrown)) throw thrown;
     misses.push({ name, error: toAppError(thrown) });
@@ -47,5 +47,5 @@ export async function removeBackgrounds(context: RunContext<BgRemoveOptions, 'im
 
   const outputs = compact(written);
   if (outputs.length === 0) throw misses[0].error;
-  return { outputs, notes: misses.map(({ name, error }) => `Left out ${name}: ${error.message}`) };
+  return { outputs, leftOut: misses };
 }

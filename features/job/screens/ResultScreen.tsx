@@ -100,6 +100,11 @@ export function ResultScreen({ result, outputs }: { result: JobResult; outputs: 
       </ResultHeadline>
       <ResultPreview outputs={outputs} onOpen={openAll} />
       <ResultFiles outputs={outputs} onShowAll={() => setShowing('files')} />
+      {result.warnings.map((warning, index) => (
+        <Notice key={index} tone="warning">
+          {warning}
+        </Notice>
+      ))}
       {result.notes.map((note, index) => (
         <Notice key={index}>{note}</Notice>
       ))}

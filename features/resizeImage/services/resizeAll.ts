@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 import { mapWithProgress } from '@/services/engines/control';
-import type { RunContext, ToolOutcome } from '@/services/job/tool';
+import type { LeftOut, RunContext, ToolOutcome } from '@/services/job/tool';
 import { AppError } from '@/utils/errors';
 import { refuseProblems } from '@/utils/problems';
 
@@ -26,7 +26,7 @@ export async function resizeAll(context: RunContext<ResizeOptions, 'image'>): Pr
   const largest = pictures.reduce((most, { pixels }) => Math.max(most, pixels), typedSide ** 2);
   const concurrency = clamp(Math.floor(PIXELS_AT_ONCE / largest), 1, MOST_AT_ONCE);
 
-  const leftOut: { name: string; error: AppError }[] = [];
+  const leftOut: LeftOut[] = [];
   const results = await mapWithProgress(pictures, context.control, { step: 'Resizing', concurrency }, (one, control) =>
     resizePicture(one, { ...context, control }).catch((error: unknown) => {
       if (!(error instanceof AppError && OWN_FAULTS.includes(error.code))) throw error;
@@ -36,6 +36,5 @@ export async function resizeAll(context: RunContext<ResizeOptions, 'image'>): Pr
   );
   if (leftOut.length === pictures.length) throw leftOut[0].error;
 
-  const { notes, ...outcome } = outcomeOf(results.flat(), options);
-  return { ...outcome, notes: [...notes, ...leftOut.map(({ name, error }) => `Left out ${name}: ${error.message}`)] };
+  return { ...outcomeOf(results.flat(), options), leftOut };
 }
