@@ -143,3 +143,13 @@ test('leaving doesn’t promise a draft that couldn’t be stored', async () => 
   await tap('Back');
   expect(await screen.findByText(/^A draft would lack your latest changes/)).toBeVisible();
 });
+
+test('while the system fetches picked files the picker shows a wait, and then its sources again', async () => {
+  await openTool();
+  let finish;
+  getDocumentAsync.mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
+  await tap('Device files');
+  expect(await screen.findByLabelText('Getting your files')).toBeVisible();
+  finish({ assets: null });
+  expect(await screen.findByText('Device files')).toBeVisible();
+});

@@ -5,6 +5,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
 
 import { ActionBar } from '@/components/ActionBar';
+import { LoadingState } from '@/components/EmptyState';
 import { MenuRow } from '@/components/MenuRow';
 
 import { useInputSources } from '../hooks/useInputSources';
@@ -32,6 +33,7 @@ export function SourceOptions({ camera, compact, onOwnFiles }: Props): ReactNode
     { label: 'Pocketfold files', hint: 'What you made in this app', icon: Layers, onPress: onOwnFiles },
   ].filter((source) => source !== false);
 
+  if (pick.picking) return <LoadingState label="Getting your files" />;
   return compact ? (
     <ActionBar actions={sources} />
   ) : (

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useFeedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
 import type { InputSource, JobInput } from '@/services/job/inputs';
@@ -7,18 +9,27 @@ import { useJob } from './useJob';
 
 type PickInputs = () => Promise<JobInput[] | undefined>;
 
-/** The system's pickers, each adding what was picked to the job. `room` is how many more files fit. */
-export function useInputSources(): { room: number; gallery: PickInputs; camera: PickInputs; files: PickInputs } {
+interface InputSources extends Record<'gallery' | 'camera' | 'files', PickInputs> {
+  /** How many more files fit. */
+  room: number;
+  /** This outlasts the picker's screen while the system fetches files from a cloud. */
+  picking: boolean;
+}
+
+/** The system's pickers, each adding what was picked to the job. */
+export function useInputSources(): InputSources {
   const { job, tool } = useJob();
   const { engines } = useServices();
   const { attempt } = useFeedback();
+  const [picking, setPicking] = useState(false);
   const { room } = job.inputs;
 
   const adding =
     (pick: () => Promise<InputSource[]>): PickInputs =>
     () =>
       attempt(async () => {
-        const sources = await pick();
+        setPicking(true);
+        const sources = await pick().finally(() => setPicking(false));
         // Idle workers may have ended while the user was choosing.
         void engines.warm(tool.warms);
         return job.inputs.add(sources);
@@ -26,6 +37,7 @@ export function useInputSources(): { room: number; gallery: PickInputs; camera: 
 
   return {
     room,
+    picking,
     gallery: adding(() => pickFromGallery(room)),
     camera: adding(takePhoto),
     files: adding(() => pickFromFiles(tool.accepts, room > 1)),
