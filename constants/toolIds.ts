@@ -1,17 +1,5 @@
-/** Stored files and drafts are named by these, so none may change or go. */
-export const TOOL_IDS = [
-  'imageToPdf',
-  'pdfToJpg',
-  'bgRemove',
-  'scan',
-  'resizePdf',
-  'resizeImage',
-  'mergePdf',
-  'ocr',
-  'unlockPdf',
-  'protectPdf',
-  'editPdf',
-  'passportPhoto',
-] as const;
+/** Each tool's own folder adds its id here, as a key. Stored files are named by it, so one never changes. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface ToolIds {}
 
-export type ToolId = (typeof TOOL_IDS)[number];
+export type ToolId = keyof ToolIds;

@@ -7,6 +7,12 @@ import { BgRemoveScreen } from './screens/BgRemoveScreen';
 import { strokesOn, type BgRemoveOptions } from './services/options';
 import { removeBackgrounds } from './services/removeBackgrounds';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    bgRemove: true;
+  }
+}
+
 export const bgRemove = defineTool<BgRemoveOptions, 'image'>({
   id: 'bgRemove',
   title: 'Background remove',

@@ -9,6 +9,12 @@ import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 import { EditPdfScreen } from './screens/EditPdfScreen';
 import { hasEdits, NO_EDITS } from './services/edits';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    editPdf: true;
+  }
+}
+
 export const editPdf = defineTool<PdfEdits, 'pdf'>({
   id: 'editPdf',
   title: 'Edit PDF',

@@ -5,6 +5,12 @@ import { defineTool } from '@/features/job';
 import { ImageToPdfScreen } from './screens/ImageToPdfScreen';
 import { planPages, type ImageToPdfOptions } from './services/planPages';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    imageToPdf: true;
+  }
+}
+
 export const imageToPdf = defineTool<ImageToPdfOptions, 'image'>({
   id: 'imageToPdf',
   title: 'Image to PDF',

@@ -6,6 +6,12 @@ import { refuseDynamicXfa } from '@/services/job/pdfChecks';
 import { MergeScreen } from './screens/MergeScreen';
 import { runMerge, type MergeOptions } from './services/runMerge';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    mergePdf: true;
+  }
+}
+
 export const mergePdf = defineTool<MergeOptions, 'pdf'>({
   id: 'mergePdf',
   title: 'Merge PDF',

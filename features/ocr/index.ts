@@ -8,6 +8,12 @@ import { OcrScreen } from './screens/OcrScreen';
 import type { OcrOptions } from './services/options';
 import { readInputs } from './services/readInputs';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    ocr: true;
+  }
+}
+
 export const ocr = defineTool<OcrOptions, 'image' | 'pdf'>({
   id: 'ocr',
   title: 'Image to Text',

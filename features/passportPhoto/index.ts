@@ -6,6 +6,12 @@ import { PassportPhotoScreen } from './screens/PassportPhotoScreen';
 import { makePhoto } from './services/makePhoto';
 import { defaultOptions } from './services/options';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    passportPhoto: true;
+  }
+}
+
 export const passportPhoto = defineTool({
   id: 'passportPhoto',
   title: 'Passport Photo',

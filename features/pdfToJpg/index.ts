@@ -6,6 +6,12 @@ import { PdfToJpgScreen } from './screens/PdfToJpgScreen';
 import { exportPages } from './services/exportPages';
 import { nearestQuality, type PdfToJpgOptions } from './services/options';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    pdfToJpg: true;
+  }
+}
+
 export const pdfToJpg = defineTool<PdfToJpgOptions, 'pdf'>({
   id: 'pdfToJpg',
   title: 'PDF to JPG',

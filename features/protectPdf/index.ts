@@ -6,6 +6,12 @@ import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 import { ProtectScreen } from './screens/ProtectScreen';
 import { runProtect, type ProtectOptions } from './services/runProtect';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    protectPdf: true;
+  }
+}
+
 export const protectPdf = defineTool<ProtectOptions, 'pdf'>({
   id: 'protectPdf',
   title: 'Protect PDF',

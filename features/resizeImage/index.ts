@@ -7,6 +7,12 @@ import { ResizeImageScreen } from './screens/ResizeImageScreen';
 import { defaultOptions } from './services/options';
 import { resizeAll } from './services/resizeAll';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    resizeImage: true;
+  }
+}
+
 export const resizeImage = defineTool({
   id: 'resizeImage',
   title: 'Resize Image',

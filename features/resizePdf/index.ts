@@ -11,6 +11,12 @@ import { resize } from './services/resize';
 // The engine hands the pictures on to `recodeRaster`, which the app itself never calls.
 const WORKERS = { inspectPdf: 1, shrinkPdf: 1, recodeRaster: 4 };
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    resizePdf: true;
+  }
+}
+
 export const resizePdf = defineTool<ResizePdfOptions, 'pdf'>({
   id: 'resizePdf',
   title: 'Resize PDF',

@@ -7,6 +7,12 @@ import { ScanScreen } from './screens/ScanScreen';
 import { defaultScanOptions, type ScanOptions } from './services/options';
 import { saveScan } from './services/saveScan';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    scan: true;
+  }
+}
+
 export const scan = defineTool<ScanOptions, 'image'>({
   id: 'scan',
   title: 'Scan',

@@ -5,6 +5,12 @@ import { defineTool } from '@/features/job';
 import { UnlockScreen } from './screens/UnlockScreen';
 import { checkUnlockable, runUnlock } from './services/runUnlock';
 
+declare module '@/constants/toolIds' {
+  interface ToolIds {
+    unlockPdf: true;
+  }
+}
+
 export const unlockPdf = defineTool<object, 'pdf'>({
   id: 'unlockPdf',
   title: 'Unlock PDF',

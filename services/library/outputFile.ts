@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { FILE_TYPES, OUTPUT_TYPES, type OutputType } from '@/constants/fileTypes';
-import { TOOL_IDS, type ToolId } from '@/constants/toolIds';
+import type { ToolId } from '@/constants/toolIds';
 import { newId } from '@/utils/ids';
 
 import { FOLDERS } from '../folders';
@@ -16,7 +16,7 @@ export const outputFileSchema = z.object({
   pageCount: z.nullable(z.number()),
   widthPx: z.nullable(z.number()),
   heightPx: z.nullable(z.number()),
-  sourceTool: z.enum(TOOL_IDS),
+  sourceTool: z.custom<ToolId>((id) => typeof id === 'string'),
   createdAt: z.number(),
   updatedAt: z.number(),
 });
@@ -38,10 +38,9 @@ export function newIdentity(
 
 export function identityOf(storedName: string): FileIdentity | undefined {
   const [, id, tool, time, extension] = /^((\w+)-(\d+)-\d+-\w+)\.(\w+)$/.exec(storedName) ?? [];
-  const sourceTool = TOOL_IDS.find((known) => known === tool);
   const mimeType = OUTPUT_TYPES.find((type) => FILE_TYPES[type].extension === extension);
-  if (!sourceTool || !mimeType) return undefined;
-  return { id, path: `${FOLDERS.files}/${storedName}`, mimeType, sourceTool, createdAt: Number(time) };
+  if (!mimeType) return undefined;
+  return { id, path: `${FOLDERS.files}/${storedName}`, mimeType, sourceTool: tool as ToolId, createdAt: Number(time) };
 }
 
 /** The newest job first, and one job's outputs in their own order. */
