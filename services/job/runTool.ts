@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { differenceBy, sumBy } from 'es-toolkit';
 
 import { throwIfCancelled, untilCancelled } from '@/utils/abort';
 import { AppError } from '@/utils/errors';
@@ -6,17 +6,22 @@ import { counted } from '@/utils/words';
 
 import type { Library } from '../library/Library';
 import { requireFreeSpace } from './freeSpace';
-import { isProtected, type BlockedInput } from './inputs';
+import { isProtected, type BlockedInput, type ReadyInput } from './inputs';
 import type { RunContext, ToolLogic } from './tool';
 
 export interface JobResult {
   outputIds: string[];
+  /** Of the inputs that went into the outputs. */
   inputBytes: number;
   message: string | null;
   fellShort: boolean;
   notes: string[];
   warnings: string[];
   details: Record<string, unknown>;
+}
+
+function sizeOf(inputs: ReadyInput[]): number {
+  return sumBy(inputs, ({ sizeBytes }) => sizeBytes);
 }
 
 /** One run of a tool, from the checks before it to its outputs standing in Files. */
@@ -30,8 +35,7 @@ export async function runTool(
   if (inputs.length < tool.minInputs) {
     throw blocked[0]?.error ?? new AppError('tooFewInputs', `Add at least ${counted(tool.minInputs, 'file')}`);
   }
-  const inputBytes = sumBy(inputs, (input) => input.sizeBytes);
-  await requireFreeSpace(storage, inputBytes);
+  await requireFreeSpace(storage, sizeOf(inputs));
 
   const {
     outputs,
@@ -50,7 +54,7 @@ export async function runTool(
   const staysProtected = tool.protection === 'kept' && inputs.some(isProtected);
   return {
     outputIds: files.map((file) => file.id),
-    inputBytes,
+    inputBytes: sizeOf(differenceBy(inputs, leftOut, ({ id }) => id)),
     message,
     fellShort,
     details,

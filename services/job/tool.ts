@@ -23,6 +23,7 @@ export interface RunContext<Options, Kind extends InputKind = InputKind> {
 }
 
 export interface LeftOut {
+  id: string;
   name: string;
   error: AppError;
 }

@@ -82,11 +82,12 @@ test('a HEIC comes out as JPG, even where that is larger', async () => {
   expect(image.copyWithoutLocation).not.toHaveBeenCalled();
 });
 
-test('a picture that fails costs the batch only itself', async () => {
+test('a picture that fails costs the batch only itself, and counts for no saving', async () => {
   const { services, image } = await openWith({}, ['a.jpg', 'b.jpg']);
   image.resizeImage.mockRejectedValueOnce(failure('unreadable'));
   await tap('Resize');
   expect(await screen.findByText("Left out a.jpg: Can't open this file")).toBeVisible();
+  expect(screen.getByText(/^1 KB → /)).toBeVisible();
   expect(services.library.files).toHaveLength(1);
 });
 

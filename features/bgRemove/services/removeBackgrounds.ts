@@ -19,9 +19,9 @@ export async function removeBackgrounds(context: RunContext<BgRemoveOptions, 'im
   const mimeType = background === TRANSPARENT ? 'png' : 'jpeg';
 
   const misses: LeftOut[] = [];
-  const leaveOut = ({ name }: ImageInput, thrown: unknown): undefined => {
+  const leaveOut = ({ id, name }: ImageInput, thrown: unknown): undefined => {
     if (!isMiss(thrown)) throw thrown;
-    misses.push({ name, error: toAppError(thrown) });
+    misses.push({ id, name, error: toAppError(thrown) });
   };
 
   const found = await mapWithProgress(inputs, stage(control, 0, 0.6), FINDING, (photo, share) =>

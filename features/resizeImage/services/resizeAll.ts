@@ -30,7 +30,7 @@ export async function resizeAll(context: RunContext<ResizeOptions, 'image'>): Pr
   const results = await mapWithProgress(pictures, context.control, { step: 'Resizing', concurrency }, (one, control) =>
     resizePicture(one, { ...context, control }).catch((error: unknown) => {
       if (!(error instanceof AppError && OWN_FAULTS.includes(error.code))) throw error;
-      leftOut.push({ name: one.input.name, error });
+      leftOut.push({ ...one.input, error });
       return [];
     }),
   );
