@@ -37,6 +37,8 @@ export class PdfiumDocument {
   /** The form environment, without which fields show no values. */
   readonly form: number;
   private readonly cleanups: (() => void)[] = [];
+  /** Open until the next has loaded, because PDFium drops a font and its drawn glyphs with the last page that uses it. */
+  private lastPage = 0;
   private bytesRead = 0;
   private bytesForFirstPage: number | undefined;
 
@@ -54,6 +56,7 @@ export class PdfiumDocument {
     this.handle = handle;
     this.form = lib.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
     this.cleanups.unshift(() => {
+      lib.FPDF_ClosePage(this.lastPage);
       lib.PDFiumExt_ExitFormFillEnvironment(this.form);
       lib.PDFiumExt_CloseFormFillInfo(formInfo);
       lib.FPDF_CloseDocument(handle);
@@ -69,16 +72,17 @@ export class PdfiumDocument {
     return this.bytesRead - (this.bytesForFirstPage ?? Infinity) > MAX_GROWTH_BYTES;
   }
 
-  /** Pages count from 1. The page is closed when `work` returns. */
+  /** Pages count from 1. The page is of use only until `work` returns. */
   withPage<T>(page: number, work: (page: PdfiumPage) => T): T {
     const { lib, form } = this;
     const handle = lib.FPDF_LoadPage(this.handle, page - 1);
     if (!handle) throw failure('unreadable', `Page ${page} does not load`);
+    lib.FPDF_ClosePage(this.lastPage);
+    this.lastPage = handle;
     lib.FORM_OnAfterLoadPage(handle, form);
     const result = work({ lib, document: this, handle });
     // Not in a `finally`: a throw from inside PDFium leaves it unfit to be called again.
     lib.FORM_OnBeforeClosePage(handle, form);
-    lib.FPDF_ClosePage(handle);
     this.bytesForFirstPage ??= this.bytesRead;
     return result;
   }
