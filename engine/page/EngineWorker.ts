@@ -1,13 +1,14 @@
 import { failure, toAppError, type AppError } from '@/utils/errors';
 import { connect, type Peer } from '@/utils/rpc';
 
+import { buffersIn } from '../worker/buffersIn';
 import type { PoolFunctions, WorkerFunctions } from '../worker/channel';
 import type { Loader } from './createLoader';
 
 // A thumbnail that scrolled away usually finishes in this time, which saves restarting its worker.
 const CANCEL_GRACE_MS = 250;
-// An idle worker keeps its garbage and its grown heaps, so one that has read this much ends with its job.
-const SPENT_BYTES = 16e6;
+// An idle worker keeps its garbage and its grown heaps, so one that has handled this much ends with its job.
+const SPENT_BYTES = { read: 16e6, reserved: 200e6 };
 
 /** One task, with the ways in which it reaches the app and other workers. */
 export interface Assignment extends Pick<PoolFunctions, 'append' | 'progress' | 'delegate' | 'reserveMemory'> {
@@ -19,8 +20,7 @@ export interface Assignment extends Pick<PoolFunctions, 'append' | 'progress' | 
 /** A Web Worker that runs one task at a time. */
 export class EngineWorker {
   ended = false;
-  taskCount = 0;
-  private bytesRead = 0;
+  private readonly handled = { read: 0, reserved: 0 };
   private readonly worker: Worker;
   private readonly peer: Peer<WorkerFunctions>;
   private assignment: Assignment | undefined;
@@ -33,18 +33,21 @@ export class EngineWorker {
       {
         read: async (path) => {
           const file = await read(path);
-          this.bytesRead += file.size;
+          this.handled.read += file.size;
           return file;
         },
         asset,
         wasm,
         append: (...args) => this.current().append(...args),
         delegate: (...args) => this.current().delegate(...args),
-        reserveMemory: (...args) => this.current().reserveMemory(...args),
+        reserveMemory: (bytes, ceiling) => {
+          this.handled.reserved += bytes;
+          return this.current().reserveMemory(bytes, ceiling);
+        },
         progress: (...args) => this.assignment?.progress(...args),
       },
       {
-        post: (message) => this.worker.postMessage(message),
+        post: (message) => this.worker.postMessage(message, buffersIn(message)),
         on: (receive) => this.worker.addEventListener('message', (event) => receive(event.data)),
       },
     );
@@ -56,7 +59,6 @@ export class EngineWorker {
       grace = setTimeout(() => this.end(), CANCEL_GRACE_MS);
     };
     this.assignment = assignment;
-    this.taskCount++;
     assignment.signal.addEventListener('abort', cancel);
     try {
       return await this.peer.run(assignment.task, assignment.request);
@@ -78,7 +80,7 @@ export class EngineWorker {
 
   release(pathPrefix: string, wipe: boolean): void {
     if (this.assignment) this.afterTask.push(() => this.release(pathPrefix, wipe));
-    else if (wipe || this.bytesRead > SPENT_BYTES) this.end();
+    else if (wipe || this.isSpent) this.end();
     else if (!this.ended) void this.peer.release.asEvent(pathPrefix);
   }
 
@@ -86,6 +88,10 @@ export class EngineWorker {
     this.ended = true;
     this.worker.terminate();
     this.peer.$close(reason);
+  }
+
+  private get isSpent(): boolean {
+    return this.handled.read > SPENT_BYTES.read || this.handled.reserved > SPENT_BYTES.reserved;
   }
 
   private current(): Assignment {

@@ -8,8 +8,7 @@ import { EngineWorker, type Assignment } from './EngineWorker';
 const POOL_SIZE = clamp(navigator.hardwareConcurrency, 2, 4);
 // WebAssembly memory never shrinks, so ending the worker is the only way to free it.
 const IDLE_MS = 60_000;
-// Nor is an idle worker's garbage collected, and a batch of photos leaves some 60 MB of it in each.
-const AFTER_BATCH = { taskCount: 8, idleMs: 100 };
+const SPARE_IDLE_MS = 100;
 
 /** The workers of one script. They start on demand and end when idle. */
 export class WorkerPool {
@@ -20,7 +19,7 @@ export class WorkerPool {
   constructor(
     private readonly script: string,
     private readonly loader: Loader,
-    /** Its workers read whole files, keep nothing and start at once, so they end as soon as a batch is done. */
+    /** Its workers read whole files, keep nothing and start at once, so all but one end with a batch. */
     private readonly disposable: boolean,
   ) {}
 
@@ -41,7 +40,7 @@ export class WorkerPool {
     const idle = this.idle();
     const wanted = Math.max(0, Math.min(count, POOL_SIZE) - this.busy.size);
     const workers = Array.from({ length: wanted }, () => idle.pop() ?? new EngineWorker(url, this.loader)).reverse();
-    workers.forEach((worker) => this.rest(worker));
+    workers.forEach((worker) => this.rest(worker, IDLE_MS));
     // The others reuse what the first has compiled. Compiling it in each at once can take hundreds of megabytes.
     await workers.pop()?.warm();
     await Promise.all(workers.map((worker) => worker.warm()));
@@ -66,7 +65,8 @@ export class WorkerPool {
       return await worker.run(assignment);
     } finally {
       this.busy.delete(worker);
-      if (!worker.ended) this.rest(worker);
+      const isSpare = this.disposable && this.busy.size > 0;
+      if (!worker.ended) this.rest(worker, isSpare ? SPARE_IDLE_MS : IDLE_MS);
     }
   }
 
@@ -75,10 +75,9 @@ export class WorkerPool {
     this.idleTimers.delete(worker);
   }
 
-  private rest(worker: EngineWorker): void {
+  private rest(worker: EngineWorker, idleMs: number): void {
     this.wake(worker);
-    const spent = this.disposable && worker.taskCount >= AFTER_BATCH.taskCount;
-    const timer = setTimeout(() => this.retire(worker), spent ? AFTER_BATCH.idleMs : IDLE_MS);
+    const timer = setTimeout(() => this.retire(worker), idleMs);
     this.idleTimers.set(worker, timer);
   }
 

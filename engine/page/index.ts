@@ -77,10 +77,10 @@ async function assign(
     request,
     signal,
     reserveMemory: claim.reserve,
-    async append(path, { buffer, parts }, last) {
+    async append(path, parcel, last) {
       loader.release(path);
-      const message = parts.map((part) => ('path' in part ? part : { base64: toBase64(part) }));
-      free(buffer);
+      const message = parcel.map((part) => ('path' in part ? part : { base64: toBase64(part) }));
+      free(parcel);
       const written = app.append(callId, path, message, last);
       if (!last) return written;
       // The worker goes on to its next task while the app closes the file.

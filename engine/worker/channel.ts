@@ -1,10 +1,7 @@
 import type { FileRange } from '../protocol/bridge';
 
-/** One message's worth of an output. Its bytes are views of `buffer`, which moves to the page without a copy. */
-export interface Parcel {
-  buffer: Uint8Array<ArrayBuffer>;
-  parts: (Uint8Array<ArrayBuffer> | FileRange)[];
-}
+/** One message's worth of an output. */
+export type Parcel = (Uint8Array<ArrayBuffer> | FileRange)[];
 
 /** What the page calls on a worker. */
 export interface WorkerFunctions {

@@ -1,10 +1,12 @@
+import { buffersIn } from './buffersIn';
+
 /**
- * Gives a buffer's memory back at once, by handing it to a port that is closed. Left to the collector, some 64 MB of
- * them gather in each worker. `transfer(0)` won't do: Chromium still holds a buffer that came from one of its own APIs.
+ * Gives back the memory of these typed arrays at once, by handing it to a closed port. Left to the collector, some 64 MB
+ * gather in each worker. `transfer(0)` won't do: Chromium still holds a buffer that came from one of its own APIs.
  */
-export function free({ buffer }: ArrayBufferView<ArrayBuffer>): void {
+export function free(...arrays: unknown[]): void {
   const { port1, port2 } = new MessageChannel();
   port2.close();
-  port1.postMessage(null, [buffer]);
+  port1.postMessage(null, buffersIn(arrays));
   port1.close();
 }

@@ -1,5 +1,6 @@
 import { connect } from '@/utils/rpc';
 
+import { buffersIn } from './buffersIn';
 import type { PoolFunctions, WorkerFunctions } from './channel';
 import { releaseKept } from './keepOpen';
 import type { Assets, TaskContext } from './task';
@@ -20,8 +21,8 @@ export function serve(tasks: WorkerModule): void {
       release: releaseKept,
     },
     {
-      post: (message) =>
-        self.postMessage(message, { transfer: message.m === 'append' ? [message.a[1].buffer.buffer] : [] }),
+      // A task goes on using what it gave to another, but not its result or its output.
+      post: (message) => self.postMessage(message, { transfer: message.m === 'delegate' ? [] : buffersIn(message) }),
       on: (receive) => self.addEventListener('message', (event) => receive(event.data)),
     },
   );

@@ -28,7 +28,8 @@ export interface TaskContext extends Assets {
   progress(fraction: number, step?: string): void;
   /**
    * Another worker's tasks, as `delegate<typeof import('./x.worker')>()`. They run in parallel, take anything that
-   * can be cloned, and end when this task does. Workers that delegate in a circle would wait on each other.
+   * can be cloned, give up the arrays that they return, and end when this task does.
+   * Workers that delegate in a circle would wait on each other.
    */
   delegate<Worker>(): Delegate<Worker>;
 }

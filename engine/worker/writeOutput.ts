@@ -11,7 +11,7 @@ export async function writeOutput(
   send: (parcel: Parcel, last: boolean) => Promise<void>,
 ): Promise<number> {
   let buffer = new Uint8Array(MESSAGE_BYTES);
-  let message: Parcel['parts'] = [];
+  let message: Parcel = [];
   let listed = 0;
   let filled = 0;
   let rangeBytes = 0;
@@ -26,7 +26,7 @@ export async function writeOutput(
   async function flush(last: boolean): Promise<void> {
     listBuffered();
     await inFlight;
-    inFlight = send({ buffer, parts: message }, last);
+    inFlight = send(message, last);
     // Its failure surfaces at the next await.
     inFlight.catch(() => {});
     total += filled + rangeBytes;

@@ -19,7 +19,7 @@ export const warm = loadMozjpeg;
 /** One of a PDF's pictures, scaled and encoded anew. Undefined if it doesn't decode. */
 export async function recodeRaster(request: Request, task: TaskContext): Promise<Uint8Array | undefined> {
   const { source, size, coding, quality, pace } = request;
-  if (source.kind === 'jpeg') await task.reserveMemory(bytesToDecode(source.pixels), pace.decodingBytes);
+  await task.reserveMemory(bytesToDecode(source.pixels), source.kind === 'jpeg' ? pace.decodingBytes : undefined);
   const pixels = await decode(source, size, task);
   await task.reserveMemory(0);
   return pixels && encode(pixels, coding, quality, task).finally(() => free(pixels.data));
