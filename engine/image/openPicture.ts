@@ -1,4 +1,5 @@
 import type { ImageSource } from '@/engine/protocol/image';
+import { free } from '@/engine/worker/free';
 import type { TaskContext } from '@/engine/worker/task';
 import { toAppError } from '@/utils/errors';
 import { limitedSize, type Size } from '@/utils/geometry';
@@ -56,9 +57,10 @@ export async function openPicture(
   { path, page = 1, maxSide = Infinity }: ImageSource & { maxSide?: number },
   context: TaskContext,
 ): Promise<ImageBitmap> {
-  const { format, pages } = await readPictureFile(path, context);
+  const { format, bytes, pages } = await readPictureFile(path, context);
   const stored = pages[page - 1];
   const decoded = await decodeStored(stored, context);
+  free(bytes);
   // Only a TIFF is stretched. Elsewhere the decoder knows best, since it turns and crops an AVIF.
   const size = limitedSize(uprightSize(format === 'tiff' ? stored : decoded, stored.orientation), maxSide);
   const ready = stored.orientation === 1 && size.width === decoded.width && size.height === decoded.height;

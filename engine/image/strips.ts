@@ -1,10 +1,12 @@
 import { range } from 'es-toolkit';
 
+import { free } from '@/engine/worker/free';
 import type { Size } from '@/utils/geometry';
 
 import { createSurface, discard, halvedToward, type Picture, type Surface } from './canvas';
 
-const STRIP_PIXELS = 1 << 20;
+// Small enough to stay in the processor's cache, and for the allocator to reuse its memory.
+const STRIP_PIXELS = 1 << 17;
 const JPEG_BLOCK_ROWS = 16;
 
 /** Whole rows of a picture, from row `top`. */
@@ -17,10 +19,10 @@ export interface Strip extends StripBounds {
   data: Uint8ClampedArray<ArrayBuffer>;
 }
 
-/** A picture from top to bottom. Make it a generator, and only one strip is ever in memory. */
+/** A picture from top to bottom. A strip may be emptied once the next is asked for. */
 export type Strips = Iterable<Strip> | AsyncIterable<Strip>;
 
-/** Cuts a picture into strips of about a megapixel, at rows where a JPEG can be joined. */
+/** Cuts a picture into strips, at rows where a JPEG can be joined. */
 export function stripBounds({ width, height }: Size): StripBounds[] {
   const rows = JPEG_BLOCK_ROWS * Math.ceil(STRIP_PIXELS / width / JPEG_BLOCK_ROWS);
   return range(0, height, rows).map((top) => ({ top, width, height: Math.min(rows, height - top) }));
@@ -35,6 +37,7 @@ export function* drawnStrips(size: Size, draw: (surface: Surface) => void, backg
     const { data } = surface.getImageData(0, 0, bounds.width, bounds.height);
     discard(surface);
     yield { ...bounds, data };
+    free(data);
   }
 }
 

@@ -1,8 +1,10 @@
 import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 
+import { free } from '@/engine/worker/free';
 import type { Assets } from '@/engine/worker/task';
+import { bytesOf } from '@/utils/bytes';
 
-/** Runs a model that has one input, and returns its first output. */
+/** Runs a model that has one input, which it frees, and returns its first output. */
 export type OnnxModel = (
   input: Float32Array,
   shape: number[],
@@ -19,13 +21,14 @@ async function configureRuntime(assets: Assets): Promise<void> {
 
 async function load(name: string, assets: Assets): Promise<OnnxModel> {
   await (runtime ??= configureRuntime(assets));
-  const session = await InferenceSession.create(await (await assets.asset(name)).arrayBuffer(), {
-    logSeverityLevel: 3,
-  });
+  const file = await bytesOf(await assets.asset(name));
+  const session = await InferenceSession.create(file, { logSeverityLevel: 3 });
+  free(file);
   const [inputName] = session.inputNames;
   const [outputName] = session.outputNames;
   return async (input, shape) => {
     const { data, dims } = (await session.run({ [inputName]: new Tensor(input, shape) }, [outputName]))[outputName];
+    free(input);
     return { data: data as Float32Array, dims };
   };
 }

@@ -1,3 +1,4 @@
+import { free } from '@/engine/worker/free';
 import type { Point, Rect, Size } from '@/utils/geometry';
 
 /** One byte a pixel, row by row. */
@@ -41,6 +42,11 @@ export class Sampler {
 
   constructor(readonly picture: Gray) {
     this.halvings = [picture];
+  }
+
+  /** Frees the picture too. */
+  close(): void {
+    this.halvings.forEach(({ data }) => free(data));
   }
 
   /**

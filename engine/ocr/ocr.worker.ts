@@ -1,15 +1,17 @@
-import { Semaphore } from 'es-toolkit';
+import { range, Semaphore } from 'es-toolkit';
 
 import type { OcrLanguage } from '@/constants/ocrLanguages';
 import { OCR_WORKERS } from '@/constants/ocrWorkers';
+import type { Surface } from '@/engine/image/canvas';
 import { openPicture } from '@/engine/image/openPicture';
 import { drawnStrips } from '@/engine/image/strips';
 import { lumasOf } from '@/engine/pixels/luma';
 import type { RequestOf } from '@/engine/protocol';
+import type { RecognizedText } from '@/engine/protocol/ocr';
 import type { Task, TaskContext } from '@/engine/worker/task';
 import { scaledSize, WHOLE } from '@/utils/geometry';
 
-import type { Gray } from './gray';
+import { Sampler, type Gray } from './gray';
 import type { TextModels } from './models';
 import { recognize } from './recognize';
 
@@ -33,6 +35,8 @@ async function modelsFor(language: OcrLanguage, context: TaskContext): Promise<T
   await paddle.loadDetector(null);
   const askPaddle = atMost(OCR_WORKERS.paddle);
   const askTesseract = atMost(OCR_WORKERS.tesseract);
+  // They load their language while the lines are sought. A failure shows again at the first line.
+  void Promise.allSettled(range(OCR_WORKERS.tesseract).map(() => askTesseract(() => tesseract.loadLanguage(language))));
   return {
     mapText: (picture) => askPaddle(() => paddle.mapText(picture)),
     readCharacters: (line) => askPaddle(() => paddle.readCharacters(line)),
@@ -45,27 +49,34 @@ async function openGray(request: RequestOf<'recognizeText'>, context: TaskContex
   const { x, y, w, h } = request.region ?? WHOLE;
   const picture = await openPicture(request, context);
   const part = { width: picture.width * w, height: picture.height * h };
-  const size = scaledSize(part, Math.min(1, Math.sqrt(MAX_PIXELS / (part.width * part.height))));
+  const scale = Math.min(1, Math.sqrt(MAX_PIXELS / (part.width * part.height)));
+  const size = scaledSize(part, scale);
   const [width, height] = [size.width / w, size.height / h];
+  const draw = (surface: Surface): void => {
+    // Without it, a sideways photo is turned in two thirds of the time.
+    surface.imageSmoothingEnabled = scale < 1;
+    surface.drawImage(picture, -Math.round(x * width), -Math.round(y * height), width, height);
+  };
   // Text on a see-through ground may be black or white, and both show on grey.
-  const strips = drawnStrips(
-    size,
-    (surface) => surface.drawImage(picture, -Math.round(x * width), -Math.round(y * height), width, height),
-    'silver',
-  );
-  const gray = { ...size, data: lumasOf(strips, size) };
+  const gray = { ...size, data: lumasOf(drawnStrips(size, draw, 'silver'), size) };
   picture.close();
   return gray;
 }
 
-async function drawGray(request: RequestOf<'recognizePdfPage'>, context: TaskContext): Promise<Gray> {
+function drawGray(request: RequestOf<'recognizePdfPage'>, context: TaskContext): Promise<Gray> {
   const pdfium = context.delegate<typeof import('@/engine/pdf/view/pdfium.worker')>();
-  const { data, width, height } = await pdfium.drawPdfPage({ ...request, dpi: PDF_DPI });
-  return { width, height, data: lumasOf([{ data, top: 0 }], { width, height }) };
+  return pdfium.drawPdfPage({ ...request, dpi: PDF_DPI });
+}
+
+async function read(picture: Gray, language: OcrLanguage, context: TaskContext): Promise<RecognizedText> {
+  const sampler = new Sampler(picture);
+  const text = await recognize(sampler, await modelsFor(language, context), context.progress);
+  sampler.close();
+  return text;
 }
 
 export const recognizeText: Task<'recognizeText'> = async (request, context) =>
-  recognize(await openGray(request, context), await modelsFor(request.language, context), context.progress);
+  read(await openGray(request, context), request.language, context);
 
 export const recognizePdfPage: Task<'recognizePdfPage'> = async (request, context) =>
-  recognize(await drawGray(request, context), await modelsFor(request.language, context), context.progress);
+  read(await drawGray(request, context), request.language, context);

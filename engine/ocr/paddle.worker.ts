@@ -1,4 +1,5 @@
 import { onnxModel } from '@/engine/models/onnx';
+import { free } from '@/engine/worker/free';
 import type { Assets } from '@/engine/worker/task';
 
 import { blankGray, type Gray } from './gray';
@@ -40,6 +41,7 @@ export async function mapText(picture: Gray, assets: Assets): Promise<Gray> {
   const { data } = await detect(...asInput(picture, DETECTOR_CHANNELS));
   const map = blankGray(picture);
   for (let at = 0; at < data.length; at++) map.data[at] = data[at] * 255;
+  free(data);
   return map;
 }
 
@@ -47,5 +49,7 @@ export async function readCharacters(line: Gray, assets: Assets): Promise<Readin
   classes ??= latinClasses(await (await assets.asset('paddle-alphabet.txt')).text());
   const read = await onnxModel('paddle-reader.onnx', assets);
   const { data, dims } = await read(...asInput(line, READER_CHANNELS));
-  return decodeCharacters(data, dims[1], line.width, classes);
+  const characters = decodeCharacters(data, dims[1], line.width, classes);
+  free(data);
+  return characters;
 }

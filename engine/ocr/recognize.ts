@@ -1,6 +1,6 @@
 import type { RecognizedText } from '@/engine/protocol/ocr';
 
-import { Sampler, type Gray } from './gray';
+import type { Sampler } from './gray';
 import { blocksOf } from './layout/columns';
 import { textOf } from './layout/paragraphs';
 import { phrasesByDirection } from './layout/phrases';
@@ -13,11 +13,10 @@ const FINDING_SHARE = 0.3;
 
 /** Finds the lines, reads each, and puts them in reading order. */
 export async function recognize(
-  picture: Gray,
+  sampler: Sampler,
   models: TextModels,
   progress: (fraction: number, step: string) => void,
 ): Promise<RecognizedText> {
-  const sampler = new Sampler(picture);
   progress(FINDING_SHARE / 3, 'Finding the text');
   const shapes = await findLines(sampler, models);
   if (shapes.length === 0) return { text: '', words: [] };
@@ -26,7 +25,7 @@ export async function recognize(
     progress(FINDING_SHARE + (1 - FINDING_SHARE) * fraction, 'Reading the text');
   onRead(0);
   const lines = await readLines(sampler, shapes, models, onRead);
-  const blocks = phrasesByDirection(lines, picture).flatMap(blocksOf);
+  const blocks = phrasesByDirection(lines, sampler.picture).flatMap(blocksOf);
   const text = await mendSplitWords(blocks.map(textOf).join('\n\n'), models.isWord);
   return { text, words: blocks.flat().flatMap(({ words }) => words) };
 }

@@ -3,7 +3,9 @@ import { gunzipSync } from 'fflate';
 import createTesseract, { type TessBaseAPI, type TesseractModule } from 'tesseract.js-core/tesseract-core-simd-lstm.js';
 
 import type { OcrLanguage } from '@/constants/ocrLanguages';
+import { free } from '@/engine/worker/free';
 import type { Assets } from '@/engine/worker/task';
+import { bytesOf } from '@/utils/bytes';
 
 import type { Gray } from './gray';
 import type { WordReading } from './models';
@@ -40,9 +42,11 @@ async function tesseractFor(language: OcrLanguage, assets: Assets): Promise<Tess
   if (tesseract.language === language) return tesseract;
 
   const { core, api } = tesseract;
-  const packed = await (await assets.asset(`tesseract-${language}.gz`)).arrayBuffer();
+  const packed = await bytesOf(await assets.asset(`tesseract-${language}.gz`));
+  const unpacked = gunzipSync(packed);
   const file = `${language}.traineddata`;
-  core.FS.writeFile(file, gunzipSync(new Uint8Array(packed)));
+  core.FS.writeFile(file, unpacked);
+  free(packed, unpacked);
   if (api.Init(null, language, LSTM_ONLY) !== 0) throw new Error(`Tesseract refused ${file}`);
   core.FS.unlink(file);
   api.SetPageSegMode(RAW_LINE);
@@ -50,6 +54,10 @@ async function tesseractFor(language: OcrLanguage, assets: Assets): Promise<Tess
   api.SetVariable('tessedit_do_invert', '0');
   tesseract.language = language;
   return tesseract;
+}
+
+export async function loadLanguage(language: OcrLanguage, assets: Assets): Promise<void> {
+  await tesseractFor(language, assets);
 }
 
 function asPgm({ data, width, height }: Gray): Uint8Array {

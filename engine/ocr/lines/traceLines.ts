@@ -1,3 +1,5 @@
+import { islandsOf } from '@/engine/pixels/islands';
+
 import type { Gray } from '../gray';
 import { pointOn, type LineShape } from './lineShape';
 
@@ -11,34 +13,9 @@ const INSET = 1.6;
 const DIRECTED_LENGTH = 3.5;
 const CURVED_LENGTH = 20;
 
-interface Patch {
-  xs: number[];
-  ys: number[];
-}
-
-function* patchesOf({ data, width }: Gray): Generator<Patch> {
-  const unseen = data.slice();
-  for (let seed = 0; seed < unseen.length; seed++) {
-    if (unseen[seed] < LIKELY) continue;
-    const patch: Patch = { xs: [], ys: [] };
-    let total = 0;
-    for (const pending = [seed]; pending.length > 0;) {
-      const at = pending.pop()!;
-      if (at < 0 || at >= unseen.length || unseen[at] < LIKELY) continue;
-      total += unseen[at];
-      unseen[at] = 0;
-      const x = at % width;
-      patch.xs.push(x + 0.5);
-      patch.ys.push((at - x) / width + 0.5);
-      pending.push(at - width, at + width);
-      if (x > 0) pending.push(at - 1);
-      if (x < width - 1) pending.push(at + 1);
-    }
-    if (patch.xs.length >= MIN_PIXELS && total / patch.xs.length >= CONVINCING) yield patch;
-  }
-}
-
-function shapeOf({ xs, ys }: Patch): LineShape {
+function shapeOf(patch: Int32Array, width: number): LineShape {
+  const xs = Array.from(patch, (at) => (at % width) + 0.5);
+  const ys = Array.from(patch, (at) => Math.floor(at / width) + 0.5);
   const mean = (value: (index: number) => number): number => xs.reduce((sum, _, i) => sum + value(i), 0) / xs.length;
   const centre = { x: mean((i) => xs[i]), y: mean((i) => ys[i]) };
   const xx = mean((i) => (xs[i] - centre.x) ** 2);
@@ -71,5 +48,10 @@ function shapeOf({ xs, ys }: Patch): LineShape {
 
 /** The lines in the detector's map, in the map's own pixels. */
 export function traceLines(map: Gray): LineShape[] {
-  return Array.from(patchesOf(map), shapeOf);
+  const { data, width } = map;
+  const convinces = (patch: Int32Array): boolean =>
+    patch.length >= MIN_PIXELS && patch.reduce((total, at) => total + data[at], 0) >= CONVINCING * patch.length;
+  return islandsOf(map, (at) => data[at] >= LIKELY)
+    .filter(convinces)
+    .map((patch) => shapeOf(patch, width));
 }

@@ -1,5 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
+import { free } from '@/engine/worker/free';
+
 const BLOCK_BYTES = 256 * 1024;
 const KEPT_BLOCKS = 48;
 const DIRECT_READ_BYTES = 16 * BLOCK_BYTES;
@@ -19,12 +21,13 @@ export function blobReader(blob: Blob): BlobReader {
   return (target, position) => {
     const end = Math.min(position + target.length, blob.size);
     for (let at = position; at < end;) {
-      const piece =
-        end - at > BLOCK_BYTES
-          ? read(at, Math.min(end - at, DIRECT_READ_BYTES))
-          : blocks.memo(Math.floor(at / BLOCK_BYTES)).subarray(at % BLOCK_BYTES, (at % BLOCK_BYTES) + end - at);
+      const isDirect = end - at > BLOCK_BYTES;
+      const piece = isDirect
+        ? read(at, Math.min(end - at, DIRECT_READ_BYTES))
+        : blocks.memo(Math.floor(at / BLOCK_BYTES)).subarray(at % BLOCK_BYTES, (at % BLOCK_BYTES) + end - at);
       target.set(piece, at - position);
       at += piece.length;
+      if (isDirect) free(piece);
     }
   };
 }

@@ -1,7 +1,9 @@
 import { encodeJpeg, previewOf, type Surface } from '@/engine/image/canvas';
 import type { PdfPageSource, PdfSource } from '@/engine/protocol/pdfView';
+import { free } from '@/engine/worker/free';
 import type { Task, TaskContext } from '@/engine/worker/task';
-import { scaledSize, WHOLE } from '@/utils/geometry';
+import { bytesOf } from '@/utils/bytes';
+import { scaledSize, WHOLE, type Size } from '@/utils/geometry';
 import { withJpegDpi } from '@/utils/jpegSegments';
 
 import { readMarks } from '../edit/marks/readMarks';
@@ -10,7 +12,8 @@ import { measurePage, shownSize } from './pageGeometry';
 import { MAX_PAGE_PIXELS, pagePixels, type PagePixels } from './pagePixels';
 import { readPageText } from './pageText';
 import { loadPdfium } from './pdfium';
-import { copyOfPixels, renderPage } from './renderPage';
+import { renderLumas } from './renderLumas';
+import { renderPage } from './renderPage';
 import { saveCopy } from './saveCopy';
 import { withPdf, withPdfPage } from './withPdf';
 
@@ -31,14 +34,8 @@ function ontoEasel(pixels: ImageData): Surface {
   return easel;
 }
 
-async function renderAtDpi<T>(
-  source: PageAtDpi,
-  context: TaskContext,
-  copy: (pixels: ImageData) => T,
-): Promise<[T, PagePixels]> {
-  const pixels = await withPdf(source, context, (document) => pagePixels(shownSize(document, source.page), source.dpi));
-  await context.reserveMemory(pixels.width * pixels.height * BYTES_PER_PIXEL);
-  return [await withPdfPage(source, context, (page) => renderPage(page, pixels, copy)), pixels];
+function pixelsAtDpi(source: PageAtDpi, context: TaskContext): Promise<PagePixels> {
+  return withPdf(source, context, (document) => pagePixels(shownSize(document, source.page), source.dpi));
 }
 
 export const warm = loadPdfium;
@@ -61,9 +58,12 @@ export const previewPdfPage: Task<'previewPdfPage'> = async (request, context) =
 };
 
 export const renderPdfPage: Task<'renderPdfPage'> = async ({ quality, output, ...source }, context) => {
-  const [surface, pixels] = await renderAtDpi(source, context, ontoEasel);
-  const jpeg = await encodeJpeg(surface, quality);
-  await context.write(output, [withJpegDpi(new Uint8Array(await jpeg.arrayBuffer()), pixels.dpi)]);
+  const pixels = await pixelsAtDpi(source, context);
+  await context.reserveMemory(pixels.width * pixels.height * BYTES_PER_PIXEL);
+  const surface = await withPdfPage(source, context, (page) => renderPage(page, pixels, ontoEasel));
+  const jpeg = await bytesOf(await encodeJpeg(surface, quality));
+  await context.write(output, [withJpegDpi(jpeg, pixels.dpi)]);
+  free(jpeg);
   return { path: output, ...pixels };
 };
 
@@ -72,10 +72,10 @@ export const readPdfPageMarks: Task<'readPdfPageMarks'> = (source, context) =>
 
 export const readPdfPageText: Task<'readPdfPageText'> = (source, context) => withPdfPage(source, context, readPageText);
 
-/** For other workers: a page's pixels, so that a protected one never reaches the disk. */
-export async function drawPdfPage(source: PageAtDpi, context: TaskContext): Promise<ImageData> {
-  const [pixels] = await renderAtDpi(source, context, copyOfPixels);
-  return pixels;
+/** For other workers: a page's lumas, so that a protected one never reaches the disk. */
+export async function drawPdfPage(source: PageAtDpi, context: TaskContext): Promise<Size & { data: Uint8Array }> {
+  const pixels = await pixelsAtDpi(source, context);
+  return withPdfPage(source, context, (page) => renderLumas(page, pixels));
 }
 
 /** For other workers: a copy with a sound cross-reference table, still encrypted if the file was. */

@@ -58,7 +58,3 @@ export function renderPage<T>(
   lib.FPDFBitmap_Destroy(bitmap);
   return copied;
 }
-
-export function copyOfPixels({ data, width }: ImageData): ImageData {
-  return new ImageData(data.slice(), width);
-}

@@ -4,7 +4,7 @@ import type { Size } from '@/utils/geometry';
 
 import { explainTrap, loadPdfium } from '../../view/pdfium';
 import { PdfiumDocument } from '../../view/PdfiumDocument';
-import { copyOfPixels, renderPage } from '../../view/renderPage';
+import { renderPage } from '../../view/renderPage';
 
 /** A plain JPEG, or a PDF whose only page is the picture. */
 export interface Decodable {
@@ -22,6 +22,10 @@ async function decodeJpeg(file: Blob, size: Size): Promise<ImageData | undefined
   const pixels = pixelsOf(surface);
   discard(surface);
   return pixels;
+}
+
+function copyOfPixels({ data, width }: ImageData): ImageData {
+  return new ImageData(data.slice(), width);
 }
 
 async function decodePdf(file: Blob, size: Size, assets: Assets): Promise<ImageData> {
