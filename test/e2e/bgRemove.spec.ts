@@ -5,12 +5,13 @@ import { portrait } from '../fixtures/portrait';
 import { productPhoto } from '../fixtures/product';
 import { expect, test } from './support';
 import { colorAt, colorNameAt } from './support/readers';
+import { restingBox } from './support/restingBox';
 
 const NOTHING = [0, 0, 0, 0];
 
 /** Drags through places given in fractions of the picture. */
 async function paint({ page }, ...places) {
-  const box = await page.getByRole('img', { name: 'Cut-out to touch up' }).last().boundingBox();
+  const box = await restingBox(page.getByRole('img', { name: 'Cut-out to touch up' }).last());
   for (const [index, [x, y]] of places.entries()) {
     await page.mouse.move(box.x + x * box.width, box.y + y * box.height, { steps: index ? 4 : 1 });
     if (index === 0) await page.mouse.down();

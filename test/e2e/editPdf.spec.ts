@@ -6,7 +6,8 @@ import { INK } from '@/constants/markColors';
 import { numberedPdf } from '../fixtures/basics';
 import { contractPdf, CROP, turnedPagesPdf } from '../fixtures/editable';
 import { expect, test } from './support';
-import { annotationsOn, answer, goToPage, restingBox, sheet, swipe } from './support/editing';
+import { annotationsOn, answer, goToPage, sheet, swipe } from './support/editing';
+import { restingBox } from './support/restingBox';
 import { openPdf, pageTexts } from './support/readers';
 
 const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { plainPicture } from '../fixtures/basics';
 import { printedText } from '../fixtures/printedText';
 import { expect, test } from './support';
+import { restingBox } from './support/restingBox';
 
 const CLAUSE = [
   'The tenant pays the rent on the first day of each',
@@ -62,8 +63,8 @@ test('only the cropped part is read, in the chosen language', async ({ app, file
   await app.tap('Image to Text');
   await app.pick([file('sign.png', await printedText(blocks, { width: 400 }).png().toBuffer())]);
   await app.tap('Crop sign.png');
-  const corner = await app.page.getByTestId('top left corner').boundingBox();
-  const below = await app.page.getByTestId('bottom left corner').boundingBox();
+  const corner = await restingBox(app.page.getByTestId('top left corner'));
+  const below = await restingBox(app.page.getByTestId('bottom left corner'));
   await app.page.mouse.move(corner.x + 22, corner.y + 22);
   await app.page.mouse.down();
   await app.page.mouse.move(corner.x + 32, (corner.y + below.y) / 2 + 22, { steps: 6 });

@@ -5,6 +5,7 @@ import { PORTRAIT, portrait } from '../fixtures/portrait';
 import { busyScene } from '../fixtures/snapshots';
 import { expect, test as base } from './support';
 import { colorAt } from './support/readers';
+import { restingBox } from './support/restingBox';
 
 const MM_PER_PIXEL = 25.4 / 300;
 
@@ -79,7 +80,7 @@ test('dragging and pinching change the reading, and the saved head is the one re
   };
 
   await expect(page.getByText('Crown')).toHaveCount(2);
-  const tab = await page.getByText('Crown').first().boundingBox();
+  const tab = await restingBox(page.getByText('Crown').first());
   await swipe((step) => [{ x: tab.x, y: tab.y + 8 + 5 * step }]);
   await expect(app.text(/^Head .* under 25–35 mm/)).toBeVisible();
   await app.tap('Reset');

@@ -8,6 +8,7 @@ import { A4, viewOf } from '../fixtures/scenes';
 import { expect, test } from './support';
 import { colorNameAt, openPdf, pagesOf, renderPage } from './support/readers';
 import { grayIn, scenePhoto } from './support/scans';
+import { restingBox } from './support/restingBox';
 
 const VIDEO = resolve(`.cache/e2e/camera-${process.pid}.mjpeg`);
 const FILMED = { width: 640, height: 480, away: 1.5, aside: 0.04 };
@@ -104,7 +105,7 @@ test.describe('with the camera refused', () => {
     ];
     await app.pick(photos, 'Scan photos from the gallery');
     await app.tap('Corners');
-    const handle = await page.getByRole('radio', { name: 'Top right corner' }).boundingBox();
+    const handle = await restingBox(page.getByRole('radio', { name: 'Top right corner' }));
     await page.mouse.move(handle.x + 26, handle.y + 26);
     await page.mouse.down();
     await page.mouse.move(handle.x + 46, handle.y + 6, { steps: 8 });

@@ -11,6 +11,7 @@ import { answer, sheet, swipe } from '../support/editing';
 import { scenePhoto } from '../support/scans';
 import { LONG_NAME, test } from './inspect';
 import { setFontScale } from './largeText';
+import { restingBox } from '../support/restingBox';
 
 test.use({
   permissions: ['camera'],
@@ -212,7 +213,7 @@ test('Edit PDF', async ({ app, file, inspect }) => {
   await app.choose('Fill & sign');
   await app.tap('Signature');
   await inspect('edit-signature');
-  const pad = await app.page.getByRole('img', { name: 'Signature pad' }).boundingBox();
+  const pad = await restingBox(app.page.getByRole('img', { name: 'Signature pad' }));
   await swipe(app, [
     [pad.x + 40, pad.y + 160],
     [pad.x + 260, pad.y + 90],

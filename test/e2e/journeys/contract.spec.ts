@@ -1,7 +1,8 @@
 import { contractPdf } from '../../fixtures/editable';
 import { protectedPdf } from '../../fixtures/protectedPdf';
 import { expect, test } from '../support';
-import { annotationsOn, answer, goToPage, restingBox, sheet, swipe } from '../support/editing';
+import { annotationsOn, answer, goToPage, sheet, swipe } from '../support/editing';
+import { restingBox } from '../support/restingBox';
 import { openPdf, pageTexts } from '../support/readers';
 
 const PASSWORD = 'abcd1234';
