@@ -1,4 +1,4 @@
-import { range, Semaphore } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import type { OcrLanguage } from '@/constants/ocrLanguages';
 import { OCR_WORKERS } from '@/constants/ocrWorkers';
@@ -19,29 +19,18 @@ import { recognize } from './recognize';
 const MAX_PIXELS = 16e6;
 const PDF_DPI = 250;
 
-/** A pool starts a worker for each call at once, so holding calls back is what keeps it small. */
-function atMost(count: number): <T>(call: () => Promise<T>) => Promise<T> {
-  const turns = new Semaphore(count);
-  return async (call) => {
-    await turns.acquire();
-    return call().finally(() => turns.release());
-  };
-}
-
 async function modelsFor(language: OcrLanguage, context: TaskContext): Promise<TextModels> {
   const paddle = context.delegate<typeof import('./paddle.worker')>();
   const tesseract = context.delegate<typeof import('./tesseract.worker')>();
   // After a huge photo or a long rest, the runtime is compiled again, which two at once have no room for.
   await paddle.loadDetector(null);
-  const askPaddle = atMost(OCR_WORKERS.paddle);
-  const askTesseract = atMost(OCR_WORKERS.tesseract);
   // They load their language while the lines are sought. A failure shows again at the first line.
-  void Promise.allSettled(range(OCR_WORKERS.tesseract).map(() => askTesseract(() => tesseract.loadLanguage(language))));
+  void Promise.allSettled(range(OCR_WORKERS.tesseract).map(() => tesseract.loadLanguage(language)));
   return {
-    mapText: (picture) => askPaddle(() => paddle.mapText(picture)),
-    readCharacters: (line) => askPaddle(() => paddle.readCharacters(line)),
-    readWords: (line) => askTesseract(() => tesseract.readWords({ line, language })),
-    isWord: (text) => askTesseract(() => tesseract.isWord({ text, language })),
+    mapText: paddle.mapText,
+    readCharacters: paddle.readCharacters,
+    readWords: (line) => tesseract.readWords({ line, language }),
+    isWord: (text) => tesseract.isWord({ text, language }),
   };
 }
 

@@ -10,18 +10,27 @@ const POOL_SIZE = clamp(navigator.hardwareConcurrency, 2, 4);
 const IDLE_MS = 60_000;
 const SPARE_IDLE_MS = 100;
 
+export interface PoolTraits {
+  size?: number;
+  /** Its workers read whole files, keep nothing and start at once, so all but one end with a batch. */
+  disposable?: boolean;
+}
+
 /** The workers of one script. They start on demand and end when idle. */
 export class WorkerPool {
-  private readonly slots = new Semaphore(POOL_SIZE);
+  private readonly size: number;
+  private readonly slots: Semaphore;
   private readonly busy = new Set<EngineWorker>();
   private readonly idleTimers = new Map<EngineWorker, ReturnType<typeof setTimeout>>();
 
   constructor(
     private readonly script: string,
     private readonly loader: Loader,
-    /** Its workers read whole files, keep nothing and start at once, so all but one end with a batch. */
-    private readonly disposable: boolean,
-  ) {}
+    private readonly traits: PoolTraits = {},
+  ) {
+    this.size = Math.min(traits.size ?? Infinity, POOL_SIZE);
+    this.slots = new Semaphore(this.size);
+  }
 
   async run(assignment: Assignment): Promise<unknown> {
     const url = await this.loader.scriptUrl(this.script);
@@ -38,7 +47,7 @@ export class WorkerPool {
   async warm(count: number): Promise<void> {
     const url = await this.loader.scriptUrl(this.script);
     const idle = this.idle();
-    const wanted = Math.max(0, Math.min(count, POOL_SIZE) - this.busy.size);
+    const wanted = Math.max(0, Math.min(count, this.size) - this.busy.size);
     const workers = Array.from({ length: wanted }, () => idle.pop() ?? new EngineWorker(url, this.loader)).reverse();
     workers.forEach((worker) => this.rest(worker, IDLE_MS));
     // The others reuse what the first has compiled. Compiling it in each at once can take hundreds of megabytes.
@@ -65,7 +74,7 @@ export class WorkerPool {
       return await worker.run(assignment);
     } finally {
       this.busy.delete(worker);
-      const isSpare = this.disposable && this.busy.size > 0;
+      const isSpare = this.traits.disposable && this.busy.size > 0;
       if (!worker.ended) this.rest(worker, isSpare ? SPARE_IDLE_MS : IDLE_MS);
     }
   }

@@ -1,6 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { noop, uniq } from 'es-toolkit';
 
+import { OCR_WORKERS } from '@/constants/ocrWorkers';
 import { throwIfCancelled } from '@/utils/abort';
 import { AS_JSON, connect } from '@/utils/rpc';
 
@@ -9,11 +10,19 @@ import { free } from '../worker/free';
 import { createLoader } from './createLoader';
 import type { Assignment } from './EngineWorker';
 import { MemoryBudget } from './MemoryBudget';
-import { WorkerPool } from './WorkerPool';
+import { WorkerPool, type PoolTraits } from './WorkerPool';
 
 /** Filled in by the build, from each worker's exports. */
 declare const SCRIPT_BY_TASK: Record<string, string>;
 declare const ReactNativeWebView: { postMessage(message: string): void };
+
+const TRAITS_BY_SCRIPT: Record<string, PoolTraits> = {
+  [SCRIPT_BY_TASK.inspectImage]: { disposable: true },
+  [SCRIPT_BY_TASK.mapText]: { size: OCR_WORKERS.paddle },
+  [SCRIPT_BY_TASK.readWords]: { size: OCR_WORKERS.tesseract },
+  // A second one would load the models and find the face again.
+  [SCRIPT_BY_TASK.measurePortrait]: { size: 1 },
+};
 
 const calls = new Map<number, AbortController>();
 
@@ -51,7 +60,7 @@ const loader = createLoader(app);
 const pools = new Map(
   uniq(Object.values(SCRIPT_BY_TASK)).map((script) => [
     script,
-    new WorkerPool(script, loader, script === SCRIPT_BY_TASK.inspectImage),
+    new WorkerPool(script, loader, TRAITS_BY_SCRIPT[script]),
   ]),
 );
 const memory = new MemoryBudget(() => pools.forEach((pool) => pool.endIdle()));

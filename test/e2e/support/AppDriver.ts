@@ -76,7 +76,7 @@ export class AppDriver {
   async run(action: string | RegExp, timeout = 150_000) {
     await this.tap(action);
     await expect(this.page.getByRole('heading', { name: 'Result' })).toBeVisible({ timeout });
-    await expect(this.button('Save to device')).toBeVisible({ timeout: 5000 });
+    await expect(this.button('Save to device')).toBeVisible();
   }
 
   /** Takes what Result shows into the next tool. */
