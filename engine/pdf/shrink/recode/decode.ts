@@ -1,5 +1,5 @@
 import { discard, pixelsOf, resized } from '@/engine/image/canvas';
-import type { Assets } from '@/engine/worker/task';
+import type { Assets, TaskContext } from '@/engine/worker/task';
 import type { Size } from '@/utils/geometry';
 
 import { explainTrap, loadPdfium } from '../../view/pdfium';
@@ -14,11 +14,13 @@ export interface Decodable {
   pixels: number;
 }
 
-async function decodeJpeg(file: Blob, size: Size): Promise<ImageData | undefined> {
+async function decodeJpeg(file: Blob, size: Size, task: TaskContext): Promise<ImageData | undefined> {
   const picture = await createImageBitmap(file).catch(() => undefined);
   if (!picture) return undefined;
   const surface = resized(picture, size);
   picture.close();
+  // The next worker's turn at decoding can start here.
+  await task.reserveMemory(0);
   const pixels = pixelsOf(surface);
   discard(surface);
   return pixels;
@@ -46,8 +48,8 @@ function isOpaque({ data }: ImageData): boolean {
 }
 
 /** The picture stretched to `size`, or undefined if it doesn't decode. */
-export async function decode({ kind, file }: Decodable, size: Size, assets: Assets): Promise<ImageData | undefined> {
-  const pixels = await (kind === 'jpeg' ? decodeJpeg(file, size) : decodePdf(file, size, assets));
+export async function decode({ kind, file }: Decodable, size: Size, task: TaskContext): Promise<ImageData | undefined> {
+  const pixels = await (kind === 'jpeg' ? decodeJpeg(file, size, task) : decodePdf(file, size, task));
   // Neither PDFium nor a canvas that is short of memory reports a failure: they leave the picture undrawn.
   return pixels && isOpaque(pixels) ? pixels : undefined;
 }

@@ -21,6 +21,5 @@ export async function recodeRaster(request: Request, task: TaskContext): Promise
   const { source, size, coding, quality, pace } = request;
   await task.reserveMemory(bytesToDecode(source.pixels), source.kind === 'jpeg' ? pace.decodingBytes : undefined);
   const pixels = await decode(source, size, task);
-  await task.reserveMemory(0);
   return pixels && encode(pixels, coding, quality, task).finally(() => free(pixels.data));
 }
