@@ -1,12 +1,17 @@
+import { once } from 'es-toolkit';
+
 import { buffersIn } from './buffersIn';
 
+const endedWorker = once((): Worker => {
+  const worker = new Worker(URL.createObjectURL(new Blob([], { type: 'text/javascript' })));
+  worker.terminate();
+  return worker;
+});
+
 /**
- * Gives back the memory of these typed arrays at once, by handing it to a closed port. Left to the collector, some 64 MB
- * gather in each worker. `transfer(0)` won't do: Chromium still holds a buffer that came from one of its own APIs.
+ * Gives back the memory of these typed arrays at once. Left to Chromium's collector, some 64 MB gather in each worker.
+ * `transfer(0)` doesn't free what Chromium's own APIs made, and WebKit copies what a closed port is sent.
  */
 export function free(...arrays: unknown[]): void {
-  const { port1, port2 } = new MessageChannel();
-  port2.close();
-  port1.postMessage(null, buffersIn(arrays));
-  port1.close();
+  endedWorker().postMessage(null, buffersIn(arrays));
 }
