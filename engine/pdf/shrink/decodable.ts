@@ -15,12 +15,20 @@ import { filtersOf, restated } from '../structure/streams';
 const MAX_BROWSER_PIXELS = 26_000_000;
 
 /** Undefined unless the stream is a sound JPEG file. */
-function layoutOf(stream: PDFRawStream): JpegLayout | undefined {
+function readLayout(stream: PDFRawStream): JpegLayout | undefined {
   try {
     return filtersOf(stream).join() === 'DCTDecode' ? jpegLayout(stream.contents) : undefined;
   } catch {
     return undefined;
   }
+}
+
+const layouts = new WeakMap<PDFRawStream, JpegLayout | undefined>();
+
+/** Reading one passes over the whole picture, and each try of a size search asks for it twice. */
+function layoutOf(stream: PDFRawStream): JpegLayout | undefined {
+  if (!layouts.has(stream)) layouts.set(stream, readLayout(stream));
+  return layouts.get(stream);
 }
 
 /** The same pixels without the camera's notes, which no viewer reads and which may hold a location. */
