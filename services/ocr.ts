@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 
 import { OCR_LANGUAGE_IDS, OCR_LANGUAGES, type OcrLanguage } from '@/constants/ocrLanguages';
-import { OCR_WORKERS } from '@/constants/ocrWorkers';
+import { OCR_WORKERS } from '@/constants/workers';
 
 /** The workers that recognising text keeps busy. */
 export const OCR_WARMS = { recognizeText: 1, mapText: OCR_WORKERS.paddle, readWords: OCR_WORKERS.tesseract };

@@ -4,6 +4,8 @@ import type { Size } from './geometry';
 import { exifOrientation, ORIENTATION_TAG, type Orientation } from './orientation';
 
 export const MARKER = {
+  progressiveFrame: 0xc2,
+  huffman: 0xc4,
   firstRestart: 0xd0,
   start: 0xd8,
   end: 0xd9,
@@ -18,11 +20,14 @@ export const MARKER = {
 };
 
 /** Baseline, extended and progressive: the kinds that browsers and PDF readers decode. */
-export const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+export const FRAME_MARKERS = [0xc0, 0xc1, MARKER.progressiveFrame];
+/** Where a frame's fields lie, counted from its marker. */
+export const FRAME = { bitsPerSample: 4, height: 5, width: 7, components: 9 };
 
 const LABELS = { jfif: 'JFIF\0', exif: 'Exif\0', profile: 'ICC_PROFILE\0', adobe: 'Adobe' };
 const JFIF_UNITS_PER_INCH = [0, 1, 2.54];
-const HEAD_BYTES = 4;
+/** A segment's marker and length. */
+export const HEAD_BYTES = 4;
 const MAX_PAYLOAD_BYTES = 65533;
 
 /** From its marker to the next one, so a scan takes in its compressed pixels. */
@@ -33,6 +38,7 @@ interface JpegSegment extends ByteRange {
 /** The size is that of the stored pixels, before `orientation`. */
 export interface JpegLayout extends Size {
   components: number;
+  progressive: boolean;
   orientation: Orientation;
   dpi?: number;
   /** What makes a whole JPEG of the same pixels: no metadata, no profile, no trailing picture or video. */
@@ -102,14 +108,20 @@ export function jpegLayout(bytes: Uint8Array): JpegLayout {
   const complete = [MARKER.quantization, MARKER.scan].every((needed) =>
     segments.some(({ marker }) => marker === needed),
   );
-  if (!frame || !complete || bytes[frame.start + 4] !== 8 || ![1, 3, 4].includes(bytes[frame.start + 9])) {
+  if (
+    !frame ||
+    !complete ||
+    bytes[frame.start + FRAME.bitsPerSample] !== 8 ||
+    ![1, 3, 4].includes(bytes[frame.start + FRAME.components])
+  ) {
     throw failure('unreadable', 'The JPEG has no 8-bit grey, colour or CMYK picture');
   }
   const sequenceOffset = HEAD_BYTES + LABELS.profile.length;
   return {
-    height: viewOf(bytes).getUint16(frame.start + 5),
-    width: viewOf(bytes).getUint16(frame.start + 7),
-    components: bytes[frame.start + 9],
+    height: viewOf(bytes).getUint16(frame.start + FRAME.height),
+    width: viewOf(bytes).getUint16(frame.start + FRAME.width),
+    components: bytes[frame.start + FRAME.components],
+    progressive: frame.marker === MARKER.progressiveFrame,
     orientation: orientationOf(bytes, segments),
     dpi: dpiOf(bytes, segments),
     // These two say how the colours are coded.

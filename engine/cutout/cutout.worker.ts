@@ -1,5 +1,5 @@
 import { discard, fitsCanvas, pixelsOf, previewOf, type Surface } from '@/engine/image/canvas';
-import { encodeJpegStrips } from '@/engine/image/encodeJpegStrips';
+import { encodeJpegStrips } from '@/engine/image/jpeg';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
 import type { Strip } from '@/engine/image/strips';

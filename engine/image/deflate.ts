@@ -1,5 +1,7 @@
 import { Zlib } from 'fflate';
 
+import { joinBytes } from '@/utils/bytes';
+
 type Bytes = Uint8Array<ArrayBuffer>;
 export type Chunks = Iterable<Bytes> | AsyncIterable<Bytes>;
 
@@ -30,6 +32,12 @@ export async function* stored(chunks: Chunks): AsyncGenerator<Bytes> {
   }
   stream.push(new Uint8Array(), true);
   yield* ready;
+}
+
+export async function joinChunks(chunks: Chunks): Promise<Bytes> {
+  const parts: Bytes[] = [];
+  for await (const chunk of chunks) parts.push(chunk);
+  return joinBytes(parts);
 }
 
 /** Each chunk becomes a Blob at once, so that the heap never holds them all. */

@@ -1,3 +1,4 @@
+import { BitWriter } from './BitWriter';
 import { RUN_CODES } from './faxCodes';
 
 // As with the run codes, the leading 1 isn't written.
@@ -17,23 +18,15 @@ function edgesOf(row: Uint8Array): number[] {
 
 /** CCITT Group 4 (ITU-T T.6), the fax coding that every PDF reader knows. Takes a byte a pixel, 1 for black. */
 export function encodeGroup4(pixels: Uint8Array, width: number): Uint8Array {
-  const bytes: number[] = [];
-  let pending = 0;
-  let pendingBits = 0;
-
-  function put(code: number): void {
-    const length = 31 - Math.clz32(code);
-    pending = (pending << length) | (code ^ (1 << length));
-    for (pendingBits += length; pendingBits >= 8; pendingBits -= 8) bytes.push((pending >> (pendingBits - 8)) & 0xff);
-  }
+  const bits = new BitWriter();
 
   function putRun(length: number, colour: number): void {
     while (length >= 64) {
       const sixtyFours = Math.min(length, LONGEST_RUN) >> 6;
-      put(RUN_CODES[colour][63 + sixtyFours]);
+      bits.put(RUN_CODES[colour][63 + sixtyFours]);
       length -= sixtyFours * 64;
     }
-    put(RUN_CODES[colour][length]);
+    bits.put(RUN_CODES[colour][length]);
   }
 
   /** The standard's names: a0 is the position, a1 and a2 the next edges, and b1 and b2 their likes in the row above. */
@@ -45,14 +38,14 @@ export function encodeGroup4(pixels: Uint8Array, width: number): Uint8Array {
       const [a1, a2] = [edges[next] ?? width, edges[next + 1] ?? width];
       const [b1, b2] = [above[like] ?? width, above[like + 1] ?? width];
       if (b2 < a1) {
-        put(PASS);
+        bits.put(PASS);
         a0 = b2;
       } else if (Math.abs(a1 - b1) <= 3) {
-        put(VERTICAL[a1 - b1 + 3]);
+        bits.put(VERTICAL[a1 - b1 + 3]);
         a0 = a1;
         next += 1;
       } else {
-        put(HORIZONTAL);
+        bits.put(HORIZONTAL);
         putRun(a1 - Math.max(0, a0), colour);
         putRun(a2 - a1, 1 - colour);
         a0 = a2;
@@ -67,8 +60,7 @@ export function encodeGroup4(pixels: Uint8Array, width: number): Uint8Array {
     putRow(edges, above);
     above = edges;
   }
-  put(END_OF_LINE);
-  put(END_OF_LINE);
-  if (pendingBits > 0) put(1 << (8 - pendingBits));
-  return Uint8Array.from(bytes);
+  bits.put(END_OF_LINE);
+  bits.put(END_OF_LINE);
+  return bits.finish(0);
 }

@@ -41,6 +41,14 @@ export function* drawnStrips(size: Size, draw: (surface: Surface) => void, backg
   }
 }
 
+export function* surfaceStrips(surface: Surface): Generator<Strip> {
+  for (const bounds of stripBounds(surface.canvas)) {
+    const { data } = surface.getImageData(0, bounds.top, bounds.width, bounds.height);
+    yield { ...bounds, data };
+    free(data);
+  }
+}
+
 /** A picture's pixels, stretched to `size`. */
 export function* pictureStrips(picture: Picture, size: Size = picture, background?: string): Generator<Strip> {
   const halved = halvedToward(picture, size);
@@ -49,9 +57,12 @@ export function* pictureStrips(picture: Picture, size: Size = picture, backgroun
   if (halved) discard(halved);
 }
 
+export function isOpaque({ data }: Strip): boolean {
+  for (let alpha = 3; alpha < data.length; alpha += 4) if (data[alpha] < 255) return false;
+  return true;
+}
+
 export function hasTransparency(picture: Picture): boolean {
-  for (const { data } of pictureStrips(picture)) {
-    for (let alpha = 3; alpha < data.length; alpha += 4) if (data[alpha] < 255) return true;
-  }
+  for (const strip of pictureStrips(picture)) if (!isOpaque(strip)) return true;
   return false;
 }

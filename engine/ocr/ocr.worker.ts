@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import type { OcrLanguage } from '@/constants/ocrLanguages';
-import { OCR_WORKERS } from '@/constants/ocrWorkers';
+import { OCR_WORKERS } from '@/constants/workers';
 import type { Surface } from '@/engine/image/canvas';
 import { openPicture } from '@/engine/image/openPicture';
 import { drawnStrips } from '@/engine/image/strips';

@@ -21,6 +21,7 @@ export interface Assignment extends Pick<PoolFunctions, 'append' | 'progress' | 
 export class EngineWorker {
   ended = false;
   private readonly handled = { read: 0, reserved: 0 };
+  private endsWithJob = false;
   private readonly worker: Worker;
   private readonly peer: Peer<WorkerFunctions>;
   private assignment: Assignment | undefined;
@@ -44,6 +45,7 @@ export class EngineWorker {
           this.handled.reserved += bytes;
           return this.current().reserveMemory(bytes, ceiling);
         },
+        endWithJob: async () => void (this.endsWithJob = true),
         progress: (...args) => this.assignment?.progress(...args),
       },
       {
@@ -80,7 +82,7 @@ export class EngineWorker {
 
   release(pathPrefix: string, wipe: boolean): void {
     if (this.assignment) this.afterTask.push(() => this.release(pathPrefix, wipe));
-    else if (wipe || this.isSpent) this.end();
+    else if (wipe || this.endsWithJob || this.isSpent) this.end();
     else if (!this.ended) void this.peer.release.asEvent(pathPrefix);
   }
 

@@ -20,11 +20,12 @@ export class MemoryBudget {
 
   newClaim(): MemoryClaim {
     const claim: MemoryClaim = {
-      reserve: (bytes, ceiling = BUDGET_BYTES) =>
+      reserve: (bytes, ownCeiling = Infinity) =>
         new Promise((resolve) => {
+          const ceiling = Math.min(ownCeiling, BUDGET_BYTES);
           const earlier = this.requests.get(claim);
           const grant = (): void => {
-            if (bytes > BUDGET_BYTES) this.makeRoom();
+            if (bytes > ceiling) this.makeRoom();
             earlier?.grant();
             resolve();
           };
@@ -46,7 +47,7 @@ export class MemoryBudget {
   private admit(): void {
     let claimed = 0;
     for (const { bytes, ceiling, grant } of this.requests.values()) {
-      if (claimed > 0 && claimed + bytes > Math.min(ceiling, BUDGET_BYTES)) return;
+      if (claimed > 0 && claimed + bytes > ceiling) return;
       claimed += bytes;
       grant();
     }

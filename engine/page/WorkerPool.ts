@@ -1,11 +1,12 @@
 import { clamp, Semaphore } from 'es-toolkit';
 
+import { MAX_WORKERS } from '@/constants/workers';
 import { throwIfCancelled } from '@/utils/abort';
 
 import type { Loader } from './createLoader';
 import { EngineWorker, type Assignment } from './EngineWorker';
 
-const POOL_SIZE = clamp(navigator.hardwareConcurrency, 2, 4);
+const POOL_SIZE = clamp(navigator.hardwareConcurrency, 2, MAX_WORKERS);
 // WebAssembly memory never shrinks, so ending the worker is the only way to free it.
 const IDLE_MS = 60_000;
 const SPARE_IDLE_MS = 100;

@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { noop, uniq } from 'es-toolkit';
 
-import { OCR_WORKERS } from '@/constants/ocrWorkers';
+import { OCR_WORKERS } from '@/constants/workers';
 import { throwIfCancelled } from '@/utils/abort';
 import { AS_JSON, connect } from '@/utils/rpc';
 

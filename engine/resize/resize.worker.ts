@@ -1,5 +1,5 @@
 import { discard, halvedToward, previewOf, resized, type Surface } from '@/engine/image/canvas';
-import { drawnJpeg } from '@/engine/image/encodeJpegStrips';
+import { drawnJpeg } from '@/engine/image/jpeg';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
 import { readPictureFile } from '@/engine/image/pictureFile';

@@ -1,5 +1,5 @@
 import { discard, previewOf, resized } from '@/engine/image/canvas';
-import { drawnJpeg, encodeJpegStrips } from '@/engine/image/encodeJpegStrips';
+import { drawnJpeg, encodeJpegStrips } from '@/engine/image/jpeg';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
 import { drawnStrips, type Strip } from '@/engine/image/strips';

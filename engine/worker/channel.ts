@@ -17,6 +17,7 @@ export interface PoolFunctions {
   wasm(name: string): Promise<WebAssembly.Module>;
   append(path: string, parcel: Parcel, last: boolean): Promise<void>;
   reserveMemory(bytes: number, ceiling?: number): Promise<void>;
+  endWithJob(): Promise<void>;
   progress(fraction: number, step: string | null): void;
   delegate(task: string, request: unknown): Promise<unknown>;
 }

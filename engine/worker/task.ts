@@ -25,6 +25,8 @@ export interface TaskContext extends Assets {
    * replaces the task's earlier claim, and ends with the task.
    */
   reserveMemory(bytes: number, ceiling?: number): Promise<void>;
+  /** Has this worker end with the job, which alone gives back a WebAssembly heap that has grown. */
+  endWithJob(): Promise<void>;
   progress(fraction: number, step?: string): void;
   /**
    * Another worker's tasks, as `delegate<typeof import('./x.worker')>()`. They run in parallel, take anything that

@@ -1,6 +1,7 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 
 import type { PdfEdits } from '@/engine/protocol/pdfEdit';
+import { MAX_WORKERS } from '@/constants/workers';
 import { defineTool } from '@/features/job';
 import { pdfSource } from '@/services/job/inputs';
 import { refuseDynamicXfa } from '@/services/job/pdfChecks';
@@ -26,7 +27,7 @@ export const editPdf = defineTool<PdfEdits, 'pdf'>({
   minInputs: 1,
   maxInputs: 1,
   protection: 'kept',
-  warms: { inspectPdf: 4, previewTextBlock: 1, editPdf: 1 },
+  warms: { inspectPdf: MAX_WORKERS, previewTextBlock: 1, editPdf: 1 },
   defaultOptions: () => NO_EDITS,
   checkInput(input) {
     requireRewritableSize(input.sizeBytes);

@@ -1,5 +1,6 @@
 import Images from 'lucide-react-native/icons/images';
 
+import { MAX_WORKERS } from '@/constants/workers';
 import { defineTool } from '@/features/job';
 
 import { ImageToPdfScreen } from './screens/ImageToPdfScreen';
@@ -20,7 +21,7 @@ export const imageToPdf = defineTool<ImageToPdfOptions, 'image'>({
   accepts: ['image'],
   minInputs: 1,
   maxInputs: 100,
-  warms: { inspectImage: 4, buildPdf: 1 },
+  warms: { inspectImage: MAX_WORKERS, buildPdf: 1 },
   Screen: ImageToPdfScreen,
   defaultOptions: () => ({ pageSize: 'a4', marginMm: 0, orientation: 'auto', picturesPerPage: 1, rotations: {} }),
   async run({ inputs, options, engines, control, scratchPath }) {

@@ -1,5 +1,6 @@
 import FileImage from 'lucide-react-native/icons/file-image';
 
+import { MAX_WORKERS } from '@/constants/workers';
 import { defineTool } from '@/features/job';
 
 import { PdfToJpgScreen } from './screens/PdfToJpgScreen';
@@ -21,7 +22,7 @@ export const pdfToJpg = defineTool<PdfToJpgOptions, 'pdf'>({
   accepts: ['pdf'],
   minInputs: 1,
   maxInputs: 1,
-  warms: { renderPdfPage: 4 },
+  warms: { renderPdfPage: MAX_WORKERS },
   defaultOptions: ({ defaultJpgQuality }) => ({ quality: nearestQuality(defaultJpgQuality) }),
   Screen: PdfToJpgScreen,
   run: exportPages,

@@ -1,5 +1,6 @@
 import Shrink from 'lucide-react-native/icons/shrink';
 
+import { MAX_WORKERS } from '@/constants/workers';
 import { defineTool } from '@/features/job';
 import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
@@ -9,7 +10,7 @@ import type { ResizePdfOptions } from './services/options';
 import { resize } from './services/resize';
 
 // The engine hands the pictures on to `recodeRaster`, which the app itself never calls.
-const WORKERS = { inspectPdf: 1, shrinkPdf: 1, recodeRaster: 4 };
+const WORKERS = { inspectPdf: 1, shrinkPdf: 1, recodeRaster: MAX_WORKERS };
 
 declare module '@/constants/toolIds' {
   interface ToolIds {

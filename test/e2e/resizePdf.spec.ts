@@ -14,14 +14,17 @@ const [RED, BLUE] = [
   [0, 0, 255],
 ];
 
+async function pictureStreams(path) {
+  const { context } = await PDFDocument.load(readFileSync(path));
+  const objects = context.enumerateIndirectObjects().map(([, object]) => object);
+  return objects.filter((object) => object instanceof PDFRawStream && object.dict.has(PDFName.of('Width')));
+}
+
 /** Each stored picture as "width×height filter". */
 async function picturesIn(path) {
-  const { context } = await PDFDocument.load(readFileSync(path));
-  return context
-    .enumerateIndirectObjects()
-    .flatMap(([, object]) => (object instanceof PDFRawStream ? [object.dict] : []))
-    .map((dict) => ['Width', 'Height', 'Filter'].map((key) => dict.get(PDFName.of(key))))
-    .flatMap(([width, height, filter]) => (width ? [`${width}×${height} ${filter}`] : []));
+  return (await pictureStreams(path))
+    .map(({ dict }) => ['Width', 'Height', 'Filter'].map((key) => dict.get(PDFName.of(key))))
+    .map(([width, height, filter]) => `${width}×${height} ${filter}`);
 }
 
 async function sideColors(path, page) {
@@ -117,6 +120,30 @@ resizing('colours and transparency look the same in every kind of picture', asyn
     ...Array(2).fill('400×400 /FlateDecode'),
   ]);
   for (const [index, [expected]] of kinds.entries()) expect(await sideColors(output, index + 1)).toBe(expected);
+});
+
+resizing('no seam shows in a large picture, whichever way it is decoded', async ({ resize }) => {
+  const side = 2700;
+  const jpeg = await photoLike(side, side);
+  const raw = await sharp(jpeg).raw().toBuffer();
+  const ways = [2700, 1875].flatMap((scaled) => [
+    [scaled, jpeg, { Filter: 'DCTDecode' }],
+    [scaled, raw],
+  ]);
+  for (const [scaled, bytes, entries] of ways) {
+    const { pdf, page, image } = await handMadePdf();
+    const points = (scaled * 72) / 150;
+    page(`${points} 0 0 ${points} 0 0 cm /P Do`, { XObject: { P: image(bytes, side, entries) } });
+    const [{ contents }] = await pictureStreams(await resize(pdf));
+    expect(contents.length).toBeLessThan(jpeg.length);
+
+    const found = await sharp(contents).greyscale().raw().toBuffer();
+    const wanted = await sharp(jpeg).resize(scaled).greyscale().raw().toBuffer();
+    expect(found.length).toBe(wanted.length);
+    const rowErrors = Array(scaled).fill(0);
+    found.forEach((value, at) => (rowErrors[Math.floor(at / scaled)] += Math.abs(value - wanted[at]) / scaled));
+    expect(Math.max(...rowErrors)).toBeLessThan(scaled === side ? 2.6 : 4.3);
+  }
 });
 
 resizing('a 1-bit scan stays 1-bit, and loses no pixel unless it is scaled', async ({ resize }) => {

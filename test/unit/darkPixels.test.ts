@@ -5,8 +5,8 @@ import { fc } from './property';
 const SIDE = 60;
 
 function darkWhere(levelAt) {
-  const data = Uint8ClampedArray.from({ length: SIDE * SIDE * 4 }, (_, at) => levelAt((at >> 2) % SIDE));
-  return [...darkPixels({ data, width: SIDE, height: SIDE })];
+  const lumas = Uint8Array.from({ length: SIDE * SIDE }, (_, at) => levelAt(at % SIDE));
+  return [...darkPixels(lumas, { width: SIDE, height: SIDE })];
 }
 
 const countOf = (dark) => dark.filter(Boolean).length;

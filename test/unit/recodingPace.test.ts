@@ -1,24 +1,30 @@
-import { bytesToDecode, paceFor } from '@/engine/pdf/shrink/pace';
+import { browserPlan } from '@/engine/pdf/shrink/decodingPlan';
+import { paceFor } from '@/engine/pdf/shrink/pace';
 
 import { fc } from './property';
 
-const PHOTO = { storedPixels: 12e6, scaledPixels: 2e6, browserDecodes: true };
-const decodedAtOnce = ({ decodingBytes }) => Math.floor(decodingBytes / bytesToDecode(PHOTO.storedPixels));
+const PHOTO = { width: 3000, height: 4000, progressive: false };
+const ON_A4 = browserPlan(PHOTO, { width: 1240, height: 1654 });
 
-test('a small album decodes one photo at a time, and a large one several', () => {
-  expect(paceFor(20e6, [PHOTO]).pictures).toBe(3);
-  expect(paceFor(20e6, [{ ...PHOTO, browserDecodes: false }]).pictures).toBe(1);
-  expect(decodedAtOnce(paceFor(20e6, [PHOTO]))).toBe(1);
-  expect(decodedAtOnce(paceFor(200e6, [PHOTO]))).toBeGreaterThan(2);
+test('a small file decodes one photo at a time, and a large one several', () => {
+  const decodedAtOnce = (input) => paceFor({ input, output: input / 10 }, [ON_A4]).decodingBytes / ON_A4.borrowedBytes;
+  expect([4e6, 25e6, 100e6].map((input) => Math.floor(decodedAtOnce(input)))).toEqual([1, 2, 4]);
 });
 
-test('there is always a picture under way, and a larger file never gets fewer', () => {
-  const pixels = fc.nat(300e6);
-  const load = fc.record({ storedPixels: pixels, scaledPixels: pixels, browserDecodes: fc.boolean() });
+test('photos that keep all their pixels go fewer at a time', () => {
+  const bytes = { input: 21e6, output: 8e6 };
+  expect(paceFor(bytes, [ON_A4]).pictures).toBe(6);
+  expect(paceFor(bytes, [browserPlan(PHOTO, PHOTO)]).pictures).toBe(2);
+});
+
+test('there is always a picture under way, and several only where they fit beside the file and its output', () => {
+  const load = fc.record({ borrowedBytes: fc.nat(200e6), keptBytes: fc.nat(200e6) });
   fc.assert(
-    fc.property(fc.nat(500e6), fc.array(load), (bytes, counts) => {
-      expect(paceFor(bytes, counts).pictures).toBeGreaterThanOrEqual(1);
-      expect(paceFor(2 * bytes, counts).pictures).toBeGreaterThanOrEqual(paceFor(bytes, counts).pictures);
+    fc.property(fc.nat(500e6), fc.nat(100), load, (input, percent, { borrowedBytes, keptBytes }) => {
+      const output = (input * percent) / 100;
+      const { pictures } = paceFor({ input, output }, [{ borrowedBytes, keptBytes }]);
+      const taken = input + output + borrowedBytes + pictures * keptBytes;
+      expect(pictures === 1 || (pictures > 1 && taken < 200e6 + 3 * input)).toBe(true);
     }),
   );
 });

@@ -1,5 +1,5 @@
 import { blobOf, deflated } from '@/engine/image/deflate';
-import { encodeJpegStrips } from '@/engine/image/encodeJpegStrips';
+import { encodeJpegStrips } from '@/engine/image/jpeg';
 import type { StoredPicture } from '@/engine/image/formats/storedPicture';
 import { decodeStored, waitForRoom } from '@/engine/image/openPicture';
 import { readPictureFile } from '@/engine/image/pictureFile';

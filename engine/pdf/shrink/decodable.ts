@@ -1,4 +1,4 @@
-import { PDFName, PDFNumber, PDFObjectCopier, type PDFRawStream } from 'pdf-lib';
+import { PDFName, PDFNumber, PDFObjectCopier, PDFRawStream } from 'pdf-lib';
 
 import { bytesIn, viewsIn } from '@/utils/bytes';
 import type { Size } from '@/utils/geometry';
@@ -7,6 +7,7 @@ import { jpegLayout, type JpegLayout } from '@/utils/jpegSegments';
 import { valueAt } from '../rewrite/entries';
 import { newDocument } from '../rewrite/newDocument';
 import { pdfParts } from '../rewrite/pdfParts';
+import { browserPlan, pdfiumPlan, type DecodingPlan } from './decodingPlan';
 import type { Raster } from './rasters';
 import type { Decodable } from './recode/decode';
 import { filtersOf, restated } from '../structure/streams';
@@ -53,7 +54,8 @@ function bare({ stream, samples }: Raster): PDFRawStream {
 async function asOnePagePdf(raster: Raster, { width, height }: Size): Promise<Blob> {
   const document = await newDocument();
   const { context } = document;
-  const picture = PDFObjectCopier.for(raster.stream.dict.context, context).copy(bare(raster));
+  const { dict, contents } = bare(raster);
+  const picture = PDFRawStream.of(PDFObjectCopier.for(dict.context, context).copy(dict), contents);
   const { node } = document.addPage([width, height]);
   node.set(PDFName.Resources, context.obj({ XObject: { Picture: context.register(picture) } }));
   node.set(PDFName.Contents, context.register(context.stream(`${width} 0 0 ${height} 0 0 cm /Picture Do`)));
@@ -63,7 +65,7 @@ async function asOnePagePdf(raster: Raster, { width, height }: Size): Promise<Bl
 }
 
 /** Undefined unless the picture is a JPEG that a browser shows as a PDF reader does, and has room for. */
-export function plainJpegOf({ stream, samples, width, height }: Raster): JpegLayout | undefined {
+function plainJpegOf({ stream, samples, width, height }: Raster): JpegLayout | undefined {
   const layout = layoutOf(stream);
   const isPlain =
     layout?.width === width &&
@@ -73,12 +75,15 @@ export function plainJpegOf({ stream, samples, width, height }: Raster): JpegLay
   return isPlain && width * height <= MAX_BROWSER_PIXELS ? layout : undefined;
 }
 
+export function decodingPlan(raster: Raster, size: Size): DecodingPlan {
+  const layout = plainJpegOf(raster);
+  return layout ? browserPlan(layout, size) : pdfiumPlan(raster, size);
+}
+
 /** What another worker needs to decode the picture at `size`. PDFium knows every filter and colour space. */
 export async function decodable(raster: Raster, size: Size): Promise<Decodable> {
-  const { stream, width, height } = raster;
   const layout = plainJpegOf(raster);
   // Without its EXIF and profile, which a browser would apply and a PDF doesn't.
-  return layout
-    ? { kind: 'jpeg', file: new Blob(viewsIn(stream.contents, layout.picture) as BlobPart[]), pixels: width * height }
-    : { kind: 'pdf', file: await asOnePagePdf(raster, size), pixels: width * height };
+  const jpeg = layout && new Blob(viewsIn(raster.stream.contents, layout.picture) as BlobPart[]);
+  return { ...decodingPlan(raster, size), size, file: jpeg ?? (await asOnePagePdf(raster, size)) };
 }

@@ -4,12 +4,13 @@ import type { PDFRawStream } from 'pdf-lib';
 
 import type { PictureSetting, ShrunkPdf } from '@/engine/protocol/pdfShrink';
 import type { TaskContext } from '@/engine/worker/task';
+import type { Size } from '@/utils/geometry';
 
 import type { OpenedPdf } from '../rewrite/openForRewrite';
 import { writePdf } from '../rewrite/writePdf';
-import { plainJpegOf } from './decodable';
-import { paceFor, type Load } from './pace';
-import { rasterOf, recodedSize } from './rasters';
+import { decodingPlan } from './decodable';
+import { paceFor } from './pace';
+import { rasterOf, recodedSize, type Raster } from './rasters';
 import { bytesWithMask, recodePicture } from './recodePicture';
 import type { PlacedPicture } from './tidy';
 
@@ -20,16 +21,22 @@ export interface Edition {
 }
 
 /** Undefined for a picture that will be kept as it is. */
-function loadOf({ original, placement }: PlacedPicture, dpi: number): Load | undefined {
+export function recodingOf(
+  { original, placement }: PlacedPicture,
+  dpi: number,
+): { raster: Raster; size: Size } | undefined {
   const raster = rasterOf(original);
   const size = raster && recodedSize(raster, placement, dpi);
-  return (
-    size && {
-      storedPixels: raster.width * raster.height,
-      scaledPixels: size.width * size.height,
-      browserDecodes: plainJpegOf(raster) !== undefined,
-    }
-  );
+  return size && { raster, size };
+}
+
+/** Rough, from typical photos and scans. */
+export function estimatedBytes(picture: PlacedPicture, { dpi, quality }: PictureSetting): number {
+  const { raster, size } = recodingOf(picture, dpi) ?? {};
+  const pixels = size ? size.width * size.height : 0;
+  const bilevel = raster?.samples === 'bilevel';
+  const bytes = bilevel ? 20 * Math.sqrt(pixels) : (9 * pixels ** 0.85) / (100 - quality) ** 0.7;
+  return Math.min(bytes || Infinity, picture.original.contents.length);
 }
 
 export async function makeEdition(
@@ -38,10 +45,11 @@ export async function makeEdition(
   task: TaskContext,
   onProgress: (done: number) => void,
 ): Promise<Edition> {
-  const pace = paceFor(
-    sumBy(pictures, ({ original }) => bytesWithMask(original)),
-    pictures.flatMap((picture) => loadOf(picture, setting.dpi) ?? []),
-  );
+  const input = sumBy(pictures, ({ original }) => bytesWithMask(original));
+  const output = sumBy(pictures, (picture) => estimatedBytes(picture, setting));
+  const recodings = pictures.flatMap((picture) => recodingOf(picture, setting.dpi) ?? []);
+  const loads = recodings.map(({ raster, size }) => decodingPlan(raster, size));
+  const pace = paceFor({ input, output }, loads);
   let done = 0;
   const withVersion = async (picture: PlacedPicture): Promise<Edition['pictures'][number]> => {
     const version = await recodePicture(picture.original, picture.placement, setting, pace, task);

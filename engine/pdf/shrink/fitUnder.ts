@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, uniqBy } from 'es-toolkit';
 
 import type { PictureSetting } from '@/engine/protocol/pdfShrink';
 import type { TaskContext } from '@/engine/worker/task';
@@ -6,9 +6,8 @@ import { PAPER } from '@/utils/geometry';
 
 import type { OpenedPdf } from '../rewrite/openForRewrite';
 import { partSize } from '../rewrite/storedBytes';
-import { makeEdition, writeEdition, type Edition } from './edition';
+import { estimatedBytes, makeEdition, recodingOf, writeEdition, type Edition } from './edition';
 import { firstRungUnder, LADDER } from './ladder';
-import { rasterOf, recodedSize } from './rasters';
 import type { PlacedPicture } from './tidy';
 
 /** Encryption is random, so the same document may come out a few bytes longer than it measured. */
@@ -23,14 +22,10 @@ function asIfOnA4(picture: PlacedPicture): PlacedPicture {
   return { ...picture, placement: { ...picture.placement, width: width * scale, height: height * scale } };
 }
 
-/** Rough, from typical photos and scans. It only steers the search. */
-function estimatedBytes(picture: PlacedPicture, { dpi, quality }: PictureSetting): number {
-  const raster = rasterOf(picture.original);
-  const size = raster && recodedSize(raster, picture.placement, dpi);
-  const pixels = size ? size.width * size.height : 0;
-  const bilevel = raster?.samples === 'bilevel';
-  const bytes = bilevel ? 20 * Math.sqrt(pixels) : (9 * pixels ** 0.85) / (100 - quality) ** 0.7;
-  return Math.min(bytes || Infinity, picture.original.contents.length);
+/** Without the rungs that would repeat another, because no picture has as many dots as they allow. */
+function ladderFor(pictures: PlacedPicture[]): PictureSetting[] {
+  const sizesAt = (dpi: number): unknown[] => pictures.map((picture) => recodingOf(picture, dpi)?.size);
+  return uniqBy(LADDER, ({ dpi, quality }) => JSON.stringify([quality, sizesAt(dpi)]));
 }
 
 const countBytes: TaskContext['write'] = async (_, parts) => {
@@ -57,18 +52,19 @@ export async function editionUnder(
   if (untouchedBytes <= limit || pictures.length === 0) return best;
 
   const otherBytes = Math.max(0, untouchedBytes - sumBy(pictures, ({ original }) => original.contents.length));
-  const estimates = LADDER.map((setting) => sumBy(pictures, (picture) => estimatedBytes(picture, setting)));
+  const ladder = ladderFor(pictures);
+  const estimates = ladder.map((setting) => sumBy(pictures, (picture) => estimatedBytes(picture, setting)));
   let progressLeft = 1;
   await firstRungUnder(limit - otherBytes, estimates, async (rung) => {
-    const step = `Trying quality ${LADDER[rung].quality} at ${LADDER[rung].dpi} dpi`;
+    const step = `Trying quality ${ladder[rung].quality} at ${ladder[rung].dpi} dpi`;
     const report = (done: number): void =>
       onProgress(1 - progressLeft * (1 - (SHARE_OF_TRY * done) / pictures.length), step);
     report(0);
-    const edition = await makeEdition(pictures, LADDER[rung], task, report);
+    const edition = await makeEdition(pictures, ladder[rung], task, report);
     progressLeft *= 1 - SHARE_OF_TRY;
     const bytes = await sizeOf(edition);
     // The search only ever moves up from a rung that fits.
-    if (bytes <= limit || rung === LADDER.length - 1) best = edition;
+    if (bytes <= limit || rung === ladder.length - 1) best = edition;
     return bytes - otherBytes;
   });
   return best;

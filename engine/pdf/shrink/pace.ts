@@ -1,43 +1,37 @@
 import { clamp } from 'es-toolkit';
 
-/** A rewrite may take 200 MB and three times its input. The rest holds the file, the output and the idle workers. */
-const ALLOWANCE = { least: 120e6, perInputByte: 1.75, most: 380e6 };
-/** The decoded picture, and its first reduction. */
-const DECODING_BYTES_PER_PIXEL = 5;
-/** The scaled pixels, and the encoder's heap, which holds them three times over. */
-const ENCODING_BYTES_PER_PIXEL = 15;
-const WORKERS = 4;
+import { MAX_WORKERS } from '@/constants/workers';
+
+/** A rewrite may take 200 MB and three times its input, of which the idle workers and the file take their part. */
+const ALLOWANCE = { least: 130e6, perInputByte: 2, most: 380e6 };
+const ENCODER_BYTES = 3e6;
 // So that each worker finds its next picture waiting.
 const QUEUED_PICTURES = 2;
 
-/** One picture to recode. */
+/** The memory that decoding one picture takes. */
 export interface Load {
-  storedPixels: number;
-  scaledPixels: number;
-  /** The browser gives its memory back after decoding. PDFium's heap, like the encoder's, never shrinks. */
-  browserDecodes: boolean;
+  /** Given back before the encoding starts. */
+  borrowedBytes: number;
+  /** Held to the end. What PDFium takes is held for good, since its heap never shrinks. */
+  keptBytes: number;
 }
 
 /** How much of the recoding goes on at once. */
 export interface Pace {
   pictures: number;
-  /** What the pictures that the browser is decoding may take together. */
+  /** What they may take together. */
+  allowance: number;
+  /** The part of that which is there to be borrowed. */
   decodingBytes: number;
 }
 
-export function bytesToDecode(storedPixels: number): number {
-  return storedPixels * DECODING_BYTES_PER_PIXEL;
-}
-
 /** Decoding is short and takes the most memory, so the workers take turns at it and encode side by side. */
-export function paceFor(inputBytes: number, loads: Load[]): Pace {
-  const allowance = Math.min(ALLOWANCE.most, ALLOWANCE.least + ALLOWANCE.perInputByte * inputBytes);
-  let [borrowed, kept] = [0, 1];
-  for (const { storedPixels, scaledPixels, browserDecodes } of loads) {
-    const decoding = bytesToDecode(storedPixels);
-    borrowed = Math.max(borrowed, browserDecodes ? decoding : 0);
-    kept = Math.max(kept, scaledPixels * ENCODING_BYTES_PER_PIXEL + (browserDecodes ? 0 : decoding));
-  }
-  const pictures = clamp(Math.floor((allowance - borrowed) / kept), 1, WORKERS + QUEUED_PICTURES);
-  return { pictures, decodingBytes: allowance - Math.min(pictures, WORKERS) * kept };
+export function paceFor(bytes: { input: number; output: number }, loads: Load[]): Pace {
+  // A size search holds its best output beside the one that it is making.
+  const spare = ALLOWANCE.perInputByte * bytes.input - 2 * bytes.output;
+  const allowance = Math.min(ALLOWANCE.most, ALLOWANCE.least + spare);
+  const most = (key: keyof Load): number => loads.reduce((found, load) => Math.max(found, load[key]), 0);
+  const kept = ENCODER_BYTES + most('keptBytes');
+  const pictures = clamp(Math.floor((allowance - most('borrowedBytes')) / kept), 1, MAX_WORKERS + QUEUED_PICTURES);
+  return { pictures, allowance, decodingBytes: allowance - Math.min(pictures, MAX_WORKERS) * kept };
 }

@@ -75,7 +75,7 @@ export async function recodePicture(
     const size = raster && recodedSize(raster, drawn, dpi);
     if (!size) return undefined;
     const coding = codingOf(raster, stream === mask);
-    const data = await recodeRaster({ source: await decodable(raster, size), size, coding, quality, pace });
+    const data = await recodeRaster({ source: await decodable(raster, size), coding, quality, pace });
     return data && withPixels(raster, data, coding, size);
   }
 
@@ -86,13 +86,13 @@ export async function recodePicture(
 
   if (!mask) return smaller(picture);
   if (!valueAt(mask.dict, 'Matte')) {
-    const [colour, SMask] = await Promise.all([smaller(picture), smaller(mask)]);
+    const [colour, SMask] = [await smaller(picture), await smaller(mask)];
     return SMask === mask ? colour : restated(colour, colour.contents, { SMask });
   }
 
   // Colours that are blended with a matte must keep their space, and stay pixel for pixel with their mask.
   if (rasterOf(picture)?.samples === 'converted') return picture;
-  const [colour, SMask] = await Promise.all([recoded(picture), recoded(mask)]);
+  const [colour, SMask] = [await recoded(picture), await recoded(mask)];
   const aligned = ['Width', 'Height'].every((side) => numberAt(colour?.dict, side) === numberAt(SMask?.dict, side));
   const pair = colour && aligned && restated(colour, colour.contents, { SMask });
   return pair && bytesWithMask(pair) < bytesWithMask(picture) * WORTH_REPLACING ? pair : picture;

@@ -27,11 +27,11 @@ export async function scannableDpi(
   dpi: number,
   task: TaskContext,
 ): Promise<number> {
-  const { looksLikeBarcode } = task.delegate<typeof import('./barcode.worker')>();
+  const { looksLikeBarcode } = task.delegate<typeof import('./recode/recode.worker')>();
   for (const raster of layers.map(rasterOf)) {
     if (!raster || !isAtRisk(raster, drawn, dpi)) continue;
     const size = { width: raster.width, height: raster.height };
-    if (await looksLikeBarcode({ source: await decodable(raster, size), size })) return BARCODE_DPI;
+    if (await looksLikeBarcode(await decodable(raster, size))) return BARCODE_DPI;
   }
   return dpi;
 }

@@ -72,17 +72,24 @@ export class PdfiumDocument {
     return this.bytesRead - (this.bytesForFirstPage ?? Infinity) > MAX_GROWTH_BYTES;
   }
 
-  /** Pages count from 1. The page is of use only until `work` returns. */
-  withPage<T>(page: number, work: (page: PdfiumPage) => T): T {
-    const { lib, form } = this;
+  /** Pages count from 1. It is of use until another is loaded, and its form fields aren't drawn. */
+  loadPage(page: number): PdfiumPage {
+    const { lib } = this;
     const handle = lib.FPDF_LoadPage(this.handle, page - 1);
     if (!handle) throw failure('unreadable', `Page ${page} does not load`);
     lib.FPDF_ClosePage(this.lastPage);
     this.lastPage = handle;
-    lib.FORM_OnAfterLoadPage(handle, form);
-    const result = work({ lib, document: this, handle });
+    return { lib, document: this, handle };
+  }
+
+  /** The page with its form fields, until `work` returns. */
+  withPage<T>(number: number, work: (page: PdfiumPage) => T): T {
+    const { lib, form } = this;
+    const page = this.loadPage(number);
+    lib.FORM_OnAfterLoadPage(page.handle, form);
+    const result = work(page);
     // Not in a `finally`: a throw from inside PDFium leaves it unfit to be called again.
-    lib.FORM_OnBeforeClosePage(handle, form);
+    lib.FORM_OnBeforeClosePage(page.handle, form);
     this.bytesForFirstPage ??= this.bytesRead;
     return result;
   }

@@ -1,4 +1,5 @@
 import { encodeJpeg, previewOf, type Surface } from '@/engine/image/canvas';
+import { lumasOf } from '@/engine/pixels/luma';
 import type { PdfPageSource, PdfSource } from '@/engine/protocol/pdfView';
 import { free } from '@/engine/worker/free';
 import type { Task, TaskContext } from '@/engine/worker/task';
@@ -10,16 +11,18 @@ import { readMarks } from '../edit/marks/readMarks';
 import { documentFacts } from './documentFacts';
 import { measurePage, shownSize } from './pageGeometry';
 import { MAX_PAGE_PIXELS, pagePixels, type PagePixels } from './pagePixels';
+import { pageStrips } from './pageStrips';
 import { readPageText } from './pageText';
 import { loadPdfium } from './pdfium';
-import { renderLumas } from './renderLumas';
-import { renderPage } from './renderPage';
+import { renderPage, type Rendering } from './renderPage';
 import { saveCopy } from './saveCopy';
 import { withPdf, withPdfPage } from './withPdf';
 
 const MAX_PREVIEW_SIDE = Math.sqrt(MAX_PAGE_PIXELS);
 /** Once in PDFium's heap, and once on the canvas. */
 const BYTES_PER_PIXEL = 8;
+/** Few enough for PDFium's heap to stand beside the text models. */
+const BAND_PIXELS = 2e6;
 
 type PageAtDpi = PdfPageSource & { dpi: number };
 
@@ -27,10 +30,11 @@ type PageAtDpi = PdfPageSource & { dpi: number };
 const easel = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true, alpha: false })!;
 
 /** One canvas serves every page, because making a new one takes longer than drawing a page of text. */
-function ontoEasel(pixels: ImageData): Surface {
+function ontoEasel({ pixels, close }: Rendering): Surface {
   const { width, height } = pixels;
   if (easel.canvas.width !== width || easel.canvas.height !== height) Object.assign(easel.canvas, { width, height });
   easel.putImageData(pixels, 0, 0);
+  close();
   return easel;
 }
 
@@ -52,7 +56,7 @@ export const previewPdfPage: Task<'previewPdfPage'> = async (request, context) =
     const { width, height } = shownSize(page.document, request.page);
     const part = { width: width * region.w, height: height * region.h };
     const scale = Math.min(maxSide, MAX_PREVIEW_SIDE) / Math.max(part.width, part.height);
-    return renderPage(page, scaledSize(part, scale), ontoEasel, request);
+    return ontoEasel(renderPage(page, scaledSize(part, scale), request));
   });
   return previewOf(surface);
 };
@@ -60,7 +64,7 @@ export const previewPdfPage: Task<'previewPdfPage'> = async (request, context) =
 export const renderPdfPage: Task<'renderPdfPage'> = async ({ quality, output, ...source }, context) => {
   const pixels = await pixelsAtDpi(source, context);
   await context.reserveMemory(pixels.width * pixels.height * BYTES_PER_PIXEL);
-  const surface = await withPdfPage(source, context, (page) => renderPage(page, pixels, ontoEasel));
+  const surface = await withPdfPage(source, context, (page) => ontoEasel(renderPage(page, pixels)));
   const jpeg = await bytesOf(await encodeJpeg(surface, quality));
   await context.write(output, [withJpegDpi(jpeg, pixels.dpi)]);
   free(jpeg);
@@ -74,8 +78,10 @@ export const readPdfPageText: Task<'readPdfPageText'> = (source, context) => wit
 
 /** For other workers: a page's lumas, so that a protected one never reaches the disk. */
 export async function drawPdfPage(source: PageAtDpi, context: TaskContext): Promise<Size & { data: Uint8Array }> {
-  const pixels = await pixelsAtDpi(source, context);
-  return withPdfPage(source, context, (page) => renderLumas(page, pixels));
+  const { width, height } = await pixelsAtDpi(source, context);
+  const size = { width, height };
+  const data = await withPdfPage(source, context, (page) => lumasOf(pageStrips(page, size, BAND_PIXELS / width), size));
+  return { ...size, data };
 }
 
 /** For other workers: a copy with a sound cross-reference table, still encrypted if the file was. */

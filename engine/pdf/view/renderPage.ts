@@ -15,6 +15,12 @@ export interface RenderOptions {
   transparent?: boolean;
 }
 
+export interface Rendering {
+  /** They lie in PDFium's heap, so they last only until PDFium is next called. */
+  pixels: ImageData;
+  close(): void;
+}
+
 /** Returns the way to show it again. */
 function hideAnnotation({ lib, handle }: PdfiumPage, index: number): () => void {
   const annotation = lib.FPDFPage_GetAnnot(handle, index);
@@ -26,16 +32,8 @@ function hideAnnotation({ lib, handle }: PdfiumPage, index: number): () => void 
   };
 }
 
-/**
- * Draws the page, or a region of it, at that many pixels, with annotations and form values.
- * The pixels lie in PDFium's heap, so they last only until `copy` returns.
- */
-export function renderPage<T>(
-  page: PdfiumPage,
-  size: Size,
-  copy: (pixels: ImageData) => T,
-  options: RenderOptions = {},
-): T {
+/** Draws the page, or a region of it, at that many pixels, with annotations and form values. */
+export function renderPage(page: PdfiumPage, size: Size, options: RenderOptions = {}): Rendering {
   const { lib, document, handle } = page;
   const { region = WHOLE, hiddenAnnotations = [], transparent } = options;
   const { width, height } = size;
@@ -54,7 +52,5 @@ export function renderPage<T>(
 
   const heap = lib.pdfium.HEAPU8.buffer as ArrayBuffer;
   const pixels = new Uint8ClampedArray(heap, lib.FPDFBitmap_GetBuffer(bitmap), width * height * 4);
-  const copied = copy(new ImageData(pixels, width, height));
-  lib.FPDFBitmap_Destroy(bitmap);
-  return copied;
+  return { pixels: new ImageData(pixels, width, height), close: () => lib.FPDFBitmap_Destroy(bitmap) };
 }

@@ -1,55 +1,62 @@
-import { discard, pixelsOf, resized } from '@/engine/image/canvas';
-import type { Assets, TaskContext } from '@/engine/worker/task';
+import { discard, resized } from '@/engine/image/canvas';
+import { isOpaque, pictureStrips, surfaceStrips, type Strip } from '@/engine/image/strips';
+import type { TaskContext } from '@/engine/worker/task';
 import type { Size } from '@/utils/geometry';
 
+import { pageStrips } from '../../view/pageStrips';
 import { explainTrap, loadPdfium } from '../../view/pdfium';
 import { PdfiumDocument } from '../../view/PdfiumDocument';
-import { renderPage } from '../../view/renderPage';
+import type { DecodingPlan } from '../decodingPlan';
 
-/** A plain JPEG, or a PDF whose only page is the picture. */
-export interface Decodable {
-  kind: 'jpeg' | 'pdf';
-  file: Blob;
-  /** As stored. */
-  pixels: number;
+/** For the browser a plain JPEG, and for PDFium a PDF whose only page is the picture. It is stretched to `size`. */
+export type Decodable = DecodingPlan & { file: Blob; size: Size };
+
+interface Opened {
+  strips: Iterable<Strip>;
+  close(): void;
 }
 
-async function decodeJpeg(file: Blob, size: Size, task: TaskContext): Promise<ImageData | undefined> {
-  const picture = await createImageBitmap(file).catch(() => undefined);
-  if (!picture) return undefined;
-  const surface = resized(picture, size);
+class Undrawn extends Error {}
+
+async function open(source: Decodable, task: TaskContext): Promise<Opened> {
+  const { file, size } = source;
+  if (source.decoder === 'pdfium') {
+    const [lib] = await Promise.all([loadPdfium(task), task.endWithJob()]);
+    const document = new PdfiumDocument(lib, file, null);
+    return { strips: pageStrips(document.loadPage(1), size, source.rowsPerBand, true), close: () => document.close() };
+  }
+  const picture = await createImageBitmap(file).catch(() => Promise.reject(new Undrawn()));
+  if (!source.makesCopy) return { strips: pictureStrips(picture, size), close: () => picture.close() };
+  const copy = resized(picture, size);
   picture.close();
   // The next worker's turn at decoding can start here.
   await task.reserveMemory(0);
-  const pixels = pixelsOf(surface);
-  discard(surface);
-  return pixels;
+  return { strips: surfaceStrips(copy), close: () => discard(copy) };
 }
 
-function copyOfPixels({ data, width }: ImageData): ImageData {
-  return new ImageData(data.slice(), width);
-}
-
-async function decodePdf(file: Blob, size: Size, assets: Assets): Promise<ImageData> {
-  const lib = await loadPdfium(assets);
-  try {
-    const document = new PdfiumDocument(lib, file, null);
-    const pixels = document.withPage(1, (page) => renderPage(page, size, copyOfPixels, { transparent: true }));
-    document.close();
-    return pixels;
-  } catch (error) {
-    throw explainTrap(error);
+/** Neither PDFium nor a canvas that is short of memory reports a failure: they leave the picture undrawn. */
+function* checked(strips: Iterable<Strip>): Generator<Strip> {
+  for (const strip of strips) {
+    if (!isOpaque(strip)) throw new Undrawn();
+    yield strip;
   }
 }
 
-function isOpaque({ data }: ImageData): boolean {
-  for (let alpha = 3; alpha < data.length; alpha += 4) if (data[alpha] < 255) return false;
-  return true;
-}
-
-/** The picture stretched to `size`, or undefined if it doesn't decode. */
-export async function decode({ kind, file }: Decodable, size: Size, task: TaskContext): Promise<ImageData | undefined> {
-  const pixels = await (kind === 'jpeg' ? decodeJpeg(file, size, task) : decodePdf(file, size, task));
-  // Neither PDFium nor a canvas that is short of memory reports a failure: they leave the picture undrawn.
-  return pixels && isOpaque(pixels) ? pixels : undefined;
+/** What `read` makes of the picture, or undefined if it doesn't decode. */
+export async function decode<T>(
+  source: Decodable,
+  task: TaskContext,
+  read: (strips: Iterable<Strip>) => T | Promise<T>,
+): Promise<T | undefined> {
+  let opened: Opened | undefined;
+  let result: T | undefined;
+  try {
+    opened = await open(source, task);
+    result = await read(checked(opened.strips));
+  } catch (error) {
+    // Nothing is closed, because a throw from inside PDFium leaves it unfit to be called again.
+    if (!(error instanceof Undrawn)) throw explainTrap(error);
+  }
+  opened?.close();
+  return result;
 }
