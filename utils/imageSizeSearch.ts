@@ -1,4 +1,4 @@
-import { range, rangeRight } from 'es-toolkit';
+import { memoize, range, rangeRight } from 'es-toolkit';
 
 /** One way to encode a picture. `scale` is a share of the size that was asked for. */
 export interface Encoding {
@@ -91,4 +91,22 @@ export async function searchEncoding(
   const fitting = maxBytes === null ? ladder[0][0] : await descend(ladder, maxBytes, weigh);
   if (minBytes === null || (await weigh(fitting)) >= minBytes) return fitting;
   return raise(fitting, minBytes, maxBytes ?? Infinity, weigh);
+}
+
+/** Has `write` make each file that the search asks about, once, and resolves to the one that it chooses. */
+export async function bestTrial<Trial extends { sizeBytes: number }>(
+  { ladder, minBytes, maxBytes }: ByteBounds & { ladder: Ladder },
+  onProgress: ((fraction: number) => void) | undefined,
+  write: (encoding: Encoding) => Promise<Trial>,
+): Promise<Trial> {
+  let tried = 0;
+  const trial = memoize(
+    (encoding: Encoding) => {
+      // How many trials a search takes isn't known ahead, so each covers a part of what is left.
+      onProgress?.(1 - 0.75 ** ++tried);
+      return write(encoding);
+    },
+    { getCacheKey: ({ quality, scale }) => `${quality} ${scale}` },
+  );
+  return trial(await searchEncoding(ladder, { minBytes, maxBytes }, async (one) => (await trial(one)).sizeBytes));
 }

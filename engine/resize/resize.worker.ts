@@ -1,18 +1,17 @@
-import { discard, halvedToward, previewOf, resized, type Surface } from '@/engine/image/canvas';
-import { drawnJpeg } from '@/engine/image/jpeg';
+import { previewOf, resized } from '@/engine/image/canvas';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
 import { readPictureFile } from '@/engine/image/pictureFile';
-import { drawnStrips, pictureStrips } from '@/engine/image/strips';
+import { pictureStrips } from '@/engine/image/strips';
 import type { ImageSource } from '@/engine/protocol/image';
 import { keepOpen } from '@/engine/worker/keepOpen';
 import type { Task, TaskContext } from '@/engine/worker/task';
-import { limitedSize, turnedSize } from '@/utils/geometry';
-import { centredIn } from '@/utils/imageLayout';
+import { limitedSize } from '@/utils/geometry';
+import { bestTrial } from '@/utils/imageSizeSearch';
 import { paddedJpeg, withJpegDpi, withoutLocation } from '@/utils/jpegSegments';
-import { ORIENTATION_OF_TURN, UPRIGHTING } from '@/utils/orientation';
 
 import { paddedPng, pngWithoutNotes } from './pngNotes';
+import { redrawn } from './redrawn';
 import { Signature } from './Signature';
 
 const MAX_SIGNATURE_SIDE = 4096;
@@ -43,29 +42,13 @@ function cleanedSignature(source: ImageSource, context: TaskContext): Promise<Of
   );
 }
 
-export const redrawImage: Task<'redrawImage'> = (request, context) =>
-  withPicture(request, context, async (picture) => {
-    const { crop, size, frame, opaque, jpegQuality, rotation = 0, output } = request;
-    const [across, down] = [size.width / crop.w, size.height / crop.h];
-    const whole = { width: picture.width * across, height: picture.height * down };
-    const halved = halvedToward(picture, { width: Math.ceil(whole.width), height: Math.ceil(whole.height) });
-    const { x, y } = centredIn(frame, size);
-    const turned = turnedSize(frame, rotation);
-    const draw = (surface: Surface): void => {
-      const [a, b, c, d, e, f] = UPRIGHTING[ORIENTATION_OF_TURN[rotation]];
-      surface.transform(a, b, c, d, e * turned.width, f * turned.height);
-      surface.drawImage(halved?.canvas ?? picture, x - crop.x * across, y - crop.y * down, whole.width, whole.height);
-    };
-    const file = jpegQuality
-      ? [await drawnJpeg(turned, draw, jpegQuality, context)]
-      : encodePng(
-          { ...turned, colors: opaque ? 'rgb' : 'rgba' },
-          drawnStrips(turned, draw, opaque ? 'white' : undefined),
-        );
-    await context.write(output, file);
-    if (halved) discard(halved);
-    return { path: output, ...turned };
-  });
+export const redrawImage: Task<'redrawImage'> = async (request, context) => {
+  const { file, ...chosen } = await withPicture(request, context, (picture) =>
+    bestTrial(request, context.progress, (encoding) => redrawn(picture, request, encoding, context)),
+  );
+  await context.write(request.output, [file]);
+  return { ...chosen, path: request.output };
+};
 
 export const cleanSignature: Task<'cleanSignature'> = async ({ output, ...source }, context) => {
   const canvas = await cleanedSignature(source, context);

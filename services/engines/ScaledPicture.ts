@@ -1,13 +1,12 @@
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext, type ImageRef } from 'expo-image-manipulator';
 
+import type { SavedFormat } from '@/engine/protocol/imageResize';
 import { failure } from '@/utils/errors';
 import { scaledSize, turnedSize, type Rect, type Rotation, type Size } from '@/utils/geometry';
 import { isSameSize } from '@/utils/imageLayout';
 import type { Encoding } from '@/utils/imageSizeSearch';
 
 import type { Storage } from '../Device';
-
-export type SavedFormat = 'jpeg' | 'png';
 
 /** The part `crop` of the upright picture is scaled to `size`, and then turned. */
 export interface Manipulation {

@@ -1,10 +1,11 @@
 import type { PdfTasks, PictureTasks } from '@/engine/protocol';
 import type { CutoutTasks } from '@/engine/protocol/cutout';
+import type { EncodedImage } from '@/engine/protocol/imageResize';
 import type { OcrTasks } from '@/engine/protocol/ocr';
 
 import type { Control } from './control';
 import type { EngineBridge } from './EngineBridge';
-import { resizeImage, type ResizedImage, type ResizeRequest } from './resizeImage';
+import { resizeImage, type ResizeRequest } from './resizeImage';
 
 /** Every call reports progress and can be cancelled. One that fails or is cancelled leaves no output. */
 type Client<Tasks> = {
@@ -13,9 +14,9 @@ type Client<Tasks> = {
     : never;
 };
 
-/** Done outside the engine page, by the phone's own image library. */
+/** Shared between the phone's own image library and the engine page. */
 interface ManipulatorTasks {
-  resizeImage(request: ResizeRequest): ResizedImage;
+  resizeImage(request: ResizeRequest): EncodedImage;
 }
 
 export type PdfEngine = Client<PdfTasks>;

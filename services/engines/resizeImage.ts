@@ -1,89 +1,105 @@
-import { memoize } from 'es-toolkit';
-
 import type { RequestOf, ResultOf } from '@/engine/protocol';
-import type { WrittenImage } from '@/engine/protocol/image';
+import type { ImageSource } from '@/engine/protocol/image';
+import type { EncodedImage, Encodings } from '@/engine/protocol/imageResize';
 import { throwIfCancelled } from '@/utils/abort';
-import { scaledSize, turnedSize } from '@/utils/geometry';
-import { centredIn } from '@/utils/imageLayout';
-import { searchEncoding, type ByteBounds, type Encoding, type Ladder } from '@/utils/imageSizeSearch';
+import type { Rotation, Size } from '@/utils/geometry';
+import { centredIn, isSameSize, type Layout } from '@/utils/imageLayout';
+import { losslessLadder } from '@/utils/imageSizeSearch';
 
 import type { Storage } from '../Device';
 import type { Control } from './control';
-import { openEncoder, type Encoder } from './openEncoder';
-import type { Manipulation, SavedFormat } from './ScaledPicture';
+import { manipulate } from './manipulate';
 
+/** The manipulator holds its copies whole in the app's own memory, where running out ends the app. */
+const MANIPULATOR_PIXELS = 17e6;
+const COPIES_IN_A_SEARCH = 4;
+/** Up to this size, a picture crosses the bridge in a fraction of a second. */
+const SMALL_PIXELS = 5e6;
+/** What a JPEG of the best quality loses is far below what the compression after it does. */
+const DRAFT = { ladder: losslessLadder(false), minBytes: null, maxBytes: null, rotation: 0 } as const;
 /** The most that a dpi tag adds to a JPEG. */
 const DPI_TAG_BYTES = 18;
 
-export interface ResizeRequest extends Partial<Manipulation>, ByteBounds {
-  /** A JPEG or a PNG. One that is to become a JPEG must be opaque. */
-  source: WrittenImage;
-  output: string;
-  format: SavedFormat;
-  ladder: Ladder;
+export interface ResizeRequest extends Partial<Layout>, Encodings {
+  source: ImageSource & Size;
+  /** Only a JPEG or our own PNG opens alike in every phone's manipulator. */
+  foreign?: boolean;
+  /** Kept see-through, in a PNG. */
+  transparent?: boolean;
+  rotation?: Rotation;
+  /** How many pictures the job has. */
+  batchSize?: number;
   dpi?: number;
-}
-
-export interface ResizedImage extends WrittenImage {
-  quality: number;
-  sizeBytes: number;
+  output: string;
 }
 
 interface Means {
   storage: Storage;
-  redrawImage(request: RequestOf<'redrawImage'>, control: Control): Promise<WrittenImage>;
+  redrawImage(request: RequestOf<'redrawImage'>, control: Control): Promise<EncodedImage>;
   finishImage(request: RequestOf<'finishImage'>, control: Control): Promise<ResultOf<'finishImage'>>;
+}
+
+const pixelsIn = ({ width, height }: Size): number => width * height;
+
+/**
+ * The manipulator does the work, unless the job would have it hold too many pixels. The engine also draws what the
+ * manipulator can't open or pad, and what gets small: the result itself, or a draft for a search to try qualities on.
+ */
+async function encode(
+  { storage, redrawImage }: Means,
+  { source, foreign, transparent = false, batchSize = 1, ...request }: Omit<ResizeRequest, 'output'>,
+  folder: string,
+  control: Control,
+): Promise<EncodedImage> {
+  const { crop = centredIn(source, source), size = source, frame = size, rotation = 0, format } = request;
+  const drawing = {
+    ...request,
+    ...source,
+    crop,
+    size,
+    frame,
+    rotation,
+    transparent,
+    output: `${folder}/drawn.${format}`,
+  };
+  const searches = request.minBytes !== null || request.maxBytes !== null;
+  const isTooMuch = pixelsIn(frame) * batchSize * (searches ? COPIES_IN_A_SEARCH : 1) > MANIPULATOR_PIXELS;
+  const getsSmall = pixelsIn(size) < Math.min(pixelsIn(source), SMALL_PIXELS);
+  const engineDraws = foreign || !isSameSize(size, frame) || pixelsIn(source) > MANIPULATOR_PIXELS || getsSmall;
+
+  if (isTooMuch || (engineDraws && !searches)) return redrawImage(drawing, control);
+  if (!engineDraws) return manipulate(storage, { ...drawing, source, folder }, control);
+  const draft = await redrawImage({ ...drawing, ...DRAFT }, { signal: control.signal });
+  return manipulate(
+    storage,
+    { ...drawing, source: draft, crop: centredIn(frame, frame), size: frame, folder },
+    control,
+  );
 }
 
 /** Crops, scales, turns and compresses, into the range of bytes where that can be done. */
 export async function resizeImage(
-  { storage, redrawImage, finishImage }: Means,
-  request: ResizeRequest,
-  { signal, onProgress }: Control = {},
-): Promise<ResizedImage> {
-  const { source, output, format, ladder, minBytes, dpi } = request;
-  const { crop = centredIn(source, source), size = source, rotation = 0 } = request;
+  means: Means,
+  { output, dpi, ...request }: ResizeRequest,
+  control: Control = {},
+): Promise<EncodedImage> {
+  const { storage, finishImage } = means;
+  const { signal, onProgress } = control;
+  const minBytes = request.minBytes ?? 0;
   const maxBytes = request.maxBytes && request.maxBytes - (dpi ? DPI_TAG_BYTES : 0);
-  const searches = minBytes !== null || maxBytes !== null;
   const trials = `${output}.trials`;
-  const redraw = (asked: RequestOf<'redrawImage'>): Promise<WrittenImage> => redrawImage(asked, { signal });
-  const means = { storage, signal, redraw, draftPath: `${trials}/draft.${format}` };
-  let tried = 0;
-  let encoder: Encoder | undefined;
 
   throwIfCancelled(signal);
   onProgress?.(0);
-
-  const trial = memoize(
-    async (encoding: Encoding) => {
-      throwIfCancelled(signal);
-      // How many trials a search takes isn't known ahead, so each covers a part of what is left.
-      onProgress?.(1 - 0.75 ** ++tried);
-      encoder ??= await openEncoder(means, source, { crop, size, rotation, format, searches });
-      const path = `${trials}/${tried}.${format}`;
-      await encoder.write(encoding, path);
-      throwIfCancelled(signal);
-      return { path, sizeBytes: await storage.size(path) };
-    },
-    { getCacheKey: ({ quality, scale }) => `${quality} ${scale}` },
-  );
-
   try {
-    const chosen = await searchEncoding(ladder, { minBytes, maxBytes }, async (one) => (await trial(one)).sizeBytes);
-    const { path, sizeBytes } = await trial(chosen);
+    const { path, ...chosen } = await encode(means, { ...request, maxBytes }, trials, control);
     const finished =
-      dpi || sizeBytes < (minBytes ?? 0)
-        ? await finishImage({ path, output, minBytes: minBytes ?? 0, dpi }, { signal })
-        : await storage.move(path, output).then(() => ({ sizeBytes }));
+      dpi || chosen.sizeBytes < minBytes
+        ? await finishImage({ path, output, minBytes, dpi }, { signal })
+        : await storage.move(path, output).then(() => chosen);
     onProgress?.(1);
-    return {
-      path: output,
-      ...scaledSize(turnedSize(size, rotation), chosen.scale),
-      quality: chosen.quality,
-      ...finished,
-    };
+    return { ...chosen, ...finished, path: output };
   } finally {
-    encoder?.close?.();
     await storage.remove(trials);
   }
 }

@@ -1,4 +1,4 @@
-import type { SavedFormat } from '@/services/engines/ScaledPicture';
+import type { SavedFormat } from '@/engine/protocol/imageResize';
 import type { Rotations } from '@/services/job/inputs';
 import { JPG_QUALITY, type Settings } from '@/services/settings';
 import type { Rotation, Size } from '@/utils/geometry';

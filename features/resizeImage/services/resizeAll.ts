@@ -9,7 +9,7 @@ import { problemsOf, type ResizeOptions } from './options';
 import { outcomeOf } from './outcome';
 import { resizePicture } from './resizePicture';
 
-// The manipulator holds each picture whole, at four bytes a pixel.
+// Each picture is held whole, at four bytes a pixel.
 const PIXELS_AT_ONCE = 40e6;
 const MOST_AT_ONCE = 3;
 /** Failures that are one picture's own, and no reason to lose the others. */
@@ -28,7 +28,7 @@ export async function resizeAll(context: RunContext<ResizeOptions, 'image'>): Pr
 
   const leftOut: LeftOut[] = [];
   const results = await mapWithProgress(pictures, context.control, { step: 'Resizing', concurrency }, (one, control) =>
-    resizePicture(one, { ...context, control }).catch((error: unknown) => {
+    resizePicture(one, pictures.length, { ...context, control }).catch((error: unknown) => {
       if (!(error instanceof AppError && OWN_FAULTS.includes(error.code))) throw error;
       leftOut.push({ ...one.input, error });
       return [];

@@ -1,7 +1,6 @@
 import type { WrittenImage } from '@/engine/protocol/image';
+import type { EncodedImage, SavedFormat } from '@/engine/protocol/imageResize';
 import { stage } from '@/services/engines/control';
-import type { ResizedImage } from '@/services/engines/resizeImage';
-import type { SavedFormat } from '@/services/engines/ScaledPicture';
 import { rotationOf, type ImageInput } from '@/services/job/inputs';
 import type { RunContext } from '@/services/job/tool';
 import { AppError } from '@/utils/errors';
@@ -20,7 +19,7 @@ interface Picked {
   page: number;
 }
 
-export interface Resized extends Omit<ResizedImage, 'quality'> {
+export interface Resized extends Omit<EncodedImage, 'quality'> {
   input: ImageInput;
   format: SavedFormat;
   /** Null where the original was kept. */
@@ -51,6 +50,7 @@ function keepableFormat({ facts: { format }, wasHeic }: ImageInput, options: Res
 
 export async function resizePicture(
   { input, page }: Picked,
+  batchSize: number,
   { options, engines: { image }, storage, scratchPath, control }: RunContext<ResizeOptions, 'image'>,
 ): Promise<Resized> {
   const { signature } = options;
@@ -62,29 +62,24 @@ export async function resizePicture(
 
   const transparent = input.facts.transparent && !signature;
   const format = outputFormat(options, transparent);
-  const opaque = format === 'jpeg' || !transparent;
   const layout = unturnedLayout(source, options, rotation);
   refuseHugeEnlargement(source, layout.frame);
 
-  // Only a JPEG or our own PNG opens alike in every phone's manipulator, and it can neither flatten nor pad.
-  const opensAlike = signature || input.facts.format === 'jpeg';
-  const needsEngine = !opensAlike || !isSameSize(layout.size, layout.frame);
-  const redrawn =
-    needsEngine &&
-    (await image.redrawImage({ ...source, ...layout, opaque, output: scratchPath('png') }, stage(control, 0.2, 0.3)));
   const resized = await image.resizeImage(
     {
-      ...(redrawn ? { source: redrawn } : { source, crop: layout.crop, size: layout.size }),
+      ...layout,
       ...byteBoundsOf(options),
+      source,
+      foreign: !signature && input.facts.format !== 'jpeg',
+      transparent,
       rotation,
       format,
       ladder: ladderOf(options, format),
+      batchSize,
       output: scratchPath(format),
     },
-    stage(control, 0.3, 1),
+    stage(control, 0.2, 1),
   );
-  // Fifty of these would outgrow the free space that the job was checked for.
-  if (redrawn) await storage.remove(redrawn.path);
 
   const onlyCompresses = isSameSize(layout.frame, source) && !rotation && !signature && !options.minKb;
   const grew = onlyCompresses && resized.sizeBytes >= input.sizeBytes;

@@ -94,7 +94,11 @@ async function convertPictures(run, written) {
       crop: { x: 0, y: 0, w: 600, h: 450 },
       size: half,
       frame: half,
-      opaque: true,
+      rotation: 0,
+      format: 'png',
+      ladder: [[{ quality: 100, scale: 1 }]],
+      minBytes: null,
+      maxBytes: null,
     }),
     await renderPage(await openPdf(await written('buildPdf', { pages })), 1),
   ]) {
