@@ -1,3 +1,5 @@
+import { range, sum } from 'es-toolkit';
+
 import { asciiAt, asciiBytes, bigEndian, bytesIn, joinBytes, viewOf, type ByteRange } from './bytes';
 import { failure } from './errors';
 import type { Size } from './geometry';
@@ -38,7 +40,8 @@ interface JpegSegment extends ByteRange {
 /** The size is that of the stored pixels, before `orientation`. */
 export interface JpegLayout extends Size {
   components: number;
-  progressive: boolean;
+  /** What a decoder holds of a progressive JPEG until its last scan. Of any other, 0. */
+  progressiveBytes: number;
   orientation: Orientation;
   dpi?: number;
   /** What makes a whole JPEG of the same pixels: no metadata, no profile, no trailing picture or video. */
@@ -102,6 +105,16 @@ function dpiOf(bytes: Uint8Array, segments: JpegSegment[]): number | undefined {
   return ((high << 8) | low) * JFIF_UNITS_PER_INCH[units] || undefined;
 }
 
+/** Each component has a byte that gives how many of its blocks go across and down in a unit. */
+function samplesIn(frame: Uint8Array): number {
+  const blocks = range(frame[FRAME.components]).map((index) => {
+    const sampling = frame[FRAME.components + 2 + 3 * index];
+    return (sampling >> 4) * (sampling & 15);
+  });
+  const pixels = viewOf(frame).getUint16(FRAME.width) * viewOf(frame).getUint16(FRAME.height);
+  return (pixels * sum(blocks)) / Math.max(1, ...blocks);
+}
+
 export function jpegLayout(bytes: Uint8Array): JpegLayout {
   const segments = jpegSegments(bytes);
   const frame = segments.find(({ marker, start, end }) => FRAME_MARKERS.includes(marker) && end - start > 10);
@@ -121,7 +134,7 @@ export function jpegLayout(bytes: Uint8Array): JpegLayout {
     height: viewOf(bytes).getUint16(frame.start + FRAME.height),
     width: viewOf(bytes).getUint16(frame.start + FRAME.width),
     components: bytes[frame.start + FRAME.components],
-    progressive: frame.marker === MARKER.progressiveFrame,
+    progressiveBytes: frame.marker === MARKER.progressiveFrame ? 2 * samplesIn(bytes.subarray(frame.start)) : 0,
     orientation: orientationOf(bytes, segments),
     dpi: dpiOf(bytes, segments),
     // These two say how the colours are coded.

@@ -18,6 +18,10 @@ import { recognize } from './recognize';
 // Small print on a whole page is sharp at this size.
 const MAX_PIXELS = 16e6;
 const PDF_DPI = 250;
+/** A photo of up to 17 MP opens beside models that have been at work. For a larger one, some of them end. */
+const ROOM_BESIDE_MODELS = 136e6;
+
+let room: number | undefined;
 
 async function modelsFor(language: OcrLanguage, context: TaskContext): Promise<TextModels> {
   const paddle = context.delegate<typeof import('./paddle.worker')>();
@@ -36,7 +40,10 @@ async function modelsFor(language: OcrLanguage, context: TaskContext): Promise<T
 
 async function openGray(request: RequestOf<'recognizeText'>, context: TaskContext): Promise<Gray> {
   const { x, y, w, h } = request.region ?? WHOLE;
-  const picture = await openPicture(request, context);
+  const picture = await openPicture(request, {
+    ...context,
+    reserveMemory: (bytes) => context.reserveMemory(bytes, room),
+  });
   const part = { width: picture.width * w, height: picture.height * h };
   const scale = Math.min(1, Math.sqrt(MAX_PIXELS / (part.width * part.height)));
   const size = scaledSize(part, scale);
@@ -61,6 +68,7 @@ async function read(picture: Gray, language: OcrLanguage, context: TaskContext):
   const sampler = new Sampler(picture);
   const text = await recognize(sampler, await modelsFor(language, context), context.progress);
   sampler.close();
+  room = ROOM_BESIDE_MODELS;
   return text;
 }
 

@@ -41,7 +41,7 @@ export async function mapText(picture: Gray, assets: Assets): Promise<Gray> {
   const { data } = await detect(...asInput(picture, DETECTOR_CHANNELS));
   const map = blankGray(picture);
   for (let at = 0; at < data.length; at++) map.data[at] = data[at] * 255;
-  free(data);
+  free(data, picture.data);
   return map;
 }
 
@@ -50,6 +50,6 @@ export async function readCharacters(line: Gray, assets: Assets): Promise<Readin
   const read = await onnxModel('paddle-reader.onnx', assets);
   const { data, dims } = await read(...asInput(line, READER_CHANNELS));
   const characters = decodeCharacters(data, dims[1], line.width, classes);
-  free(data);
+  free(data, line.data);
   return characters;
 }

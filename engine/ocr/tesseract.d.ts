@@ -21,7 +21,7 @@ declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
   }
 
   export interface TesseractModule {
-    FS: { writeFile(path: string, bytes: Uint8Array): void; unlink(path: string): void };
+    FS: { writeFile(path: string, bytes: Uint8Array, options: { canOwn: boolean }): void; unlink(path: string): void };
     TessBaseAPI: new () => TessBaseAPI;
     getPointer(object: object): number;
     destroy(object: object): void;

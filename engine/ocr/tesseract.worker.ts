@@ -15,6 +15,8 @@ const LSTM_ONLY = 1;
 const RAW_LINE = 13;
 const WORD = 3;
 
+const WITHOUT_COPY = { canOwn: true };
+
 interface Tesseract {
   core: TesseractModule;
   api: TessBaseAPI;
@@ -45,10 +47,10 @@ async function tesseractFor(language: OcrLanguage, assets: Assets): Promise<Tess
   const packed = await bytesOf(await assets.asset(`tesseract-${language}.gz`));
   const unpacked = gunzipSync(packed);
   const file = `${language}.traineddata`;
-  core.FS.writeFile(file, unpacked);
-  free(packed, unpacked);
+  core.FS.writeFile(file, unpacked, WITHOUT_COPY);
   if (api.Init(null, language, LSTM_ONLY) !== 0) throw new Error(`Tesseract refused ${file}`);
   core.FS.unlink(file);
+  free(packed, unpacked);
   api.SetPageSegMode(RAW_LINE);
   // Lines arrive dark on light, so a second, inverted try would only cost time.
   api.SetVariable('tessedit_do_invert', '0');
@@ -73,8 +75,10 @@ export async function readWords(
   assets: Assets,
 ): Promise<WordReading[]> {
   const { core, api } = await tesseractFor(language, assets);
-  core.FS.writeFile('/input', asPgm(line));
+  const file = asPgm(line);
+  core.FS.writeFile('/input', file, WITHOUT_COPY);
   api.SetImageFile(1, 0);
+  free(line.data, file);
   api.Recognize(null);
 
   const cursor = api.GetIterator();

@@ -2,7 +2,7 @@ import { failure, toAppError, type AppError } from '@/utils/errors';
 import { connect, type Peer } from '@/utils/rpc';
 
 import { buffersIn } from '../worker/buffersIn';
-import type { PoolFunctions, WorkerFunctions } from '../worker/channel';
+import type { Ending, PoolFunctions, WorkerFunctions } from '../worker/channel';
 import type { Loader } from './createLoader';
 
 // A thumbnail that scrolled away usually finishes in this time, which saves restarting its worker.
@@ -21,7 +21,7 @@ export interface Assignment extends Pick<PoolFunctions, 'append' | 'progress' | 
 export class EngineWorker {
   ended = false;
   private readonly handled = { read: 0, reserved: 0 };
-  private endsWithJob = false;
+  private ending: Ending | undefined;
   private readonly worker: Worker;
   private readonly peer: Peer<WorkerFunctions>;
   private assignment: Assignment | undefined;
@@ -45,7 +45,7 @@ export class EngineWorker {
           this.handled.reserved += bytes;
           return this.current().reserveMemory(bytes, ceiling);
         },
-        endWithJob: async () => void (this.endsWithJob = true),
+        endWorker: async (when) => void (this.ending = when),
         progress: (...args) => this.assignment?.progress(...args),
       },
       {
@@ -72,6 +72,7 @@ export class EngineWorker {
       clearTimeout(grace);
       assignment.signal.removeEventListener('abort', cancel);
       this.assignment = undefined;
+      if (this.ending === 'afterTask') this.end();
       this.afterTask.splice(0).forEach((action) => action());
     }
   }
@@ -82,7 +83,7 @@ export class EngineWorker {
 
   release(pathPrefix: string, wipe: boolean): void {
     if (this.assignment) this.afterTask.push(() => this.release(pathPrefix, wipe));
-    else if (wipe || this.endsWithJob || this.isSpent) this.end();
+    else if (wipe || this.ending || this.isSpent) this.end();
     else if (!this.ended) void this.peer.release.asEvent(pathPrefix);
   }
 

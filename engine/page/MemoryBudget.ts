@@ -5,7 +5,7 @@ const BUDGET_BYTES = 300e6;
 
 /** One task's share. */
 export interface MemoryClaim {
-  /** Replaces what was claimed before, and resolves once there is room in the budget, and under `ceiling`. */
+  /** Replaces what was claimed before, and resolves once all claims together fit the budget, or its own `ceiling`. */
   reserve(bytes: number, ceiling?: number): Promise<void>;
   release(): void;
 }
@@ -15,17 +15,16 @@ export class MemoryBudget {
   /** In order of arrival, so those that are granted come first. */
   private readonly requests = new Map<MemoryClaim, { bytes: number; ceiling: number; grant: () => void }>();
 
-  /** `makeRoom` frees what it can, just before such a task starts. */
-  constructor(private readonly makeRoom: () => void = noop) {}
+  /** `makeRoom` frees what it can, just before such a task starts. `wholly` is false where a little will do. */
+  constructor(private readonly makeRoom: (wholly: boolean) => void = noop) {}
 
   newClaim(): MemoryClaim {
     const claim: MemoryClaim = {
-      reserve: (bytes, ownCeiling = Infinity) =>
+      reserve: (bytes, ceiling = BUDGET_BYTES) =>
         new Promise((resolve) => {
-          const ceiling = Math.min(ownCeiling, BUDGET_BYTES);
           const earlier = this.requests.get(claim);
           const grant = (): void => {
-            if (bytes > ceiling) this.makeRoom();
+            if (bytes > ceiling) this.makeRoom(bytes > Math.min(2 * ceiling, BUDGET_BYTES));
             earlier?.grant();
             resolve();
           };

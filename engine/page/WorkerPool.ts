@@ -15,6 +15,8 @@ export interface PoolTraits {
   size?: number;
   /** Its workers read whole files, keep nothing and start at once, so all but one end with a batch. */
   disposable?: boolean;
+  /** Its runtime is compiled anew for each start, which costs a second and can take hundreds of megabytes. */
+  slowToRestart?: boolean;
 }
 
 /** The workers of one script. They start on demand and end when idle. */
@@ -60,8 +62,8 @@ export class WorkerPool {
     [...this.idle(), ...this.busy].forEach((worker) => worker.release(pathPrefix, wipe));
   }
 
-  endIdle(): void {
-    this.idle().forEach((worker) => this.retire(worker));
+  endIdle(wholly: boolean): void {
+    if (wholly || !this.traits.slowToRestart) this.idle().forEach((worker) => this.retire(worker));
   }
 
   private idle(): EngineWorker[] {

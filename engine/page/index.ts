@@ -18,7 +18,7 @@ declare const ReactNativeWebView: { postMessage(message: string): void };
 
 const TRAITS_BY_SCRIPT: Record<string, PoolTraits> = {
   [SCRIPT_BY_TASK.inspectImage]: { disposable: true },
-  [SCRIPT_BY_TASK.mapText]: { size: OCR_WORKERS.paddle },
+  [SCRIPT_BY_TASK.mapText]: { size: OCR_WORKERS.paddle, slowToRestart: true },
   [SCRIPT_BY_TASK.readWords]: { size: OCR_WORKERS.tesseract },
   // A second one would load the models and find the face again.
   [SCRIPT_BY_TASK.measurePortrait]: { size: 1 },
@@ -63,7 +63,7 @@ const pools = new Map(
     new WorkerPool(script, loader, TRAITS_BY_SCRIPT[script]),
   ]),
 );
-const memory = new MemoryBudget(() => pools.forEach((pool) => pool.endIdle()));
+const memory = new MemoryBudget((wholly) => pools.forEach((pool) => pool.endIdle(wholly)));
 
 function poolFor(task: string): WorkerPool {
   const pool = pools.get(SCRIPT_BY_TASK[task]);

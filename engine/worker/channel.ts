@@ -3,6 +3,8 @@ import type { FileRange } from '../protocol/bridge';
 /** One message's worth of an output. */
 export type Parcel = (Uint8Array<ArrayBuffer> | FileRange)[];
 
+export type Ending = 'afterTask' | 'afterJob';
+
 /** What the page calls on a worker. */
 export interface WorkerFunctions {
   run(task: string, request: unknown): Promise<unknown>;
@@ -17,7 +19,7 @@ export interface PoolFunctions {
   wasm(name: string): Promise<WebAssembly.Module>;
   append(path: string, parcel: Parcel, last: boolean): Promise<void>;
   reserveMemory(bytes: number, ceiling?: number): Promise<void>;
-  endWithJob(): Promise<void>;
+  endWorker(when: Ending): Promise<void>;
   progress(fraction: number, step: string | null): void;
   delegate(task: string, request: unknown): Promise<unknown>;
 }

@@ -34,7 +34,7 @@ export function serve(tasks: WorkerModule): void {
     asset: page.asset,
     wasm: page.wasm,
     reserveMemory: page.reserveMemory,
-    endWithJob: page.endWithJob,
+    endWorker: page.endWorker,
     write: (path, parts) => writeOutput(parts, (parcel, last) => page.append(path, parcel, last)),
     delegate: () =>
       new Proxy({}, { get: (_, task: string) => (request: unknown) => page.delegate(task, request) }) as never,

@@ -1,5 +1,6 @@
 import type { RequestOf, ResultOf, TaskName } from '../protocol';
 import type { FileRange } from '../protocol/bridge';
+import type { Ending } from './channel';
 
 export type OutputPart = Uint8Array | Blob | FileRange;
 
@@ -21,12 +22,12 @@ export interface TaskContext extends Assets {
   /** Streams a new file into the app's storage, and resolves to its size. It can be read once the task has ended. */
   write(path: string, parts: Iterable<OutputPart> | AsyncIterable<OutputPart>): Promise<number>;
   /**
-   * Waits until other tasks leave room for this much, with all claims together under `ceiling` if one is given. It
+   * Waits until other tasks leave room for this much, under `ceiling` or else under the usual budget. It
    * replaces the task's earlier claim, and ends with the task.
    */
   reserveMemory(bytes: number, ceiling?: number): Promise<void>;
-  /** Has this worker end with the job, which alone gives back a WebAssembly heap that has grown. */
-  endWithJob(): Promise<void>;
+  /** Nothing else gives back a WebAssembly heap that has grown. */
+  endWorker(when: Ending): Promise<void>;
   progress(fraction: number, step?: string): void;
   /**
    * Another worker's tasks, as `delegate<typeof import('./x.worker')>()`. They run in parallel, take anything that

@@ -3,10 +3,10 @@ import { PDFString, rgb } from 'pdf-lib';
 import sharp from 'sharp';
 
 import { numberedPdf } from '../fixtures/basics';
-import { handMadePdf } from '../fixtures/picturePdfs';
+import { handMadePdf, photoLike } from '../fixtures/picturePdfs';
 import { inflatingPage } from '../fixtures/inflatingPdf';
 import { expect, test } from './support';
-import { colorNameAt } from './support/readers';
+import { colorNameAt, worstLineError } from './support/readers';
 
 const FILLS = { red: '1 0 0', lime: '0 1 0', blue: '0 0 1', yellow: '1 1 0', cyan: '0 1 1' };
 
@@ -123,6 +123,16 @@ test('a poster is scaled down, and the result says so', async ({ runJob, file })
   const { outputs, notes } = await runJob({ tool: 'pdfToJpg', inputs: [file('a.pdf', await pdf.save())] });
   expect(notes).toEqual(['Page 1 is too large for 150 dpi, so it was scaled down to 80 dpi.']);
   expect(await sharp(outputs[0]).metadata()).toMatchObject({ density: 80, width: 16000, height: 800 });
+});
+
+test('no seam shows in a large page, which is drawn in tiles', async ({ runJob, file }) => {
+  const { pdf, page, image } = await handMadePdf();
+  const photo = await photoLike(1500, 1500);
+  const XObject = { P: image(photo, 1500, { Filter: 'DCTDecode' }) };
+  page('1440 0 0 1440 0 0 cm /P Do', { XObject }, { MediaBox: [0, 0, 1440, 1440] });
+  const inputs = [file('a.pdf', await pdf.save())];
+  const { outputs } = await runJob({ tool: 'pdfToJpg', inputs, options: { quality: 95 } });
+  expect(await worstLineError(outputs[0], sharp(photo).resize(3000))).toBeLessThan(3.2);
 });
 
 test('a page that inflates without end is refused by name of the limit, and the next job works', async ({

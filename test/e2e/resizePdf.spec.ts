@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { album, halves, handMadePdf, photoLike, speckles } from '../fixtures/picturePdfs';
 import { protectedPdf } from '../fixtures/protectedPdf';
 import { expect, test } from './support';
-import { colorNameAt, openPdf, pageTexts, renderPage } from './support/readers';
+import { colorNameAt, openPdf, pageTexts, renderPage, worstLineError } from './support/readers';
 
 const WHOLE_PAGE = '288 0 0 288 0 0 cm /P Do';
 const [RED, BLUE] = [
@@ -136,13 +136,7 @@ resizing('no seam shows in a large picture, whichever way it is decoded', async 
     page(`${points} 0 0 ${points} 0 0 cm /P Do`, { XObject: { P: image(bytes, side, entries) } });
     const [{ contents }] = await pictureStreams(await resize(pdf));
     expect(contents.length).toBeLessThan(jpeg.length);
-
-    const found = await sharp(contents).greyscale().raw().toBuffer();
-    const wanted = await sharp(jpeg).resize(scaled).greyscale().raw().toBuffer();
-    expect(found.length).toBe(wanted.length);
-    const rowErrors = Array(scaled).fill(0);
-    found.forEach((value, at) => (rowErrors[Math.floor(at / scaled)] += Math.abs(value - wanted[at]) / scaled));
-    expect(Math.max(...rowErrors)).toBeLessThan(scaled === side ? 2.6 : 4.3);
+    expect(await worstLineError(contents, sharp(jpeg).resize(scaled))).toBeLessThan(scaled === side ? 2.6 : 4.3);
   }
 });
 

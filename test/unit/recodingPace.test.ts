@@ -3,7 +3,7 @@ import { paceFor } from '@/engine/pdf/shrink/pace';
 
 import { fc } from './property';
 
-const PHOTO = { width: 3000, height: 4000, progressive: false };
+const PHOTO = { width: 3000, height: 4000, progressiveBytes: 0 };
 const ON_A4 = browserPlan(PHOTO, { width: 1240, height: 1654 });
 
 test('a small file decodes one photo at a time, and a large one several', () => {

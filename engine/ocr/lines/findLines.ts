@@ -1,3 +1,5 @@
+import { free } from '@/engine/worker/free';
+
 import type { Sampler } from '../gray';
 import type { TextModels } from '../models';
 import { cutOut } from './cutOut';
@@ -23,7 +25,10 @@ async function look(sampler: Sampler, area: LineShape, scale: number, models: Te
   const onGrid = (side: number): number => GRID * Math.ceil((side * scale) / GRID + 0.25);
   const size = { width: onGrid(area.length), height: onGrid(area.height) };
   const seen = cutOut(sampler, { ...area, length: size.width / scale, height: size.height / scale }, size);
-  return traceLines(await mapInTiles(seen, models)).map(({ centre, angle, length, height, sag }) => ({
+  const map = await mapInTiles(seen, models);
+  const lines = traceLines(map);
+  free(seen.data, map.data);
+  return lines.map(({ centre, angle, length, height, sag }) => ({
     centre: pointOn(area, (centre.x - size.width / 2) / scale, (centre.y - size.height / 2) / scale),
     angle: angle + area.angle,
     length: length / scale,

@@ -77,7 +77,7 @@ function plainJpegOf({ stream, samples, width, height }: Raster): JpegLayout | u
 
 export function decodingPlan(raster: Raster, size: Size): DecodingPlan {
   const layout = plainJpegOf(raster);
-  return layout ? browserPlan(layout, size) : pdfiumPlan(raster, size);
+  return layout ? browserPlan(layout, size) : pdfiumPlan(raster, size, layoutOf(raster.stream));
 }
 
 /** What another worker needs to decode the picture at `size`. PDFium knows every filter and colour space. */

@@ -38,7 +38,7 @@ export class PdfiumDocument {
   readonly form: number;
   private readonly cleanups: (() => void)[] = [];
   /** Open until the next has loaded, because PDFium drops a font and its drawn glyphs with the last page that uses it. */
-  private lastPage = 0;
+  private lastPage = { number: 0, handle: 0 };
   private bytesRead = 0;
   private bytesForFirstPage: number | undefined;
 
@@ -56,7 +56,7 @@ export class PdfiumDocument {
     this.handle = handle;
     this.form = lib.PDFiumExt_InitFormFillEnvironment(handle, formInfo);
     this.cleanups.unshift(() => {
-      lib.FPDF_ClosePage(this.lastPage);
+      lib.FPDF_ClosePage(this.lastPage.handle);
       lib.PDFiumExt_ExitFormFillEnvironment(this.form);
       lib.PDFiumExt_CloseFormFillInfo(formInfo);
       lib.FPDF_CloseDocument(handle);
@@ -73,13 +73,15 @@ export class PdfiumDocument {
   }
 
   /** Pages count from 1. It is of use until another is loaded, and its form fields aren't drawn. */
-  loadPage(page: number): PdfiumPage {
-    const { lib } = this;
-    const handle = lib.FPDF_LoadPage(this.handle, page - 1);
-    if (!handle) throw failure('unreadable', `Page ${page} does not load`);
-    lib.FPDF_ClosePage(this.lastPage);
-    this.lastPage = handle;
-    return { lib, document: this, handle };
+  loadPage(number: number): PdfiumPage {
+    const { lib, lastPage } = this;
+    if (!lastPage.handle || number !== lastPage.number) {
+      const handle = lib.FPDF_LoadPage(this.handle, number - 1);
+      if (!handle) throw failure('unreadable', `Page ${number} does not load`);
+      lib.FPDF_ClosePage(lastPage.handle);
+      this.lastPage = { number, handle };
+    }
+    return { lib, document: this, handle: this.lastPage.handle };
   }
 
   /** The page with its form fields, until `work` returns. */

@@ -1,14 +1,12 @@
-import { range } from 'es-toolkit';
-
 import type { PageText } from '@/engine/protocol/pdfView';
 import type { Rect } from '@/utils/geometry';
 import { unionOf } from '@/utils/pageSpace';
 
 import { readFloats } from './heap';
+import { imageObjectsOf } from './pagePictures';
 import type { PdfiumPage } from './PdfiumDocument';
 
 const MAX_CODE_POINT = 0x10ffff;
-const [IMAGE_OBJECT, FORM_OBJECT] = [3, 5];
 
 /** In reading order. Spaces and line breaks have no box. */
 function* charactersOf({ lib, handle }: PdfiumPage): Generator<{ char: string; rect?: Rect }> {
@@ -32,12 +30,6 @@ function* charactersOf({ lib, handle }: PdfiumPage): Generator<{ char: string; r
   lib.FPDFText_ClosePage(textPage);
 }
 
-function hasPicture({ lib, handle }: PdfiumPage): boolean {
-  return range(lib.FPDFPage_CountObjects(handle)).some((index) =>
-    [IMAGE_OBJECT, FORM_OBJECT].includes(lib.FPDFPageObj_GetType(lib.FPDFPage_GetObject(handle, index))),
-  );
-}
-
 export function readPageText(page: PdfiumPage): PageText {
   const words: PageText['words'] = [];
   let text = '';
@@ -50,5 +42,5 @@ export function readPageText(page: PdfiumPage): PageText {
     else if (word) Object.assign(word, { text: word.text + char, rect: unionOf(word.rect, rect) });
     else words.push((word = { text: char, rect, line }));
   }
-  return { text: text.trim(), words, hasPicture: hasPicture(page) };
+  return { text: text.trim(), words, hasPicture: imageObjectsOf(page).length > 0 };
 }

@@ -1,6 +1,7 @@
 import { MESSAGES } from '@/constants/messages';
+import { MAX_WORKERS } from '@/constants/workers';
 import { mapWithProgress } from '@/services/engines/control';
-import { pdfSource, type PdfInput } from '@/services/job/inputs';
+import { pdfSource } from '@/services/job/inputs';
 import type { RunContext, ToolOutcome } from '@/services/job/tool';
 import { AppError, toAppError } from '@/utils/errors';
 import { pageSuffix } from '@/utils/names';
@@ -9,12 +10,8 @@ import type { PdfToJpgOptions } from './options';
 import { allPages, formatPageRanges, inPageOrder, selectionProblem } from './pageRanges';
 
 const DPI = 150;
-const PHOTO_PAGE_BYTES = 700_000;
-
-/** Light pages queue up for all the workers. A photo takes a worker over 100 MB to draw, so fewer share those. */
-function pagesAtOnce({ sizeBytes, facts }: PdfInput): number {
-  return sizeBytes / facts.pageCount > PHOTO_PAGE_BYTES ? 3 : 8;
-}
+// So that each worker finds its next page waiting.
+const PAGES_AT_ONCE = 2 * MAX_WORKERS;
 
 function namingPage(thrown: unknown, page: number): AppError {
   const error = toAppError(thrown);
@@ -41,7 +38,7 @@ export async function exportPages({
   const problem = selectionProblem(pages, pageCount);
   if (problem) throw new AppError('badPages', problem);
 
-  const pace = { step: 'Exporting page', concurrency: pagesAtOnce(pdf) };
+  const pace = { step: 'Exporting page', concurrency: PAGES_AT_ONCE };
   const pictures = await mapWithProgress(pages, control, pace, async (page, { signal }) => {
     const request = { ...pdfSource(pdf), page, dpi: DPI, quality: options.quality, output: scratchPath('jpg') };
     try {

@@ -57,3 +57,18 @@ export async function colorNameAt(picture: string | Buffer, x?: number, y?: numb
   const [red, green, blue] = (await colorAt(picture, x, y)).map((value) => Number(value > 127));
   return ['black', 'blue', 'lime', 'cyan', 'red', 'magenta', 'yellow', 'white'][red * 4 + green * 2 + blue];
 }
+
+/** The mean difference in brightness, along the row or the column where it is greatest. A seam stands out in it. */
+export async function worstLineError(picture, wanted) {
+  const grayOf = (image) => image.greyscale().raw().toBuffer({ resolveWithObject: true });
+  const [found, { data, info }] = await Promise.all([grayOf(sharp(picture)), grayOf(wanted)]);
+  const { width, height } = info;
+  if (found.data.length !== data.length) return Infinity;
+  const [rows, columns] = [new Float64Array(height), new Float64Array(width)];
+  for (let at = 0; at < data.length; at++) {
+    const error = Math.abs(found.data[at] - data[at]);
+    rows[Math.floor(at / width)] += error / width;
+    columns[at % width] += error / height;
+  }
+  return Math.max(...rows, ...columns);
+}

@@ -21,9 +21,10 @@ class Undrawn extends Error {}
 async function open(source: Decodable, task: TaskContext): Promise<Opened> {
   const { file, size } = source;
   if (source.decoder === 'pdfium') {
-    const [lib] = await Promise.all([loadPdfium(task), task.endWithJob()]);
+    const [lib] = await Promise.all([loadPdfium(task), task.endWorker('afterJob')]);
     const document = new PdfiumDocument(lib, file, null);
-    return { strips: pageStrips(document.loadPage(1), size, source.rowsPerBand, true), close: () => document.close() };
+    const strips = pageStrips(document.loadPage(1), size, source.tile, { transparent: true });
+    return { strips, close: () => document.close() };
   }
   const picture = await createImageBitmap(file).catch(() => Promise.reject(new Undrawn()));
   if (!source.makesCopy) return { strips: pictureStrips(picture, size), close: () => picture.close() };

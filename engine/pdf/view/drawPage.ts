@@ -1,0 +1,62 @@
+import { MAX_WORKERS } from '@/constants/workers';
+import type { Surface } from '@/engine/image/canvas';
+import type { Strip } from '@/engine/image/strips';
+import { lumasOf } from '@/engine/pixels/luma';
+import type { PdfPageSource } from '@/engine/protocol/pdfView';
+import type { TaskContext } from '@/engine/worker/task';
+import type { Size } from '@/utils/geometry';
+
+import { drawingPlan } from './drawingPlan';
+import { picturesOf } from './pagePictures';
+import { pageStrips, type RenderOptions } from './pageStrips';
+import { withPdfPage } from './withPdf';
+
+interface Room {
+  /** Of the result. */
+  bytesPerPixel: number;
+  /** A page that takes more is drawn in tiles. */
+  wholeBytes: number;
+  /** For all the pages that are drawn at once. */
+  ceiling: number;
+  /** PDFium's heap never shrinks, so a worker that takes more than this ends after the page. */
+  keptBytes: number;
+}
+
+/** The encoder takes a copy of the canvas. */
+const ON_CANVAS: Room = { bytesPerPixel: 8, wholeBytes: 32e6, ceiling: 360e6, keptBytes: 360e6 / MAX_WORKERS };
+const BESIDE_TEXT_MODELS: Room = { bytesPerPixel: 1, wholeBytes: 0, ceiling: 100e6, keptBytes: 30e6 };
+
+// Without alpha, the JPEG encoder has nothing to blend.
+const easel = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true, alpha: false })!;
+
+async function draw<T>(
+  source: PdfPageSource & RenderOptions,
+  size: Size,
+  room: Room,
+  context: TaskContext,
+  copy: (strips: Iterable<Strip>) => T,
+): Promise<T> {
+  const { tile, heapBytes } = drawingPlan(await withPdfPage(source, context, picturesOf), size, room.wholeBytes);
+  const bytes = heapBytes + size.width * size.height * room.bytesPerPixel;
+  if (bytes > room.keptBytes) await context.endWorker('afterTask');
+  await context.reserveMemory(bytes, room.ceiling);
+  return withPdfPage(source, context, (page) => copy(pageStrips(page, size, tile, source)));
+}
+
+/** One canvas serves every page, because making a new one takes longer than drawing a page of text. */
+export function pageOnCanvas(
+  source: PdfPageSource & RenderOptions,
+  size: Size,
+  context: TaskContext,
+): Promise<Surface> {
+  const { width, height } = size;
+  return draw(source, size, ON_CANVAS, context, (strips) => {
+    if (easel.canvas.width !== width || easel.canvas.height !== height) Object.assign(easel.canvas, { width, height });
+    for (const { data, top } of strips) easel.putImageData(new ImageData(data, width), 0, top);
+    return easel;
+  });
+}
+
+export function pageLumas(source: PdfPageSource, size: Size, context: TaskContext): Promise<Uint8Array> {
+  return draw(source, size, BESIDE_TEXT_MODELS, context, (strips) => lumasOf(strips, size));
+}

@@ -1,0 +1,30 @@
+import { drawingPlan } from '@/engine/pdf/view/drawingPlan';
+
+import { fc } from './property';
+
+const A4 = { width: 1240, height: 1754 };
+const POSTER = { width: 3400, height: 4700 };
+const PHOTO = { width: 3000, height: 4000, storedBytes: 4e6, bytesPerPixel: 3, filters: ['DCTDecode'] };
+
+test('an ordinary page is drawn at once, and a poster in tiles no wider than its photo', () => {
+  expect(drawingPlan([PHOTO], A4, 32e6).tile).toEqual(A4);
+  const { tile, heapBytes } = drawingPlan([PHOTO], POSTER, 32e6);
+  expect(tile.width).toBe(1700);
+  expect(heapBytes).toBe(46e6);
+});
+
+test('a tile is never empty, and never makes PDFium skip detail that the page shows', () => {
+  const side = fc.integer({ min: 1, max: 16_000 });
+  const size = fc.record({ width: side, height: side });
+  const halvings = (picture, { width, height }) =>
+    Math.floor(Math.log2(Math.max(1, Math.min(picture.width / width, picture.height / height))));
+  fc.assert(
+    fc.property(size, size, fc.array(size, { maxLength: 3 }), (page, scan, others) => {
+      const pictures = [{ ...PHOTO, ...scan, filters: ['JPXDecode'] }, ...others.map((one) => ({ ...PHOTO, ...one }))];
+      const { tile } = drawingPlan(pictures, page);
+      expect(tile.width).toBeGreaterThanOrEqual(page.width / 4);
+      expect(tile.height).toBeGreaterThan(0);
+      expect(halvings(scan, tile)).toBe(halvings(scan, page));
+    }),
+  );
+});
