@@ -55,5 +55,12 @@ test('room is made once, when a huge task gets its turn', () => {
   expect(makeRoom).not.toHaveBeenCalled();
   small.release();
   void budget.newClaim().reserve(1e6);
-  expect(makeRoom).toHaveBeenCalledTimes(1);
+  expect(makeRoom.mock.calls).toEqual([[true]]);
+});
+
+test('a task that is a little past its own ceiling has a little room made', async () => {
+  const makeRoom = jest.fn();
+  const claim = new MemoryBudget(makeRoom).newClaim();
+  for (const bytes of [90e6, 150e6, 250e6]) await claim.reserve(bytes, 100e6);
+  expect(makeRoom.mock.calls).toEqual([[false], [true]]);
 });

@@ -7,7 +7,8 @@ import { passwordSpellings } from './passwords';
 import type { Pdfium } from './pdfium';
 
 const LOAD_ERROR = { password: 4, unknownSecurity: 5 };
-const MAX_GROWTH_BYTES = 16e6;
+/** The most that earlier pages leave in PDFium's heap. */
+export const MAX_GROWTH_BYTES = 10e6;
 
 export interface PdfiumPage {
   lib: Pdfium;

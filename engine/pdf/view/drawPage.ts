@@ -9,6 +9,7 @@ import type { Size } from '@/utils/geometry';
 import { drawingPlan } from './drawingPlan';
 import { picturesOf } from './pagePictures';
 import { pageStrips, type RenderOptions } from './pageStrips';
+import { MAX_GROWTH_BYTES } from './PdfiumDocument';
 import { withPdfPage } from './withPdf';
 
 interface Room {
@@ -23,7 +24,7 @@ interface Room {
 }
 
 /** The encoder takes a copy of the canvas. */
-const ON_CANVAS: Room = { bytesPerPixel: 8, wholeBytes: 32e6, ceiling: 360e6, keptBytes: 360e6 / MAX_WORKERS };
+const ON_CANVAS: Room = { bytesPerPixel: 8, wholeBytes: 18e6, ceiling: 360e6, keptBytes: 360e6 / MAX_WORKERS };
 const BESIDE_TEXT_MODELS: Room = { bytesPerPixel: 1, wholeBytes: 0, ceiling: 100e6, keptBytes: 30e6 };
 
 // Without alpha, the JPEG encoder has nothing to blend.
@@ -37,7 +38,7 @@ async function draw<T>(
   copy: (strips: Iterable<Strip>) => T,
 ): Promise<T> {
   const { tile, heapBytes } = drawingPlan(await withPdfPage(source, context, picturesOf), size, room.wholeBytes);
-  const bytes = heapBytes + size.width * size.height * room.bytesPerPixel;
+  const bytes = MAX_GROWTH_BYTES + heapBytes + size.width * size.height * room.bytesPerPixel;
   if (bytes > room.keptBytes) await context.endWorker('afterTask');
   await context.reserveMemory(bytes, room.ceiling);
   return withPdfPage(source, context, (page) => copy(pageStrips(page, size, tile, source)));
