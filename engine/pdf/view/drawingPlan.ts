@@ -5,8 +5,8 @@ import type { JpegLayout } from '@/utils/jpegSegments';
 
 /** A smaller picture costs little, however it is decoded. */
 export const LARGE_PIXELS = 2e6;
-/** PDFium keeps this much of decoded pictures. One that is too large it decodes from the top for each tile. */
-const CACHE_BYTES = { picture: 60e6, page: 100e6 };
+/** PDFium keeps a decoded picture up to this size. A larger one it decodes from the top for each tile. */
+const CACHED_BYTES = 60e6;
 const BAND_BYTES = { cached: 6e6, uncached: 80e6 };
 /** JPEG 2000 is decoded whole, in four bytes a sample, and then copied. */
 const JPX_COPIES = 4;
@@ -38,7 +38,7 @@ export function drawingPlan(pictures: PagePicture[], size: Size, wholeBytes = 0)
   const most = (measure: (picture: PagePicture) => number): number =>
     pictures.reduce((found, picture) => Math.max(found, measure(picture)), 0);
   const decoded = (one: PagePicture): number => (one.width * one.height * one.bytesPerPixel) / 4 ** halvings(one, size);
-  const cached = (one: PagePicture): number => (isJpx(one) || decoded(one) < CACHE_BYTES.picture ? decoded(one) : 0);
+  const cached = (one: PagePicture): number => (isJpx(one) || decoded(one) < CACHED_BYTES ? decoded(one) : 0);
   const decoding = (one: PagePicture): number =>
     isJpx(one) ? JPX_COPIES * decoded(one) : (one.jpeg?.progressiveBytes ?? 0);
 
@@ -52,7 +52,6 @@ export function drawingPlan(pictures: PagePicture[], size: Size, wholeBytes = 0)
   const losesDetail = pictures.some((picture) => halvings(picture, wanted) > halvings(picture, size));
   const tile = losesDetail || size.height <= Math.max(wanted.height, wholeBytes / rowBytes) ? size : wanted;
 
-  const cachedBytes = Math.min(sumBy(pictures, cached), CACHE_BYTES.page + most(cached));
-  const storedBytes = sumBy(pictures, (picture) => picture.storedBytes);
-  return { tile, heapBytes: storedBytes + cachedBytes + most(decoding) + tile.height * rowBytes };
+  const keptBytes = sumBy(pictures, (picture) => picture.storedBytes + cached(picture));
+  return { tile, heapBytes: keptBytes + most(decoding) + tile.height * rowBytes };
 }

@@ -7,7 +7,7 @@ import type { PdfiumPage } from './PdfiumDocument';
 
 const WITH_ANNOTATIONS = 0x01;
 const RGBA_ORDER = 0x10;
-/** Otherwise every picture on the page stays decoded. */
+/** Otherwise every picture on the page stays decoded, as those inside forms still do. */
 const LIMITED_CACHE = 0x200;
 const RENDER_FLAGS = WITH_ANNOTATIONS | RGBA_ORDER | LIMITED_CACHE;
 const WITH_ALPHA = 4;
