@@ -115,6 +115,13 @@ test('a key length that the input left unsaid is stated rightly', async ({ runJo
   expect(readFileSync(outputs[0], 'latin1')).toContain('/Standard/Length 128');
 });
 
+test('a lock that can’t be read is not blamed on the password', async ({ runJob, file }) => {
+  const bytes = await protectedPdf(await numberedPdf('Deed', 1));
+  bytes.write('/None', bytes.indexOf('/StrF'));
+  const { message } = await runJob({ tool: 'unlockPdf', inputs: [file('deed.pdf', bytes)], passwords: ['secret'] });
+  expect(message).toBe("Can't open this file: its lock is of a rare kind that Pocketfold can’t read.");
+});
+
 test('restrictions are not lifted without a password that the file has', async ({ runJob, file }) => {
   const inputs = [file('deed.pdf', await protectedPdf(await numberedPdf('Deed', 1), { user: '' }))];
   for (const tool of ['unlockPdf', 'protectPdf']) {

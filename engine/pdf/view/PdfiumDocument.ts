@@ -2,6 +2,7 @@ import { MESSAGES } from '@/constants/messages';
 import { AppError, failure } from '@/utils/errors';
 
 import { blobReader } from './blobReader';
+import { mixesCiphers } from './fileEnds';
 import { allocateStruct } from './heap';
 import { passwordSpellings } from './passwords';
 import type { Pdfium } from './pdfium';
@@ -16,20 +17,19 @@ export interface PdfiumPage {
   handle: number;
 }
 
-function loadDocument(lib: Pdfium, fileAccess: number, password: string): number | AppError {
+function oddLock(reason: string): AppError {
+  return new AppError('unknownSecurity', `${MESSAGES.unreadable}: its lock ${reason}`);
+}
+
+function loadDocument(lib: Pdfium, file: Blob, fileAccess: number, password: string): number | AppError {
   for (const spelling of passwordSpellings(password)) {
     const handle = lib.FPDF_LoadCustomDocument(fileAccess, spelling);
     if (handle) return handle;
     const error = lib.FPDF_GetLastError();
-    if (error === LOAD_ERROR.unknownSecurity) {
-      return new AppError(
-        'unknownSecurity',
-        `${MESSAGES.unreadable}: its lock isn’t a password. It may be a certificate or DRM.`,
-      );
-    }
+    if (error === LOAD_ERROR.unknownSecurity) return oddLock('isn’t a password. It may be a certificate or DRM.');
     if (error !== LOAD_ERROR.password) return failure('unreadable', `PDFium error ${error}`);
   }
-  return failure('wrongPassword');
+  return mixesCiphers(file) ? oddLock('is of a rare kind that Pocketfold can’t read.') : failure('wrongPassword');
 }
 
 /** A PDF that is read from its Blob as pages are asked for, so its length costs neither time nor memory. */
@@ -48,7 +48,7 @@ export class PdfiumDocument {
     readonly file: Blob,
     password: string | null,
   ) {
-    const handle = loadDocument(lib, this.createFileAccess(), password ?? '');
+    const handle = loadDocument(lib, file, this.createFileAccess(), password ?? '');
     if (handle instanceof AppError) {
       this.close();
       throw handle;

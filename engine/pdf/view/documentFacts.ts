@@ -3,11 +3,11 @@ import { range } from 'es-toolkit';
 import type { PdfFacts } from '@/engine/protocol/pdfView';
 import { toAppError } from '@/utils/errors';
 
+import { textAtEnd } from './fileEnds';
 import { shownSize } from './pageGeometry';
 import { PdfiumDocument } from './PdfiumDocument';
 
 const FORM_TYPE = { none: 0, dynamicXfa: 2 };
-const SIGNATURE_SEARCH_BYTES = 1024 * 1024;
 
 function opensWithoutPassword({ lib, file }: PdfiumDocument): boolean {
   try {
@@ -28,8 +28,7 @@ function isSigned({ lib, handle, file }: PdfiumDocument): boolean {
   const fields = range(lib.FPDF_GetSignatureCount(handle)).map((index) => lib.FPDF_GetSignatureObject(handle, index));
   if (fields.some((field) => lib.FPDFSignatureObj_GetContents(field, 0, 0) > 0)) return true;
   // PDFium lists only top-level fields. Signing a nested one appends its byte range, which is never compressed.
-  const tail = new FileReaderSync().readAsArrayBuffer(file.slice(-SIGNATURE_SEARCH_BYTES));
-  const objects = new TextDecoder('latin1').decode(tail).split('endobj');
+  const objects = textAtEnd(file, 'last').split('endobj');
   // Blank forms carry a signature of the same shape, which only grants usage rights in Adobe Reader.
   return objects.some((object) => object.includes('/ByteRange') && !/\/TransformMethod\s*\/UR/.test(object));
 }
