@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition, sum } from 'es-toolkit';
 import { Directory, File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
@@ -6,6 +6,7 @@ import BlobUtil from 'react-native-blob-util';
 
 import { FILE_TYPES } from '@/constants/fileTypes';
 import type { NamedFile } from '@/services/Device';
+import { requireFreeSpace } from '@/services/job/freeSpace';
 import { PermissionDenied } from '@/services/permissions';
 import { createNamer, stemOf } from '@/utils/names';
 
@@ -59,6 +60,8 @@ async function toPickedPlace(files: NamedFile[], folderName: string): Promise<st
 }
 
 export async function save(files: NamedFile[], folderName: string): Promise<string | null> {
+  // Android would keep the part that fitted, and let no library here delete it.
+  await requireFreeSpace(storage, sum(await Promise.all(files.map(({ path }) => storage.size(path)))));
   const [pictures, documents] = partition(files, (file) => FILE_TYPES[file.mimeType].kind === 'image');
   const toFolder = Platform.OS === 'android' && Platform.Version >= ANDROID_10 ? toDownloads : toPickedPlace;
   const places = documents.length > 0 ? [await toFolder(documents, folderName)] : [];

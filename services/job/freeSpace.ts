@@ -6,7 +6,7 @@ import type { Storage } from '../Device';
 // What Android, iOS and SQLite say when a write finds the disk full.
 const DISK_FULL = /ENOSPC|no space left|out of space|enough space|disk is full/i;
 
-/** A job needs twice its inputs' size. */
+/** A job needs twice its inputs' size, and so does a save, which goes by way of named copies. */
 export async function requireFreeSpace(storage: Storage, inputBytes: number): Promise<void> {
   const needed = 2 * inputBytes;
   const free = await storage.freeBytes();

@@ -158,3 +158,14 @@ test('several pictures are shared in one action, and saved to the photo library 
     ['b.jpg', false],
   ]);
 });
+
+test('a save that would fill the disk is refused before any of it is written', async () => {
+  await storage.write('files/a', new Uint8Array(1000));
+  jest.spyOn(storage, 'freeBytes').mockResolvedValueOnce(1500);
+  Directory.pickDirectoryAsync = jest.fn();
+  BlobUtil.MediaCollection.copyToMediaStore.mockClear();
+  const saving = save([{ name: 'a.pdf', path: 'files/a', mimeType: 'pdf' }], 'Pocketfold');
+  await expect(saving).rejects.toMatchObject({ code: 'lowStorage' });
+  expect(Directory.pickDirectoryAsync).not.toHaveBeenCalled();
+  expect(BlobUtil.MediaCollection.copyToMediaStore).not.toHaveBeenCalled();
+});
