@@ -21,7 +21,7 @@ const PDF_DPI = 250;
 /** A photo of up to 17 MP opens beside models that have been at work. For a larger one, some of them end. */
 const ROOM_BESIDE_MODELS = 136e6;
 
-let room: number | undefined;
+let modelsHaveRun = false;
 
 async function modelsFor(language: OcrLanguage, context: TaskContext): Promise<TextModels> {
   const paddle = context.delegate<typeof import('./paddle.worker')>();
@@ -40,6 +40,7 @@ async function modelsFor(language: OcrLanguage, context: TaskContext): Promise<T
 
 async function openGray(request: RequestOf<'recognizeText'>, context: TaskContext): Promise<Gray> {
   const { x, y, w, h } = request.region ?? WHOLE;
+  const room = modelsHaveRun ? ROOM_BESIDE_MODELS : undefined;
   const picture = await openPicture(request, {
     ...context,
     reserveMemory: (bytes) => context.reserveMemory(bytes, room),
@@ -68,7 +69,7 @@ async function read(picture: Gray, language: OcrLanguage, context: TaskContext):
   const sampler = new Sampler(picture);
   const text = await recognize(sampler, await modelsFor(language, context), context.progress);
   sampler.close();
-  room = ROOM_BESIDE_MODELS;
+  modelsHaveRun = true;
   return text;
 }
 

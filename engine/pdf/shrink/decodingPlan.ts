@@ -26,6 +26,5 @@ export function pdfiumPlan({ stream, samples, width, height }: Raster, size: Siz
   const storedBytes = stream.contents.length;
   const coding = { storedBytes, jpeg, filters: filtersOf(stream), bytesPerPixel: PDFIUM_BYTES_PER_PIXEL[samples] };
   const { tile, heapBytes } = drawingPlan([{ width, height, ...coding }], size);
-  // The stream is copied once more on its way to the worker.
-  return { decoder: 'pdfium', tile, borrowedBytes: 0, keptBytes: PDFIUM_BYTES + heapBytes + storedBytes };
+  return { decoder: 'pdfium', tile, borrowedBytes: 0, keptBytes: PDFIUM_BYTES + heapBytes };
 }

@@ -1,4 +1,5 @@
-import { MAX_WORKERS } from '@/constants/workers';
+import { sumBy } from 'es-toolkit';
+
 import type { Surface } from '@/engine/image/canvas';
 import type { Strip } from '@/engine/image/strips';
 import { lumasOf } from '@/engine/pixels/luma';
@@ -9,8 +10,9 @@ import type { Size } from '@/utils/geometry';
 import { drawingPlan } from './drawingPlan';
 import { picturesOf } from './pagePictures';
 import { pageStrips, type RenderOptions } from './pageStrips';
+import { loadPdfium } from './pdfium';
 import { MAX_GROWTH_BYTES } from './PdfiumDocument';
-import { withPdfPage } from './withPdf';
+import { withPdf, withPdfPage } from './withPdf';
 
 interface Room {
   /** Of the result. */
@@ -19,13 +21,14 @@ interface Room {
   wholeBytes: number;
   /** For all the pages that are drawn at once. */
   ceiling: number;
-  /** PDFium's heap never shrinks, so a worker that takes more than this ends after the page. */
+  /** PDFium's heap never shrinks, so a worker that has taken more than this ends after the page. */
   keptBytes: number;
 }
 
 /** The encoder takes a copy of the canvas. */
-const ON_CANVAS: Room = { bytesPerPixel: 8, wholeBytes: 18e6, ceiling: 360e6, keptBytes: 360e6 / MAX_WORKERS };
-const BESIDE_TEXT_MODELS: Room = { bytesPerPixel: 1, wholeBytes: 0, ceiling: 100e6, keptBytes: 30e6 };
+const ON_CANVAS: Room = { bytesPerPixel: 8, wholeBytes: 18e6, ceiling: 360e6, keptBytes: 110e6 };
+const BESIDE_TEXT_MODELS: Room = { bytesPerPixel: 1, wholeBytes: 0, ceiling: 100e6, keptBytes: 40e6 };
+const PHOTO_PAGE = { storedBytes: 700_000, drawingBytes: 100e6 };
 
 // Without alpha, the JPEG encoder has nothing to blend.
 const easel = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true, alpha: false })!;
@@ -37,11 +40,24 @@ async function draw<T>(
   context: TaskContext,
   copy: (strips: Iterable<Strip>) => T,
 ): Promise<T> {
-  const { tile, heapBytes } = drawingPlan(await withPdfPage(source, context, picturesOf), size, room.wholeBytes);
-  const bytes = MAX_GROWTH_BYTES + heapBytes + size.width * size.height * room.bytesPerPixel;
-  if (bytes > room.keptBytes) await context.endWorker('afterTask');
-  await context.reserveMemory(bytes, room.ceiling);
-  return withPdfPage(source, context, (page) => copy(pageStrips(page, size, tile, source)));
+  const resultBytes = size.width * size.height * room.bytesPerPixel;
+  // Loading a page reads its pictures, so until then its share of the file is all there is to go by.
+  const share = await withPdf(source, context, ({ file, pageCount }) => file.size / pageCount);
+  const guess = PHOTO_PAGE.drawingBytes + 2 * share + resultBytes;
+  if (share > PHOTO_PAGE.storedBytes) await context.reserveMemory(Math.min(guess, room.ceiling), room.ceiling);
+
+  const pictures = await withPdfPage(source, context, picturesOf);
+  const { tile, heapBytes } = drawingPlan(pictures, size, room.wholeBytes);
+  const hidesPhoto = share > PHOTO_PAGE.storedBytes + 4 * sumBy(pictures, ({ storedBytes }) => storedBytes);
+  await context.reserveMemory(
+    Math.max(MAX_GROWTH_BYTES + heapBytes + resultBytes, hidesPhoto ? guess : 0),
+    room.ceiling,
+  );
+
+  const result = await withPdfPage(source, context, (page) => copy(pageStrips(page, size, tile, source)));
+  const { pdfium } = await loadPdfium(context);
+  if (pdfium.HEAPU8.length + resultBytes > room.keptBytes) await context.endWorker('afterTask');
+  return result;
 }
 
 /** One canvas serves every page, because making a new one takes longer than drawing a page of text. */

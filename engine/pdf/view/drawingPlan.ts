@@ -1,12 +1,12 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp, sum, sumBy } from 'es-toolkit';
 
 import type { Size } from '@/utils/geometry';
 import type { JpegLayout } from '@/utils/jpegSegments';
 
 /** A smaller picture costs little, however it is decoded. */
 export const LARGE_PIXELS = 2e6;
-/** PDFium keeps a decoded picture up to this size. A larger one it decodes from the top for each tile. */
-const CACHED_BYTES = 60e6;
+/** PDFium keeps decoded pictures up to these sizes. Any others it decodes from the top for each tile. */
+const CACHE_BYTES = { picture: 60e6, page: 100e6 };
 const BAND_BYTES = { cached: 6e6, uncached: 80e6 };
 /** JPEG 2000 is decoded whole, in four bytes a sample, and then copied. */
 const JPX_COPIES = 4;
@@ -17,15 +17,21 @@ export interface PagePicture extends Size {
   bytesPerPixel: number;
   filters: string[];
   jpeg?: JpegLayout;
+  /** Turned by anything but quarters. */
+  tilted?: boolean;
 }
 
 export interface DrawingPlan {
-  /** What is drawn at once. A row of tiles is a band. */
+  /** What is drawn at once, with its height rounded up to whole strips. A row of tiles is a band. */
   tile: Size;
   heapBytes: number;
 }
 
 const isJpx = ({ filters }: PagePicture): boolean => filters.includes('JPXDecode');
+
+function most(pictures: PagePicture[], measure: (picture: PagePicture) => number): number {
+  return pictures.reduce((found, picture) => Math.max(found, measure(picture)), 0);
+}
 
 /** PDFium halves a JPEG 2000 as often as both sides of the tile allow. */
 function halvings(picture: PagePicture, tile: Size): number {
@@ -33,25 +39,42 @@ function halvings(picture: PagePicture, tile: Size): number {
   return isJpx(picture) ? Math.max(0, Math.floor(Math.log2(ratio))) : 0;
 }
 
+/** 0 for a picture that is too large to be kept. */
+function cachedBytes(picture: PagePicture, size: Size): number {
+  const bytes = (picture.width * picture.height * picture.bytesPerPixel) / 4 ** halvings(picture, size);
+  return isJpx(picture) || bytes < CACHE_BYTES.picture ? bytes : 0;
+}
+
+function decoderBytes(picture: PagePicture, size: Size): number {
+  return isJpx(picture) ? JPX_COPIES * cachedBytes(picture, size) : (picture.jpeg?.progressiveBytes ?? 0);
+}
+
+/** A row of the result, the stored rows that lead to it, narrowed, and two more copies of a tilted picture's. */
+function rowBytes(pictures: PagePicture[], size: Size): number {
+  return size.width * (4 + most(pictures, ({ height, tilted }) => (3 * height) / size.height + (tilted ? 7 : 0)));
+}
+
+/** Small where more tiles are known to cost no more decoding, and otherwise as large as there is room for. */
+function thriftyTile(pictures: PagePicture[], size: Size): Size {
+  const cached = pictures.map((picture) => cachedBytes(picture, size));
+  const staysDecoded = cached.length > 0 && !cached.includes(0) && sum(cached) <= CACHE_BYTES.page;
+  if (!staysDecoded) return { width: size.width, height: BAND_BYTES.uncached / rowBytes(pictures, size) };
+  // PDFium decodes a picture again for each tile that is wider than the picture.
+  const columns = most(pictures, ({ width, height }) => (width * height > LARGE_PIXELS ? size.width / width : 0));
+  const width = Math.ceil(size.width / clamp(Math.ceil(columns), 1, MOST_COLUMNS));
+  return { width, height: BAND_BYTES.cached / rowBytes(pictures, size) };
+}
+
 /** How to draw a page that has these pictures. It is one tile if that takes no more than `wholeBytes`. */
 export function drawingPlan(pictures: PagePicture[], size: Size, wholeBytes = 0): DrawingPlan {
-  const most = (measure: (picture: PagePicture) => number): number =>
-    pictures.reduce((found, picture) => Math.max(found, measure(picture)), 0);
-  const decoded = (one: PagePicture): number => (one.width * one.height * one.bytesPerPixel) / 4 ** halvings(one, size);
-  const cached = (one: PagePicture): number => (isJpx(one) || decoded(one) < CACHED_BYTES ? decoded(one) : 0);
-  const decoding = (one: PagePicture): number =>
-    isJpx(one) ? JPX_COPIES * decoded(one) : (one.jpeg?.progressiveBytes ?? 0);
+  const thrifty = thriftyTile(pictures, size);
+  // A tilted picture shifts by up to a pixel from one tile to the next.
+  const wouldShow = pictures.some((one) => one.tilted || halvings(one, thrifty) > halvings(one, size));
+  const isSmall = size.height <= Math.max(thrifty.height, wholeBytes / rowBytes(pictures, size));
+  const tile = wouldShow || isSmall ? size : thrifty;
 
-  // A row of the result, and the stored rows that lead to it, narrowed.
-  const rowBytes = size.width * (4 + (3 * most(({ height }) => height)) / size.height);
-  // PDFium decodes a picture again for each tile that is wider than the picture.
-  const columns = most(({ width, height }) => (width * height > LARGE_PIXELS ? Math.ceil(size.width / width) : 0));
-  const wanted = pictures.every((picture) => cached(picture) === decoded(picture))
-    ? { width: Math.ceil(size.width / clamp(columns, 1, MOST_COLUMNS)), height: BAND_BYTES.cached / rowBytes }
-    : { width: size.width, height: BAND_BYTES.uncached / rowBytes };
-  const losesDetail = pictures.some((picture) => halvings(picture, wanted) > halvings(picture, size));
-  const tile = losesDetail || size.height <= Math.max(wanted.height, wholeBytes / rowBytes) ? size : wanted;
-
-  const keptBytes = sumBy(pictures, (picture) => picture.storedBytes + cached(picture));
-  return { tile, heapBytes: keptBytes + most(decoding) + tile.height * rowBytes };
+  const kept = sumBy(pictures, (picture) => picture.storedBytes + cachedBytes(picture, size));
+  // A stream is copied once more as it is read or decrypted.
+  const passing = most(pictures, (picture) => picture.storedBytes + decoderBytes(picture, size));
+  return { tile, heapBytes: kept + passing + tile.height * rowBytes(pictures, size) };
 }

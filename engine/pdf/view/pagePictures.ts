@@ -1,33 +1,54 @@
-import { attempt, range, uniqBy } from 'es-toolkit';
+import { attempt, groupBy, range } from 'es-toolkit';
 
 import { asciiAt } from '@/utils/bytes';
 import { jpegLayout } from '@/utils/jpegSegments';
 
 import { LARGE_PIXELS, type PagePicture } from './drawingPlan';
-import { readIntegers, withBytes } from './heap';
+import { readFloats, readIntegers, withBytes } from './heap';
 import type { Pdfium } from './pdfium';
 import type { PdfiumPage } from './PdfiumDocument';
 
 const [IMAGE_OBJECT, FORM_OBJECT] = [3, 5];
 const BILEVEL_FILTERS = ['CCITTFaxDecode', 'JBIG2Decode'];
 
-function imagesAmong(lib: Pdfium, objects: number[]): number[] {
+/** One place where an image is drawn. */
+interface Placement {
+  image: number;
+  tilted: boolean;
+}
+
+function isTilted(lib: Pdfium, object: number): boolean {
+  const [a, b, c, d] = readFloats(lib, 6, (out) => lib.FPDFPageObj_GetMatrix(object, out)) ?? [1, 0, 0, 1];
+  const [level, upended] = [Math.hypot(a, d), Math.hypot(b, c)];
+  return Math.min(level, upended) > 1e-4 * Math.max(level, upended);
+}
+
+function placementsAmong(lib: Pdfium, objects: number[], inTiltedForm: boolean): Placement[] {
   return objects.flatMap((object) => {
     const type = lib.FPDFPageObj_GetType(object);
-    if (type !== FORM_OBJECT) return type === IMAGE_OBJECT ? object : [];
+    if (type !== IMAGE_OBJECT && type !== FORM_OBJECT) return [];
+    const tilted = inTiltedForm || isTilted(lib, object);
+    if (type === IMAGE_OBJECT) return { image: object, tilted };
     const parts = range(lib.FPDFFormObj_CountObjects(object)).map((index) => lib.FPDFFormObj_GetObject(object, index));
-    return imagesAmong(lib, parts);
+    return placementsAmong(lib, parts, tilted);
   });
 }
 
-export function imageObjectsOf({ lib, handle }: PdfiumPage): number[] {
+/** PDFium doesn't show the images in annotations, patterns and masks. */
+export function placementsOn({ lib, handle }: PdfiumPage): Placement[] {
   const objects = range(lib.FPDFPage_CountObjects(handle)).map((index) => lib.FPDFPage_GetObject(handle, index));
-  return imagesAmong(lib, objects);
+  return placementsAmong(lib, objects, false);
 }
 
-function pictureOf(lib: Pdfium, image: number): PagePicture {
+function measured(lib: Pdfium, image: number): Pick<PagePicture, 'width' | 'height' | 'storedBytes'> {
   const [width = 0, height = 0] =
     readIntegers(lib, 2, (out) => lib.FPDFImageObj_GetImagePixelSize(image, out, out + 4)) ?? [];
+  return { width, height, storedBytes: lib.FPDFImageObj_GetImageDataRaw(image, 0, 0) };
+}
+
+function pictureAt(lib: Pdfium, placements: Placement[]): PagePicture {
+  const [{ image }] = placements;
+  const size = measured(lib, image);
   const filters = range(lib.FPDFImageObj_GetImageFilterCount(image)).map((index) =>
     withBytes(
       lib,
@@ -36,14 +57,14 @@ function pictureOf(lib: Pdfium, image: number): PagePicture {
     ),
   );
   const readStored = (out: number, room: number): number => lib.FPDFImageObj_GetImageDataRaw(image, out, room);
-  const isLargeJpeg = filters.join() === 'DCTDecode' && width * height > LARGE_PIXELS;
+  const isLargeJpeg = filters.join() === 'DCTDecode' && size.width * size.height > LARGE_PIXELS;
   const jpeg = isLargeJpeg && withBytes(lib, readStored, (bytes) => attempt(() => jpegLayout(bytes))[1]);
   const bytesPerPixel = filters.some((filter) => BILEVEL_FILTERS.includes(filter)) ? 1 / 8 : 3;
-  return { width, height, filters, bytesPerPixel, jpeg: jpeg || undefined, storedBytes: readStored(0, 0) };
+  return { ...size, filters, bytesPerPixel, jpeg: jpeg || undefined, tilted: placements.some(({ tilted }) => tilted) };
 }
 
 /** Each picture on the page, once, without decoding any. */
 export function picturesOf(page: PdfiumPage): PagePicture[] {
-  const pictures = imageObjectsOf(page).map((image) => pictureOf(page.lib, image));
-  return uniqBy(pictures, ({ width, height, storedBytes }) => `${width} ${height} ${storedBytes}`);
+  const alike = groupBy(placementsOn(page), ({ image }) => Object.values(measured(page.lib, image)).join());
+  return Object.values(alike).map((placements) => pictureAt(page.lib, placements));
 }
