@@ -17,6 +17,10 @@ export interface ByteBounds {
   maxBytes: number | null;
 }
 
+export function isBounded({ minBytes, maxBytes }: ByteBounds): boolean {
+  return minBytes !== null || maxBytes !== null;
+}
+
 const LOWEST_QUALITY = 10;
 const HIGHEST_QUALITY = 100;
 /** Under this quality, JPEG's blocks show. */

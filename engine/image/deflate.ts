@@ -41,7 +41,7 @@ export async function joinChunks(chunks: Chunks): Promise<Bytes> {
 }
 
 /** Each chunk becomes a Blob at once, so that the heap never holds them all. */
-export async function blobOf(chunks: Chunks, type?: string): Promise<Blob> {
+export async function blobOf(chunks: Iterable<BlobPart> | AsyncIterable<BlobPart>, type?: string): Promise<Blob> {
   const parts: Blob[] = [];
   for await (const chunk of chunks) parts.push(new Blob([chunk]));
   return new Blob(parts, { type });

@@ -1,22 +1,21 @@
 import { discard, halvedToward, type Surface } from '@/engine/image/canvas';
-import { blobOf } from '@/engine/image/deflate';
 import { encodePng } from '@/engine/image/encodePng';
 import { drawnJpeg } from '@/engine/image/jpeg';
 import { drawnStrips } from '@/engine/image/strips';
-import type { EncodedImage, Redrawing } from '@/engine/protocol/imageResize';
+import type { Redrawing } from '@/engine/protocol/imageResize';
 import type { Assets } from '@/engine/worker/task';
 import { scaledSize, turnedSize } from '@/utils/geometry';
 import { centredIn } from '@/utils/imageLayout';
 import type { Encoding } from '@/utils/imageSizeSearch';
 import { ORIENTATION_OF_TURN, UPRIGHTING } from '@/utils/orientation';
 
-/** The picture in its layout, under one encoding. */
-export async function redrawn(
+/** The file of the picture in its layout, piece by piece. */
+export async function* encodeInLayout(
   picture: ImageBitmap,
   request: Redrawing,
   { quality, scale }: Encoding,
   assets: Assets,
-): Promise<Omit<EncodedImage, 'path'> & { file: Blob }> {
+): AsyncGenerator<Blob | Uint8Array<ArrayBuffer>> {
   const { crop, rotation, format, transparent } = request;
   const [size, frame] = [scaledSize(request.size, scale), scaledSize(request.frame, scale)];
   const [across, down] = [size.width / crop.w, size.height / crop.h];
@@ -29,11 +28,8 @@ export async function redrawn(
     surface.transform(a, b, c, d, e * turned.width, f * turned.height);
     surface.drawImage(halved?.canvas ?? picture, x - crop.x * across, y - crop.y * down, whole.width, whole.height);
   };
-  const asPng = (): Promise<Blob> => {
-    const strips = drawnStrips(turned, draw, transparent ? undefined : 'white');
-    return blobOf(encodePng({ ...turned, colors: transparent ? 'rgba' : 'rgb' }, strips));
-  };
-  const file = await (format === 'jpeg' ? drawnJpeg(turned, draw, quality, assets) : asPng());
+  if (format === 'jpeg') yield await drawnJpeg(turned, draw, quality, assets);
+  else if (transparent) yield* encodePng({ ...turned, colors: 'rgba' }, drawnStrips(turned, draw));
+  else yield* encodePng({ ...turned, colors: 'rgb' }, drawnStrips(turned, draw, 'white'));
   if (halved) discard(halved);
-  return { ...turned, quality, file, sizeBytes: file.size };
 }

@@ -1,4 +1,5 @@
 import { previewOf, resized } from '@/engine/image/canvas';
+import { blobOf } from '@/engine/image/deflate';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
 import { readPictureFile } from '@/engine/image/pictureFile';
@@ -6,12 +7,12 @@ import { pictureStrips } from '@/engine/image/strips';
 import type { ImageSource } from '@/engine/protocol/image';
 import { keepOpen } from '@/engine/worker/keepOpen';
 import type { Task, TaskContext } from '@/engine/worker/task';
-import { limitedSize } from '@/utils/geometry';
-import { bestTrial } from '@/utils/imageSizeSearch';
+import { limitedSize, scaledSize, turnedSize } from '@/utils/geometry';
+import { bestTrial, isBounded } from '@/utils/imageSizeSearch';
 import { paddedJpeg, withJpegDpi, withoutLocation } from '@/utils/jpegSegments';
 
+import { encodeInLayout } from './encodeInLayout';
 import { paddedPng, pngWithoutNotes } from './pngNotes';
-import { redrawn } from './redrawn';
 import { Signature } from './Signature';
 
 const MAX_SIGNATURE_SIDE = 4096;
@@ -42,13 +43,18 @@ function cleanedSignature(source: ImageSource, context: TaskContext): Promise<Of
   );
 }
 
-export const redrawImage: Task<'redrawImage'> = async (request, context) => {
-  const { file, ...chosen } = await withPicture(request, context, (picture) =>
-    bestTrial(request, context.progress, (encoding) => redrawn(picture, request, encoding, context)),
-  );
-  await context.write(request.output, [file]);
-  return { ...chosen, path: request.output };
-};
+export const redrawImage: Task<'redrawImage'> = (request, context) =>
+  withPicture(request, context, async (picture) => {
+    const { frame, rotation, output } = request;
+    const { file, quality, scale, sizeBytes } = await bestTrial(request, context.progress, async (encoding) => {
+      const pieces = encodeInLayout(picture, request, encoding, context);
+      // Without a search, the one trial is the result, and is never held whole.
+      const held = isBounded(request) ? await blobOf(pieces) : undefined;
+      return { ...encoding, file: held, sizeBytes: held?.size ?? (await context.write(output, pieces)) };
+    });
+    if (file) await context.write(output, [file]);
+    return { path: output, ...scaledSize(turnedSize(frame, rotation), scale), quality, sizeBytes };
+  });
 
 export const cleanSignature: Task<'cleanSignature'> = async ({ output, ...source }, context) => {
   const canvas = await cleanedSignature(source, context);

@@ -4,7 +4,7 @@ import type { EncodedImage, Encodings } from '@/engine/protocol/imageResize';
 import { throwIfCancelled } from '@/utils/abort';
 import type { Rotation, Size } from '@/utils/geometry';
 import { centredIn, isSameSize, type Layout } from '@/utils/imageLayout';
-import { losslessLadder } from '@/utils/imageSizeSearch';
+import { isBounded, losslessLadder } from '@/utils/imageSizeSearch';
 
 import type { Storage } from '../Device';
 import type { Control } from './control';
@@ -62,7 +62,7 @@ async function encode(
     transparent,
     output: `${folder}/drawn.${format}`,
   };
-  const searches = request.minBytes !== null || request.maxBytes !== null;
+  const searches = isBounded(request);
   const isTooMuch = pixelsIn(frame) * batchSize * (searches ? COPIES_IN_A_SEARCH : 1) > MANIPULATOR_PIXELS;
   const getsSmall = pixelsIn(size) < Math.min(pixelsIn(source), SMALL_PIXELS);
   const engineDraws = foreign || !isSameSize(size, frame) || pixelsIn(source) > MANIPULATOR_PIXELS || getsSmall;
