@@ -38,6 +38,8 @@ export interface Storage {
 export interface OutsideFile {
   name: string;
   uri: string;
+  /** Where the picker tells it. */
+  sizeBytes?: number;
 }
 
 /** A stored file, and the name under which it leaves the app. */

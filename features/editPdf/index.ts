@@ -5,7 +5,6 @@ import { MAX_WORKERS } from '@/constants/workers';
 import { defineTool } from '@/features/job';
 import { pdfSource } from '@/services/job/inputs';
 import { refuseDynamicXfa } from '@/services/job/pdfChecks';
-import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 import { EditPdfScreen } from './screens/EditPdfScreen';
 import { hasEdits, NO_EDITS } from './services/edits';
@@ -29,10 +28,7 @@ export const editPdf = defineTool<PdfEdits, 'pdf'>({
   protection: 'kept',
   warms: { inspectPdf: MAX_WORKERS, previewTextBlock: 1, editPdf: 1 },
   defaultOptions: () => NO_EDITS,
-  checkInput(input) {
-    requireRewritableSize(input.sizeBytes);
-    refuseDynamicXfa(input);
-  },
+  checkInput: refuseDynamicXfa,
   hasUnsavedWork: (inputs, edits) => inputs.length > 0 && hasEdits(edits),
   quotesInputs: ({ annotations, fieldValues }) =>
     fieldValues.length > 0 || annotations.some(({ savedAt }) => savedAt !== undefined),

@@ -1,7 +1,6 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 
 import { defineTool } from '@/features/job';
-import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 import { ProtectScreen } from './screens/ProtectScreen';
 import { runProtect, type ProtectOptions } from './services/runProtect';
@@ -24,7 +23,6 @@ export const protectPdf = defineTool<ProtectOptions, 'pdf'>({
   protection: 'changed',
   warms: { inspectPdf: 1, protectPdf: 1 },
   defaultOptions: () => ({ newPassword: '' }),
-  checkInput: ({ sizeBytes }) => requireRewritableSize(sizeBytes),
   run: runProtect,
   Screen: ProtectScreen,
 });

@@ -2,7 +2,6 @@ import Shrink from 'lucide-react-native/icons/shrink';
 
 import { MAX_WORKERS } from '@/constants/workers';
 import { defineTool } from '@/features/job';
-import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 import { ComparisonCard } from './components/ComparisonCard';
 import { ResizePdfScreen } from './screens/ResizePdfScreen';
@@ -30,7 +29,6 @@ export const resizePdf = defineTool<ResizePdfOptions, 'pdf'>({
   protection: 'kept',
   warms: WORKERS,
   defaultOptions: () => ({ method: 'level', level: 'medium', targetKb: null }),
-  checkInput: ({ sizeBytes }) => requireRewritableSize(sizeBytes),
   shortcut: { label: 'Fit under a size', options: { method: 'fit' } },
   Screen: ResizePdfScreen,
   ResultExtras: ComparisonCard,

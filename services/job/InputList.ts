@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 
 import { AppError, failure } from '@/utils/errors';
 import { newId } from '@/utils/ids';
+import { rewriteSizeError } from '@/utils/pdfSizeLimit';
 import { counted } from '@/utils/words';
 
 import type { Services } from '..';
@@ -59,9 +60,9 @@ export class InputList {
     this.show([...this.all, ...added]);
 
     const take = async (source: InputSource, index: number): Promise<JobInput> => {
-      if (index < room) return copyIn(storage, source, added[index]);
+      const error = this.refusalOf(source, index < room);
+      if (!error) return copyIn(storage, source, added[index]);
       await this.turnAway(source);
-      const error = new AppError('tooManyInputs', `This tool takes up to ${counted(maxInputs, 'file')} at a time`);
       return { ...added[index], status: 'refused', error };
     };
     return pMap(sources, async (source, index) => this.update(await take(source, index)), AT_ONCE);
@@ -108,6 +109,13 @@ export class InputList {
 
   clear(): void {
     this.show([]);
+  }
+
+  /** What can be told without copying the file. */
+  private refusalOf(source: InputSource, hasRoom: boolean): AppError | undefined {
+    const { maxInputs, protection } = this.tool;
+    if (!hasRoom) return new AppError('tooManyInputs', `This tool takes up to ${counted(maxInputs, 'file')} at a time`);
+    return protection && 'uri' in source ? rewriteSizeError(source.sizeBytes ?? 0) : undefined;
   }
 
   private async turnAway(source: InputSource): Promise<void> {

@@ -1,6 +1,7 @@
 import type { InputKind } from '@/constants/fileTypes';
 import { AppError, failure } from '@/utils/errors';
 import { FORMAT_PROBE_BYTES, formatOf, type FileFormat } from '@/utils/fileFormat';
+import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 import type { Services } from '..';
 import type { Storage } from '../Device';
@@ -54,6 +55,7 @@ async function openPdf(
   file: InputFile,
   typed: string | null,
 ): Promise<ReadyInput> {
+  if (tool.protection) requireRewritableSize(file.sizeBytes);
   const facts = await engines.pdf.inspectPdf({ path: file.path, password: typed });
   if (facts.protection !== 'none' && tool.protection === 'changed' && !typed) throw failure('wrongPassword');
   return { ...file, status: 'ready', kind: 'pdf', facts, password: facts.protection === 'none' ? null : typed };

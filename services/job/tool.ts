@@ -50,7 +50,7 @@ export interface ToolLogic<Options extends object = object, Kind extends InputKi
   minInputs: number;
   maxInputs: number;
   /**
-   * For a tool that rewrites PDFs: what becomes of their protection.
+   * For a tool that rewrites PDFs, and so has their size limit: what becomes of their protection.
    * `changed` also takes a real password for a file that opens without one.
    */
   protection?: 'kept' | 'changed';

@@ -50,5 +50,5 @@ export async function pickFromFiles(kinds: InputKind[], multiple: boolean): Prom
   // The job makes its own copy. Android would make this one on its main thread, and iOS would keep two.
   const options = { type, multiple, base64: false, copyToCacheDirectory: false };
   const { assets } = await getDocumentAsync(options).catch(explainRefusal('files'));
-  return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
+  return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, sizeBytes: size }));
 }

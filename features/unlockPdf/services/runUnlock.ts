@@ -1,11 +1,9 @@
 import { isProtected, pdfSource, type PdfInput } from '@/services/job/inputs';
 import type { RunContext, ToolOutcome } from '@/services/job/tool';
 import { failure } from '@/utils/errors';
-import { requireRewritableSize } from '@/utils/pdfSizeLimit';
 
 export function checkUnlockable(input: PdfInput): void {
   if (!isProtected(input)) throw failure('notProtected');
-  requireRewritableSize(input.sizeBytes);
 }
 
 export async function runUnlock({
