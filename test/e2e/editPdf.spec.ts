@@ -5,10 +5,11 @@ import { INK } from '@/constants/markColors';
 
 import { numberedPdf } from '../fixtures/basics';
 import { contractPdf, CROP, turnedPagesPdf } from '../fixtures/editable';
+import { onePage, rawPdf, rawStream } from '../fixtures/rawPdf';
 import { expect, test } from './support';
 import { annotationsOn, answer, goToPage, sheet, swipe } from './support/editing';
 import { restingBox } from './support/restingBox';
-import { openPdf, pageTexts } from './support/readers';
+import { colorNameAt, openPdf, pageTexts, renderPage } from './support/readers';
 
 const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const within = (tolerance, numbers) => numbers.map((number) => expect.closeTo(number, -Math.log10(2 * tolerance)));
@@ -136,6 +137,22 @@ test('marks are saved within a point of where they showed, on turned and cropped
       ['FreeText', ...within(1, shown[number - 1])],
     ]);
   }
+});
+
+test('a ticked box shows the form’s own cross, on the screen and in the new file', async ({ app, file }) => {
+  const form = rawPdf({
+    ...onePage(''),
+    1: '<</Type/Catalog/Pages 2 0 R/AcroForm<</Fields[6 0 R]>>>>',
+    3: '<</Type/Page/Parent 2 0 R/Annots[6 0 R]>>',
+    6: '<</Subtype/Widget/F 4/Rect[50 50 150 150]/FT/Btn/T(Pets)/AS/Off/AP<</N<</Yes 7 0 R>>>>>>',
+    7: rawStream('10 w 20 20 m 80 80 l 20 80 m 80 20 l S', '/Subtype/Form/BBox[0 0 100 100]'),
+  });
+  const arms = (picture) => Promise.all([0.4, 0.6].flatMap((x) => [0.4, 0.6].map((y) => colorNameAt(picture, x, y))));
+  const crossed = Array(4).fill('black');
+  await edit(app, file('form.pdf', form));
+  await app.page.getByRole('checkbox', { name: 'Pets' }).click();
+  await expect.poll(async () => arms(await sheet(app, 1, 200).picture.screenshot())).toEqual(crossed);
+  expect(await arms(await renderPage(await openPdf(await saved(app)), 1))).toEqual(crossed);
 });
 
 test('one finger scrolls until a tool is chosen, and two always move and zoom', async ({ app, file }) => {

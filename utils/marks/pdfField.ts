@@ -1,7 +1,20 @@
 import type { Rect, Rotation } from '../geometry';
 import { centreOf, grown, rectAround, shownSize } from '../pageSpace';
-import { ellipsePath, figureIn, rectPath, strokePath, type Drawing, type Shape, type TextBlock } from './drawing';
-import { TICK } from './figures';
+import {
+  ellipsePath,
+  figureIn,
+  polygonPath,
+  rectPath,
+  strokePath,
+  type Drawing,
+  type Shape,
+  type TextBlock,
+} from './drawing';
+import { CROSS, DIAMOND, SQUARE, STAR, TICK } from './figures';
+
+const TICK_FIGURES = { check: TICK, cross: CROSS, square: SQUARE, diamond: DIAMOND, star: STAR };
+
+export type Tick = keyof typeof TICK_FIGURES | 'circle';
 
 /** One box of a form. Boxes that share a name, such as a group's radio buttons, share their values. */
 export interface PdfField extends Pick<TextBlock, 'color' | 'fontSize' | 'align' | 'flow'> {
@@ -18,6 +31,8 @@ export interface PdfField extends Pick<TextBlock, 'color' | 'fontSize' | 'align'
   values: string[];
   /** The value at which this box shows ticked. */
   onValue: string;
+  /** What it then shows. */
+  tick?: Tick;
   options: { value: string; label: string }[];
   takesSeveral: boolean;
   /** A choice that also takes typed text. */
@@ -41,8 +56,8 @@ export function shownText({ values, options }: PdfField): string {
   return values.map((value) => options.find((option) => option.value === value)?.label ?? value).join('\n');
 }
 
-function frameShapes({ kind, rect, rotation, background, border }: PdfField): Shape[] {
-  const outline = kind === 'radio' ? ellipsePath : rectPath;
+function frameShapes({ kind, tick, rect, rotation, background, border }: PdfField): Shape[] {
+  const outline = kind === 'radio' && tick === 'circle' ? ellipsePath : rectPath;
   const shapes: Shape[] = background ? [{ path: outline(rect), color: background }] : [];
   if (!border) return shapes;
   const inner = grown(rect, -border.width / 2);
@@ -51,12 +66,14 @@ function frameShapes({ kind, rect, rotation, background, border }: PdfField): Sh
   return [...shapes, { path, color: border.color, lineWidth: border.width }];
 }
 
-function tickShape({ kind, rect, rotation, color }: PdfField): Shape {
-  const side = Math.min(rect.w, rect.h) * (kind === 'radio' ? 0.5 : 0.8);
+function tickShape({ tick = 'check', rect, rotation, color }: PdfField): Shape {
+  const side = Math.min(rect.w, rect.h) * (tick === 'circle' ? 0.5 : 0.8);
   const square = rectAround(centreOf(rect), { width: side, height: side });
-  return kind === 'radio'
-    ? { path: ellipsePath(square), color }
-    : { path: figureIn(square, rotation, TICK).flatMap(strokePath), color, lineWidth: side / 7 };
+  if (tick === 'circle') return { path: ellipsePath(square), color };
+  const lines = figureIn(square, rotation, TICK_FIGURES[tick]);
+  return tick === 'check' || tick === 'cross'
+    ? { path: lines.flatMap(strokePath), color, lineWidth: side / 7 }
+    : { path: lines.flatMap(polygonPath), color };
 }
 
 export function fieldDrawing(field: PdfField): Drawing {

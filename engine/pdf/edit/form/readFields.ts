@@ -8,6 +8,8 @@ import { dictAt, nameAt, numberAt, numbersAt, textOf, valueAt, valuesAt } from '
 import { createUnpacker, type Unpack } from '../../rewrite/read/createUnpacker';
 import { ancestorsOf, fullNameOf, namePartsOf } from '../../structure/fieldTree';
 import { colorOf, rectOf, rotationAt } from '../pdfValues';
+import { fillColorIn, operandsIn } from './operators';
+import { tickOf } from './tickOf';
 
 /** A field's box, with the dictionaries behind it. */
 export interface Widget {
@@ -53,17 +55,9 @@ function onStateOf(annotation: PDFDict): PDFName {
 }
 
 function textStyleOf(defaultAppearance = ''): Pick<PdfField, 'color' | 'fontSize'> {
-  const tokens = defaultAppearance.trim().split(/\s+|(?=\/)/);
-  const operands = (operator: string, count: number): number[] =>
-    tokens
-      .slice(0, Math.max(0, tokens.lastIndexOf(operator)))
-      .slice(-count)
-      .map(Number)
-      .filter(Number.isFinite);
-  const [size] = operands('Tf', 1);
-  const color = colorOf(operands('rg', 3)) ?? colorOf(operands('k', 4)) ?? colorOf(operands('g', 1)) ?? '#000000';
+  const [size] = operandsIn(defaultAppearance, 'Tf', 1);
   // Size 0 asks for whatever fits, and any text that doesn't fit is shrunk.
-  return { color, fontSize: size > 0 ? size : DEFAULT_FONT_SIZE };
+  return { color: fillColorIn(defaultAppearance), fontSize: size > 0 ? size : DEFAULT_FONT_SIZE };
 }
 
 function frameOf(annotation: PDFDict): Pick<PdfField, 'rect' | 'rotation' | 'background' | 'border'> {
@@ -133,6 +127,7 @@ function readWidget(
   if (isTickBox(field)) {
     // Readers show a box's own state, whatever the field's value says.
     field.values = valueText(valueAt(annotation, 'AS') ?? value) === onState.decodeText() ? [field.onValue] : [];
+    field.tick = tickOf(annotation, onState) ?? (kind === 'radio' ? 'circle' : 'check');
   }
   return { field, annotation, onState, owner: chain.find((node) => node.has(PDFName.of('T'))) ?? annotation };
 }
