@@ -86,27 +86,50 @@ test('a replaced value stays neither as the default nor in a copy of its field',
   expect((await pdf.getFieldObjects()).name).toMatchObject([{ value: 'New' }]);
 });
 
-test('a mark on a tinted field shows, also in a reader that draws fields last', async ({ runJob, file }) => {
-  const form = rawPdf({
-    ...onePage(''),
-    1: '<</Type/Catalog/Pages 2 0 R/AcroForm<</Fields[6 0 R 7 0 R]/DA(/Helv 9 Tf 0 g)>>>>',
-    3: '<</Type/Page/Parent 2 0 R/Contents 4 0 R/Annots[6 0 R 7 0 R]>>',
-    4: rawStream('0 0 200 200 re f'),
-    6: '<</Subtype/Widget/F 4/Rect[0 100 200 200]/FT/Tx/T(drawn)/MK<</BG[1 1 0]>>/AP<</N 8 0 R>>>>',
-    7: '<</Subtype/Widget/F 4/Rect[0 0 200 100]/FT/Tx/T(undrawn)/MK<</BG[1 1 0]>>>>',
-    8: rawStream('1 1 0 rg 0 0 100 200 re f 0 g 0 0 100 40 re f', '/BBox[0 0 100 200]/Matrix[0 1 -1 0 0 0]'),
+// An appearance fills its ground itself, or leaves that to a drawing inside it.
+for (const { name, ground, text, inner, ink, row } of [
+  { name: 'tinted', ground: '1 1 0', text: '0 0 0', ink: '#0000FF', row: ['blue', 'yellow', 'black'] },
+  { name: 'dark', ground: '0 0 1', text: '1 1 1', ink: '#000000', row: ['black', 'blue', 'white'] },
+  {
+    name: 'layered tinted',
+    inner: true,
+    ground: '1 1 0',
+    text: '0 0 0',
+    ink: '#FF0000',
+    row: ['red', 'yellow', 'black'],
+  },
+  { name: 'layered dark', inner: true, ground: '0 0 0', text: '1 1 1', ink: '#FF0000', row: ['red', 'black', 'white'] },
+]) {
+  test(`a mark on a ${name} field shows, also in a reader that draws fields last`, async ({ runJob, file }) => {
+    const drawing = `${ground} rg 0 0 100 200 re f ${text} rg 0 0 100 40 re f`;
+    const frame = '/Subtype/Form/BBox[0 0 100 200]';
+    const form = rawPdf({
+      ...onePage(''),
+      1: `<</Type/Catalog/Pages 2 0 R/AcroForm<</Fields[6 0 R 7 0 R]/DA(/Helv 9 Tf ${text} rg)>>>>`,
+      3: '<</Type/Page/Parent 2 0 R/Contents 4 0 R/Annots[6 0 R 7 0 R]>>',
+      4: rawStream('0 1 0 rg 0 0 200 200 re f'),
+      6: `<</Subtype/Widget/F 4/Rect[0 100 200 200]/FT/Tx/T(drawn)/MK<</BG[${ground}]>>/AP<</N 8 0 R>>>>`,
+      7: `<</Subtype/Widget/F 4/Rect[0 0 200 100]/FT/Tx/T(undrawn)/MK<</BG[${ground}]>>>>`,
+      8: rawStream(
+        inner ? '/Inner Do' : drawing,
+        `${frame}/Matrix[0 1 -1 0 0 0]/Resources<</XObject<</Inner 9 0 R>>>>`,
+      ),
+      9: rawStream(drawing, frame),
+    });
+    const points = [20, 180].map((y) => ({ x: 40, y }));
+    const annotations = [{ id: 'line', page: 1, type: 'ink', color: ink, ...inkOf([points], 10) }];
+    const inputs = [file('form.pdf', form)];
+    for (const fieldValues of [[], [{ name: 'undrawn', values: ['Typed'] }]]) {
+      const [output] = (await runJob({ tool: 'editPdf', inputs, options: { annotations, fieldValues } })).outputs;
+      const [fieldsLast] = (await runJob({ tool: 'pdfToJpg', inputs: [output] })).outputs;
+      for (const picture of [fieldsLast, await renderPage(await openPdf(output), 1)]) {
+        const colorsAt = (y) => Promise.all([0.2, 0.5, 0.9].map((x) => colorNameAt(picture, x, y)));
+        expect(await colorsAt(0.25)).toEqual(row);
+        expect(await colorsAt(0.6)).toEqual([row[0], row[1], row[1]]);
+      }
+    }
   });
-  const points = [20, 180].map((y) => ({ x: 40, y }));
-  const annotations = [{ id: 'line', page: 1, type: 'ink', color: '#FF0000', ...inkOf([points], 10) }];
-  const inputs = [file('form.pdf', form)];
-  const [output] = (await runJob({ tool: 'editPdf', inputs, options: { annotations } })).outputs;
-  const [fieldsLast] = (await runJob({ tool: 'pdfToJpg', inputs: [output] })).outputs;
-  for (const picture of [fieldsLast, await renderPage(await openPdf(output), 1)]) {
-    const row = (y) => Promise.all([0.2, 0.5, 0.9].map((x) => colorNameAt(picture, x, y)));
-    expect(await row(0.25)).toEqual(['red', 'yellow', 'black']);
-    expect(await row(0.75)).toEqual(['red', 'yellow', 'yellow']);
-  }
-});
+}
 
 test('nothing of a deleted page stays in the file, and the others lose nothing', async ({ runJob, file }) => {
   const source = file('entangled.pdf', await entangledPdf());
