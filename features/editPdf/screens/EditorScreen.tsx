@@ -69,10 +69,12 @@ function Workspace({ input, onPages }: { input: PdfInput; onPages(): void }): Re
           action={{ label: 'Pick another file', onPress: () => job.inputs.remove(input.id) }}
         />
       ) : (
-        <View onLayout={onLayout} style={[styles.shown, { backgroundColor: theme.well }]}>
-          {view && opened ? <Viewer view={view} /> : <LoadingState label="Opening the pages" />}
+        <>
+          <View onLayout={onLayout} style={[styles.shown, { backgroundColor: theme.well }]}>
+            {view && opened ? <Viewer view={view} /> : <LoadingState label="Opening the pages" />}
+          </View>
           <ViewerHint />
-        </View>
+        </>
       )}
     </ToolLayout>
   );
