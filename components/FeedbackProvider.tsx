@@ -1,23 +1,18 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo } from 'react-native';
 
-import { COLUMN, FIXED, RADIUS, SPACE, TAB_INSET } from '@/constants/theme';
 import { FeedbackContext, type Feedback } from '@/hooks/useFeedback';
-import { useTheme } from '@/hooks/useTheme';
 import { explainFailure } from '@/services/job/freeSpace';
 import { PermissionDenied, type Permission } from '@/services/permissions';
 
-import { Notice } from './Notice';
 import { PermissionNeeded } from './PermissionNeeded';
 import { Sheet } from './Sheet';
+import { ToastContext, type ToastMessage } from './Toast';
 
 const SHOWN_MS = { success: 3500, error: 7000 };
 
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
-  const theme = useTheme();
-  const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; tone: keyof typeof SHOWN_MS }>();
+  const [toast, setToast] = useState<ToastMessage>();
   const [refused, setRefused] = useState<Permission>();
 
   useEffect(() => {
@@ -43,14 +38,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {toast && (
-        <View style={[styles.place, { top: insets.top }]}>
-          <View style={[styles.toast, { backgroundColor: theme[`${toast.tone}Tint`] }]}>
-            <Notice tone={toast.tone}>{toast.message}</Notice>
-          </View>
-        </View>
-      )}
+      <ToastContext value={toast}>{children}</ToastContext>
       {refused && (
         <Sheet title="Permission needed" onClose={() => setRefused(undefined)}>
           <PermissionNeeded permission={refused} />
@@ -59,9 +47,3 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
     </FeedbackContext>
   );
 }
-
-const styles = StyleSheet.create({
-  place: { ...COLUMN, position: 'absolute', paddingHorizontal: TAB_INSET, paddingTop: SPACE.xs, pointerEvents: 'none' },
-  // As high as a screen's header, so that no half of a title shows around it.
-  toast: { padding: 6, borderRadius: RADIUS.card, boxShadow: `0 6px 24px -8px ${FIXED.scrim}` },
-});

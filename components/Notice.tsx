@@ -12,7 +12,13 @@ import { Text } from './Text';
 
 const ICONS = { brand: Info, success: CircleCheck, warning: TriangleAlert, error: CircleAlert };
 
-export function Notice({ tone = 'brand', children }: { tone?: keyof typeof ICONS; children: ReactNode }): ReactNode {
+interface Props {
+  tone?: keyof typeof ICONS;
+  maxFontSizeMultiplier?: number;
+  children: ReactNode;
+}
+
+export function Notice({ tone = 'brand', ...text }: Props): ReactNode {
   const theme = useTheme();
   const Icon = ICONS[tone];
   return (
@@ -21,9 +27,7 @@ export function Notice({ tone = 'brand', children }: { tone?: keyof typeof ICONS
       style={[styles.notice, { backgroundColor: theme[`${tone}Tint`] }]}
     >
       <Icon size={18} color={theme[tone]} />
-      <Text variant="caption" style={styles.text}>
-        {children}
-      </Text>
+      <Text variant="caption" style={styles.text} {...text} />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { Hairline } from './Hairline';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Toast } from './Toast';
 
 /** The screen's scroll view, for a list that scrolls it during a drag. */
 export const ScrollContext = createContext<AnimatedRef<Animated.ScrollView> | undefined>(undefined);
@@ -82,6 +83,7 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
+      <Toast />
       <View style={{ paddingBottom: insets.bottom, backgroundColor: footer ? theme.card : theme.page }}>
         {footer && <Hairline />}
         {footer && <View style={styles.footer}>{footer}</View>}

@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { Gradient } from './Gradient';
 import { Row } from './Row';
 import { Text } from './Text';
+import { Toast } from './Toast';
 
 interface Props {
   title: string;
@@ -60,6 +61,7 @@ export function TabScreen({ title, line, headerEnd, headerContent, scrolls = tru
           {children}
         </View>
       )}
+      <Toast />
     </KeyboardAvoidingView>
   );
 }

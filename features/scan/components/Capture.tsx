@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { Toast } from '@/components/Toast';
 import { FIXED } from '@/constants/theme';
 import { useInputSources, useJob } from '@/features/job';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -117,6 +118,7 @@ export function Capture({ replacedId, onReview, onGallery, onBroken }: Props): R
           </View>
         )}
       </View>
+      <Toast />
       <ShutterBar
         shutterOnly={Boolean(replacedId)}
         canShoot={canShoot}
