@@ -34,6 +34,37 @@ const separateFeatures = readdirSync(`${__dirname}/features`).map((feature) => (
 
 const APP_FILES = ['{app,features,components,hooks,services,device}/**'];
 
+const hermesLacks = (names, as) => names.split(' ').map((name) => ({ ...as(name), message: 'Hermes may lack this.' }));
+
+/** Node and Chromium have these, so no test would miss them. */
+const ON_HERMES = {
+  'no-restricted-globals': [
+    'error',
+    ...hermesLacks(
+      'Atomics Buffer CompressionStream FinalizationRegistry Image ImageData Iterator MessageChannel OffscreenCanvas ' +
+        'WebAssembly Worker createImageBitmap crypto document indexedDB localStorage location navigator window',
+      (name) => ({ name }),
+    ),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...hermesLacks(
+      'difference fromAsync fromBase64 fromHex groupBy intersection isDisjointFrom isSubsetOf isSupersetOf ' +
+        'isWellFormed throwIfAborted toArray toBase64 toHex toSorted toWellFormed transfer union withResolvers',
+      (property) => ({ property }),
+    ),
+    ...hermesLacks('DisplayNames ListFormat Locale PluralRules RelativeTimeFormat Segmenter', (property) => ({
+      object: 'Intl',
+      property,
+    })),
+  ],
+};
+const NO_ITERATOR_HELPERS = {
+  selector:
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+  message: 'Hermes may lack iterator helpers: spread it first.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['assets/{engine,licences}', 'dev/public', '**/.cache', '**/.expo', 'android', 'ios']),
   expo,
@@ -73,10 +104,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: [...APP_FILES, '{utils,constants}/**'],
+    rules: { ...ON_HERMES, 'no-restricted-syntax': ['error', NO_ITERATOR_HELPERS] },
+  },
+  {
     files: ['{app,features,components}/**/*.tsx'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        NO_ITERATOR_HELPERS,
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in constants/.' },
       ],
     },
