@@ -1,18 +1,26 @@
 import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 
 import { MESSAGES } from '@/constants/messages';
 
 import { onePage, rawPdf } from '../fixtures/rawPdf';
-import { onDisk, sample, SAMPLE_JOBS } from '../fixtures/sampleJobs';
+import { NEW_PASSWORD, onDisk, PASSWORD, sample, SAMPLE_JOBS } from '../fixtures/sampleJobs';
 import { expect, test } from './support';
-import { fraction, seededCases } from './support/seeded';
+import { openPdf } from './support/readers';
+import { fraction, pickAt, seededCases } from './support/seeded';
 
 // Not a measure of speed: a job that hangs must fail its test. The slowest case is printed.
 const HANG_MS = 60_000;
 
-/** Every other message names the cause. */
-const UNEXPLAINED = [MESSAGES.unexpected, MESSAGES.engineStopped];
+/** Damage can also change a file's lock, its stated size or what it shows. */
+const FITTING = new RegExp(
+  [
+    ...['unreadable', 'wrongPassword', 'notProtected', 'noText', 'noSubject'].map((code) => `^${MESSAGES[code]}`),
+    '^No face found',
+    'limit',
+  ].join('|'),
+);
 
 const LOOPS = [
   { 2: '<</Type/Pages/Count 2/Kids[3 0 R 2 0 R]/MediaBox[0 0 200 200]>>' },
@@ -29,10 +37,6 @@ const HARMS = {
   'looping page tree': (_, [place]) => rawPdf({ ...onePage('Loop'), ...pickAt(LOOPS, place) }),
 };
 
-function pickAt(choices, place) {
-  return choices[Math.floor(place * choices.length)];
-}
-
 function flipped(bytes, places, span) {
   const copy = Buffer.from(bytes);
   for (const place of places) copy[Math.floor(place * span)] ^= 1 << (Math.round(place * 1e6) % 8);
@@ -44,6 +48,12 @@ async function original(name, place) {
   return sharp(await sample(name))
     .toFormat(pickAt(['jpeg', 'jpeg', 'png', 'webp', 'tiff', 'gif'], place))
     .toBuffer();
+}
+
+async function open(output, tool) {
+  if (output.endsWith('.txt')) return readFileSync(output, 'utf8');
+  if (!output.endsWith('.pdf')) return sharp(output).raw().toBuffer();
+  return (await openPdf(output, tool === 'protectPdf' ? NEW_PASSWORD : PASSWORD)).getPage(1);
 }
 
 for (const [seed, sampleJob] of SAMPLE_JOBS.entries()) {
@@ -69,7 +79,8 @@ for (const [seed, sampleJob] of SAMPLE_JOBS.entries()) {
           HARMS[harm](await original(name, kind), places),
         );
         const { state, message, detail, outputs, ms } = await runJob({ ...job, inputs: job.inputs.with(0, damaged) });
-        expect.soft(UNEXPLAINED, `${damaged}\n${detail}`).not.toContain(message);
+        if (state !== 'succeeded') expect.soft(message, `${damaged}\n${detail}`).toMatch(FITTING);
+        for (const output of outputs) await expect.soft(open(output, job.tool), damaged).resolves.toBeTruthy();
         expect.soft(outputs.length > 0).toBe(state === 'succeeded');
         if (harm === 'misnamed' && state === 'failed') expect.soft(message).toBe(MESSAGES.notProtected);
         slowest = Math.max(slowest, ms);

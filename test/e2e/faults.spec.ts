@@ -9,9 +9,9 @@ import { NEW_PASSWORD, onDisk, PASSWORD, SAMPLE_JOBS, SENTENCE } from '../fixtur
 import { expect, test } from './support';
 import { openPdf } from './support/readers';
 import { runWithFault, storedState } from './support/runWithFault';
-import { fraction, seededCases } from './support/seeded';
+import { fraction, pickAt, seededCases } from './support/seeded';
 
-/** How each fault may end a job, besides success where it comes too early or too late to matter. */
+/** How each fault may end a job, besides success where it comes too late to matter. */
 const ENDINGS = {
   'kill the app': 'killed',
   'kill the engine': MESSAGES.engineStopped,
@@ -19,6 +19,13 @@ const ENDINGS = {
   cancel: 'cancelled',
 };
 const FAULTS = Object.keys(ENDINGS);
+
+/** The steps at which a fault can still end the job. */
+function stepsFor(fault, steps) {
+  const lastWrite = steps.findLastIndex(({ needsSpace }) => needsSpace);
+  const matters = (at) => ({ 'kill the app': true, 'fill the disk': at <= lastWrite })[fault] ?? steps[at].atWork;
+  return [...steps.keys()].filter(matters);
+}
 
 async function expectWhole({ mimeType, sizeBytes, sourceTool }, bytes) {
   expect(bytes.length).toBe(sizeBytes);
@@ -69,16 +76,19 @@ for (const [seed, sampleJob] of SAMPLE_JOBS.entries()) {
     expect(clean.state).toBe('succeeded');
     let earlier = await page.evaluate(storedState);
 
-    const cases = seededCases(fc.record({ place: fraction, delayMs: fc.constantFrom(0, 0, 5, 60) }), seed, {
+    const cases = seededCases(fc.record({ place: fraction, delayMs: fc.constantFrom(0, 0, 0, 5, 60) }), seed, {
       quick: 2,
       all: 17,
     });
+    let interrupted = 0;
     for (const [number, { place, delayMs }] of cases.entries()) {
       const fault = FAULTS[(seed + number) % FAULTS.length];
-      const at = Math.floor(place * clean.steps);
+      const at = pickAt(stepsFor(fault, clean.steps), place);
       await test.step(`${fault} ${delayMs} ms after step ${at}`, async () => {
-        const { state, message } = await page.evaluate(runWithFault, { job, fault, at, delayMs });
+        const { state, message, struckAtWork } = await page.evaluate(runWithFault, { job, fault, at, delayMs });
         expect([ENDINGS[fault], 'succeeded']).toContain(state === 'failed' ? message : state);
+        if (fault === 'cancel' && struckAtWork) expect(state).toBe('cancelled');
+        if (state !== 'succeeded') interrupted++;
 
         await page.reload();
         await page.waitForFunction('window.jobs');
@@ -91,6 +101,8 @@ for (const [seed, sampleJob] of SAMPLE_JOBS.entries()) {
         earlier = now;
       });
     }
+    console.log(`${sampleJob.tool}: ${interrupted} of ${cases.length} faults ended the job`);
+    expect(interrupted).toBeGreaterThanOrEqual(Math.floor(cases.length / 3));
     expect((await runJob({ inputs, ...asked })).state).toBe('succeeded');
   });
 }

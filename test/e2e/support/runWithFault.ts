@@ -5,20 +5,29 @@
 export async function runWithFault({ job, fault, at, delayMs }) {
   const { storage } = window.device;
   const real = { ...storage };
-  let steps = 0;
+  const steps = [];
   let struck = false;
+  let struckAtWork = false;
   let timer;
   let die;
   const death = new Promise((resolve) => (die = () => resolve({ state: 'killed' })));
   let engineBack;
 
+  function isAtWork() {
+    const { state, activity } = window.jobs.latest.record;
+    return state === 'running' && activity?.step !== 'Saving';
+  }
+
   function strike() {
     struck = true;
+    struckAtWork = isAtWork();
     if (fault === 'kill the app') die();
     if (fault === 'cancel') window.jobs.latest.cancel();
     if (fault === 'kill the engine') {
       const engine = document.querySelector('iframe');
       engineBack = new Promise((resolve) => engine.addEventListener('load', resolve));
+      // A reload takes a moment, in which the page would go on answering.
+      engine.contentWindow.ReactNativeWebView.postMessage = () => {};
       engine.contentWindow.location.reload();
     }
   }
@@ -26,7 +35,8 @@ export async function runWithFault({ job, fault, at, delayMs }) {
   const stepping =
     (use, needsSpace) =>
     (...args) => {
-      if (steps++ === at) timer = delayMs ? setTimeout(strike, delayMs) : strike();
+      if (steps.push({ atWork: isAtWork(), needsSpace }) - 1 === at)
+        timer = delayMs ? setTimeout(strike, delayMs) : strike();
       if (struck && fault === 'kill the app') return new Promise(() => {});
       if (struck && fault === 'fill the disk' && needsSpace) return Promise.reject(new Error('ENOSPC'));
       return use(...args);
@@ -42,7 +52,7 @@ export async function runWithFault({ job, fault, at, delayMs }) {
   clearTimeout(timer);
   await engineBack;
   if (result.state !== 'killed') Object.assign(storage, real);
-  return { ...result, steps };
+  return { ...result, steps, struckAtWork };
 }
 
 /** Runs in the page. Everything that the app holds: its files as base64, and its index. */

@@ -6,3 +6,7 @@ export function seededCases(arbitrary, seed: number, { quick, all }) {
 }
 
 export const fraction = fc.integer({ min: 0, max: 999_999 }).map((n) => n / 1e6);
+
+export function pickAt(choices, place) {
+  return choices[Math.floor(place * choices.length)];
+}
