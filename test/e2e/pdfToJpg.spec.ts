@@ -1,3 +1,4 @@
+import { range, sum } from 'es-toolkit';
 import { basename } from 'node:path';
 import { PDFString, rgb } from 'pdf-lib';
 import sharp from 'sharp';
@@ -133,6 +134,20 @@ test('no seam shows in a large page, which is drawn in tiles', async ({ runJob, 
   const inputs = [file('a.pdf', await pdf.save())];
   const { outputs } = await runJob({ tool: 'pdfToJpg', inputs, options: { quality: 95 } });
   expect(await worstLineError(outputs[0], sharp(photo).resize(3000))).toBeLessThan(3.2);
+});
+
+test('an edge stays straight in a scan that was turned a little', async ({ runJob, file }) => {
+  const { pdf, page, image } = await handMadePdf();
+  const leftIsBlack = Buffer.alloc(3000 * 3000).map((_, at) => (at % 3000 < 1500 ? 0 : 255));
+  const XObject = { P: image(leftIsBlack, 3000, { ColorSpace: 'DeviceGray' }) };
+  page('900 30 -30 900 0 -30 cm /P Do', { XObject }, { MediaBox: [0, 0, 840, 840] });
+  const inputs = [file('a.pdf', await pdf.save())];
+  const { outputs } = await runJob({ tool: 'pdfToJpg', inputs, options: { quality: 95 } });
+  const around = { left: 800, top: 0, width: 200, height: 1750 };
+  const grays = await sharp(outputs[0]).extract(around).greyscale().raw().toBuffer();
+  const whiteIn = (row) => sum([...grays.subarray(row * 200, (row + 1) * 200)]) / 255;
+  const jumps = range(1, 1750).map((row) => Math.abs(whiteIn(row) - whiteIn(row - 1)));
+  expect(Math.max(...jumps)).toBeLessThan(0.3);
 });
 
 test('a page that inflates without end is refused by name of the limit, and the next job works', async ({

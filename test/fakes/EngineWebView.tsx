@@ -40,7 +40,9 @@ export class WebView extends Component {
   };
 
   read(uri) {
-    if (!uri.startsWith(this.props.allowingReadAccessToURL)) throw new Error(`A WebView may not read ${uri}`);
+    const { originWhitelist, allowFileAccess, allowFileAccessFromFileURLs, allowingReadAccessToURL } = this.props;
+    const readsFiles = originWhitelist?.includes('file://*') && allowFileAccess && allowFileAccessFromFileURLs;
+    if (!readsFiles || !uri.startsWith(allowingReadAccessToURL)) throw new Error(`A WebView may not read ${uri}`);
     return new File(uri).textSync();
   }
 

@@ -102,7 +102,9 @@ test('a job runs through the WebView, and its output is shared, saved and opened
   );
 
   await tap('Open');
-  expect(new File((await screen.findByTestId('native pdf')).props.source.uri).textSync()).toBe(MERGED);
+  const { source, onPressLink } = (await screen.findByTestId('native pdf')).props;
+  expect(new File(source.uri).textSync()).toBe(MERGED);
+  expect(onPressLink).toBeUndefined();
   await tap('Open with');
   expect([Sharing.shareAsync.mock.calls.length, startActivityAsync.mock.calls.length]).toEqual(onIos ? [2, 0] : [1, 1]);
 });

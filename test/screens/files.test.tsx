@@ -107,6 +107,14 @@ test('selecting can be ended after the last file was deleted elsewhere', async (
   expect(screen.queryByText('0 selected')).toBeNull();
 });
 
+test('Settings tells the storage used', async () => {
+  const services = await fakeServices();
+  await addOutputs(services, 'txt', 'pdf');
+  await renderApp(services);
+  await tap('Settings', 'tab');
+  expect(await screen.findByHintText('14 B in 2 files')).toBeVisible();
+});
+
 test('settings survive a restart, and an erased folder name comes back whole', async () => {
   const services = await fakeServices();
   await renderApp(services);

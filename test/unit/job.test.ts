@@ -105,3 +105,11 @@ test('a draft survives a kill without its password, and goes once the job succee
   expect(services.device.storage.pathsUnder('drafts')).toEqual([]);
   expect(services.engines.release).toHaveBeenCalledWith(expect.stringMatching(/^drafts/), true);
 });
+
+test('a PDF whose size shows only once it is copied is still refused before the engine reads it', async () => {
+  const { services, job, storage } = await jobWith({ protection: 'kept' });
+  jest.spyOn(storage, 'size').mockResolvedValueOnce(500_000_001);
+  const [input] = await job.inputs.add([outsideFile(services, 'huge.pdf')]);
+  expect(input.error.message).toBe('Too large: the limit is 500 MB of PDF at a time');
+  expect(services.engines.pdf.inspectPdf).toHaveBeenCalledTimes(1);
+});

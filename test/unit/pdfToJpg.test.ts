@@ -1,7 +1,13 @@
 import { pagePixels } from '@/engine/pdf/view/pagePixels';
 import { passwordSpellings } from '@/engine/pdf/view/passwords';
 import { nearestQuality } from '@/features/pdfToJpg/services/options';
-import { formatPageRanges, inPageOrder, parsePageRanges } from '@/features/pdfToJpg/services/pageRanges';
+import {
+  allPages,
+  formatPageRanges,
+  inPageOrder,
+  parsePageRanges,
+  selectionProblem,
+} from '@/features/pdfToJpg/services/pageRanges';
 import { PAPER } from '@/utils/geometry';
 
 import { fc } from './property';
@@ -64,4 +70,9 @@ test('a password is tried as older files spell it, and a plain one only once', (
   expect(passwordSpellings('I\u00adX\u2764\ufe0f')).toContain('IX\u2764');
   expect(passwordSpellings('\u00ad')).not.toContain('');
   expect(passwordSpellings(' two words')).toEqual([' two words']);
+});
+
+test('over 5,000 pages are refused by naming the limit', () => {
+  expect(selectionProblem(allPages(5000), 6000)).toBeUndefined();
+  expect(selectionProblem(allPages(5001), 6000)).toBe('The limit is 5,000 pages at a time');
 });

@@ -57,6 +57,8 @@ describe.each(Object.keys(FILES))('%s', (format) => {
 test('a picture past a limit is refused, and the limit is named', async () => {
   await expect(read(await pngClaiming(60_000, 60_000))).rejects.toThrow('The limit is 65 megapixels');
   await expect(read(await pngClaiming(10, 40_000))).rejects.toThrow('The limit is 32,000 pixels a side');
+  const pages = Array(2001).fill({ tags: { 256: [1], 257: [1] }, strips: [Uint8Array.of(0)] });
+  await expect(read(tiffOf(...pages))).rejects.toThrow('The limit is 2,000 pages');
 });
 
 test("a TIFF's thumbnail is no page, and pages that loop are read once", async () => {

@@ -101,3 +101,9 @@ test('a damaged file is read with all its pages, or not at all', async () => {
     }),
   );
 });
+
+test('a file of over a million objects is refused by naming the limit', () => {
+  const table = `xref\n0 1000001\n${'0000000009 00000 n \n'.repeat(1_000_001)}`;
+  const bytes = Buffer.from(`%PDF-1.7\n${table}trailer\n<</Root 1 0 R>>\nstartxref\n9\n%%EOF\n`);
+  expect(() => pagesOf(bytes)).toThrow('The limit is 1 million objects');
+});

@@ -3,8 +3,10 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { globSync } from 'tinyglobby';
 
+import { standardLadder } from '@/utils/imageSizeSearch';
+
 import { NEW_PASSWORD, PASSWORD, SENTENCE, textMark } from '../../fixtures/sampleJobs';
-import { colorAt, colorNameAt, openPdf, pageTexts, renderPage } from './readers';
+import { colorAt, colorNameAt, openPdf, pageTexts, renderPage, worstLineError } from './readers';
 
 const RICH = { path: 'locked rich.pdf', password: PASSWORD, page: 1 };
 const ALBUM = { path: 'album.pdf', password: null };
@@ -24,6 +26,11 @@ async function viewPdfs(run, written) {
     format: 'jpeg',
     density: 150,
   });
+  const album = (dpi) => written('renderPdfPage', { ...ALBUM, page: 1, dpi, quality: 95 });
+  const [whole, inTiles] = [await album(72), await album(216)];
+  const { width, height } = await sharp(whole).metadata();
+  const reduced = await sharp(inTiles).resize(width, height, { fit: 'fill' }).png().toBuffer();
+  expect(await worstLineError(reduced, sharp(whole))).toBeLessThan(8);
 }
 
 async function rewritePdfs(run, written) {
@@ -85,21 +92,16 @@ async function convertPictures(run, written) {
   const pages = [{ ...half, pictures: [{ ...PRODUCT, rotation: 0, rect: { x: 0, y: 0, w: 300, h: 225 } }] }];
   const padded = await written('finishImage', { ...PRODUCT, minBytes: 100_000 });
   expect(padded.length).toBeGreaterThanOrEqual(100_000);
+  const layout = { crop: { x: 0, y: 0, w: 600, h: 450 }, size: half, frame: half, rotation: 0 };
+  const halved = { ...PRODUCT, ...layout, ladder: standardLadder(100), minBytes: null };
+  const searched = await written('redrawImage', { ...halved, format: 'jpeg', maxBytes: 5000 });
+  expect(searched.length).toBeLessThanOrEqual(5000);
   for (const picture of [
     padded,
     shown(await run('previewImage', { ...PRODUCT, maxSide: 200 })),
     await written('copyWithoutLocation', PRODUCT),
-    await written('redrawImage', {
-      ...PRODUCT,
-      crop: { x: 0, y: 0, w: 600, h: 450 },
-      size: half,
-      frame: half,
-      rotation: 0,
-      format: 'png',
-      ladder: [[{ quality: 100, scale: 1 }]],
-      minBytes: null,
-      maxBytes: null,
-    }),
+    searched,
+    await written('redrawImage', { ...halved, format: 'png', maxBytes: null }),
     await renderPage(await openPdf(await written('buildPdf', { pages })), 1),
   ]) {
     expect(await colorNameAt(picture, ...ON_BOTTLE)).toBe('red');
