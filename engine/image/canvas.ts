@@ -11,6 +11,9 @@ export function fitsCanvas({ width, height }: Size): boolean {
   return width * height <= MAX_CANVAS_PIXELS;
 }
 
+/** A canvas that is being encoded: its pixels, and the encoder's copy. */
+export const ENCODING_BYTES_PER_PIXEL = 8;
+
 /** A canvas in main memory, since its pixels are always read back. */
 export function createSurface({ width, height }: Size, background?: string): Surface {
   const surface = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;

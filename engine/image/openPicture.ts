@@ -10,16 +10,20 @@ import type { StoredPicture } from './formats/storedPicture';
 import { readPictureFile } from './pictureFile';
 import { drawnStrips } from './strips';
 
-/** The decoded picture, and one copy of it. */
-const WORKING_BYTES_PER_PIXEL = 8;
+export interface Room {
+  /** What the task holds beside the decoded picture, if that is more than one copy of it. */
+  besideBytes?: number;
+  ceiling?: number;
+}
 
-export function waitForRoom({ width, height }: Size, context: TaskContext): Promise<void> {
-  return context.reserveMemory(width * height * WORKING_BYTES_PER_PIXEL);
+export function waitForRoom({ width, height }: Size, context: TaskContext, room: Room = {}): Promise<void> {
+  const decodedBytes = 4 * width * height;
+  return context.reserveMemory(decodedBytes + Math.max(decodedBytes, room.besideBytes ?? 0), room.ceiling);
 }
 
 /** In sRGB, with the pixels as the browser gives them: the page's `orientation` is still to be applied. */
-export async function decodeStored(page: StoredPicture, context: TaskContext): Promise<ImageBitmap> {
-  await waitForRoom(page, context);
+export async function decodeStored(page: StoredPicture, context: TaskContext, room?: Room): Promise<ImageBitmap> {
+  await waitForRoom(page, context, room);
   try {
     return await createImageBitmap(await page.decodable());
   } catch (error) {
@@ -56,10 +60,11 @@ async function redrawn(decoded: ImageBitmap, orientation: Orientation, size: Siz
 export async function openPicture(
   { path, page = 1, maxSide = Infinity }: ImageSource & { maxSide?: number },
   context: TaskContext,
+  room?: Room,
 ): Promise<ImageBitmap> {
   const { format, bytes, pages } = await readPictureFile(path, context);
   const stored = pages[page - 1];
-  const decoded = await decodeStored(stored, context);
+  const decoded = await decodeStored(stored, context, room);
   free(bytes);
   // Only a TIFF is stretched. Elsewhere the decoder knows best, since it turns and crops an AVIF.
   const size = limitedSize(uprightSize(format === 'tiff' ? stored : decoded, stored.orientation), maxSide);

@@ -19,7 +19,7 @@ import { recognize } from './recognize';
 const MAX_PIXELS = 16e6;
 const PDF_DPI = 250;
 /** A photo of up to 17 MP opens beside models that have been at work. For a larger one, some of them end. */
-const ROOM_BESIDE_MODELS = 136e6;
+const BESIDE_MODELS = { ceiling: 136e6 };
 
 let modelsHaveRun = false;
 
@@ -40,11 +40,7 @@ async function modelsFor(language: OcrLanguage, context: TaskContext): Promise<T
 
 async function openGray(request: RequestOf<'recognizeText'>, context: TaskContext): Promise<Gray> {
   const { x, y, w, h } = request.region ?? WHOLE;
-  const room = modelsHaveRun ? ROOM_BESIDE_MODELS : undefined;
-  const picture = await openPicture(request, {
-    ...context,
-    reserveMemory: (bytes) => context.reserveMemory(bytes, room),
-  });
+  const picture = await openPicture(request, context, modelsHaveRun ? BESIDE_MODELS : {});
   const part = { width: picture.width * w, height: picture.height * h };
   const scale = Math.min(1, Math.sqrt(MAX_PIXELS / (part.width * part.height)));
   const size = scaledSize(part, scale);

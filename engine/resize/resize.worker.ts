@@ -1,4 +1,4 @@
-import { previewOf, resized } from '@/engine/image/canvas';
+import { ENCODING_BYTES_PER_PIXEL, fitsCanvas, previewOf, resized } from '@/engine/image/canvas';
 import { blobOf } from '@/engine/image/deflate';
 import { encodePng } from '@/engine/image/encodePng';
 import { openPicture } from '@/engine/image/openPicture';
@@ -7,7 +7,7 @@ import { pictureStrips } from '@/engine/image/strips';
 import type { ImageSource } from '@/engine/protocol/image';
 import { keepOpen } from '@/engine/worker/keepOpen';
 import type { Task, TaskContext } from '@/engine/worker/task';
-import { limitedSize, scaledSize, turnedSize } from '@/utils/geometry';
+import { limitedSize, scaledSize, turnedSize, type Size } from '@/utils/geometry';
 import { bestTrial, isBounded } from '@/utils/imageSizeSearch';
 import { paddedJpeg, withJpegDpi, withoutLocation } from '@/utils/jpegSegments';
 
@@ -21,11 +21,12 @@ const PREVIEW_SIDE = 800;
 const keptSignature = keepOpen<OffscreenCanvas>();
 
 async function withPicture<T>(
-  { path, page }: ImageSource,
+  { path, page, frame }: ImageSource & { frame?: Size },
   context: TaskContext,
   work: (picture: ImageBitmap) => T | Promise<T>,
 ): Promise<T> {
-  const picture = await openPicture({ path, page }, context);
+  const canvasPixels = frame && fitsCanvas(frame) ? frame.width * frame.height : 0;
+  const picture = await openPicture({ path, page }, context, { besideBytes: canvasPixels * ENCODING_BYTES_PER_PIXEL });
   try {
     return await work(picture);
   } finally {

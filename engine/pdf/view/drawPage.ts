@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import type { Surface } from '@/engine/image/canvas';
+import { ENCODING_BYTES_PER_PIXEL, type Surface } from '@/engine/image/canvas';
 import type { Strip } from '@/engine/image/strips';
 import { lumasOf } from '@/engine/pixels/luma';
 import type { PdfPageSource } from '@/engine/protocol/pdfView';
@@ -25,8 +25,7 @@ interface Room {
   keptBytes: number;
 }
 
-/** The encoder takes a copy of the canvas. */
-const ON_CANVAS: Room = { bytesPerPixel: 8, wholeBytes: 18e6, ceiling: 360e6, keptBytes: 110e6 };
+const ON_CANVAS: Room = { bytesPerPixel: ENCODING_BYTES_PER_PIXEL, wholeBytes: 18e6, ceiling: 360e6, keptBytes: 110e6 };
 const BESIDE_TEXT_MODELS: Room = { bytesPerPixel: 1, wholeBytes: 0, ceiling: 100e6, keptBytes: 40e6 };
 const PHOTO_PAGE = { storedBytes: 700_000, drawingBytes: 100e6 };
 
