@@ -14,6 +14,7 @@ export interface MemoryClaim {
 export class MemoryBudget {
   /** In order of arrival, so those that are granted come first. */
   private readonly requests = new Map<MemoryClaim, { bytes: number; ceiling: number; grant: () => void }>();
+  private grantedCount = 0;
 
   /** `makeRoom` frees what it can, just before such a task starts. `wholly` is false where a little will do. */
   constructor(private readonly makeRoom: (wholly: boolean) => void = noop) {}
@@ -28,8 +29,9 @@ export class MemoryBudget {
             earlier?.grant();
             resolve();
           };
-          // One that grows queues again, or two that both grew would wait on each other.
-          if (earlier && bytes > earlier.bytes) this.requests.delete(claim);
+          // One that grows beside others queues again, or two that both grew would wait on each other.
+          const isAlone = this.grantedCount === 1 && this.requests.keys().next().value === claim;
+          if (earlier && bytes > earlier.bytes && !isAlone) this.requests.delete(claim);
           this.requests.set(claim, { bytes, ceiling, grant: once(grant) });
           this.admit();
         }),
@@ -45,9 +47,11 @@ export class MemoryBudget {
 
   private admit(): void {
     let claimed = 0;
+    this.grantedCount = 0;
     for (const { bytes, ceiling, grant } of this.requests.values()) {
       if (claimed > 0 && claimed + bytes > ceiling) return;
       claimed += bytes;
+      this.grantedCount++;
       grant();
     }
   }

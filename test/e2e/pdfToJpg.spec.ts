@@ -1,4 +1,4 @@
-import { range, sum } from 'es-toolkit';
+import { memoize, range, sum } from 'es-toolkit';
 import { basename } from 'node:path';
 import { PDFString, rgb } from 'pdf-lib';
 import sharp from 'sharp';
@@ -148,6 +148,31 @@ test('an edge stays straight in a scan that was turned a little', async ({ runJo
   const whiteIn = (row) => sum([...grays.subarray(row * 200, (row + 1) * 200)]) / 255;
   const jumps = range(1, 1750).map((row) => Math.abs(whiteIn(row) - whiteIn(row - 1)));
   expect(Math.max(...jumps)).toBeLessThan(0.3);
+});
+
+test('a page of sixteen grouped photos of 12 MP is drawn, though they don’t fit in memory together', async ({
+  runJob,
+  file,
+}) => {
+  const { pdf, page, image, form } = await handMadePdf();
+  const colors = range(16).map((cell) => Object.keys(FILLS)[cell % 5]);
+  const photoOf = memoize((background) =>
+    sharp({ create: { width: 3500, height: 3500, channels: 3, background } })
+      .jpeg()
+      .toBuffer(),
+  );
+  const XObject = {};
+  for (const [cell, color] of colors.entries()) {
+    // Real photos differ in length.
+    const bytes = Buffer.concat([await photoOf(color), Buffer.alloc(100 * cell)]);
+    XObject[`P${cell}`] = image(bytes, 3500, { Filter: 'DCTDecode' });
+  }
+  const cells = range(16).map((cell) => `q 72 0 0 72 ${72 * (cell % 4)} ${216 - 72 * (cell >> 2)} cm /P${cell} Do Q`);
+  page('/Sheet Do', { XObject: { Sheet: form(cells.join(' '), { Resources: { XObject } }) } });
+
+  const { outputs } = await runJob({ tool: 'pdfToJpg', inputs: [file('a.pdf', await pdf.save())] });
+  const colorIn = (cell) => colorNameAt(outputs[0], ((cell % 4) + 0.5) / 4, ((cell >> 2) + 0.5) / 4);
+  expect(await Promise.all(range(16).map(colorIn))).toEqual(colors);
 });
 
 test('a page that inflates without end is refused by name of the limit, and the next job works', async ({

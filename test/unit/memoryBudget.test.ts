@@ -64,3 +64,9 @@ test('a task that is a little past its own ceiling has a little room made', asyn
   for (const bytes of [90e6, 150e6, 250e6]) await claim.reserve(bytes, 100e6);
   expect(makeRoom.mock.calls).toEqual([[false], [true]]);
 });
+
+test('a task that runs alone keeps its turn when it comes to need more', async () => {
+  const { claims, granted } = tasksNeeding(200, 200);
+  await claims[0].reserve(400e6);
+  expect(await granted()).toEqual([0]);
+});

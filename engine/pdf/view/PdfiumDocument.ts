@@ -14,6 +14,7 @@ export const MAX_GROWTH_BYTES = 10e6;
 export interface PdfiumPage {
   lib: Pdfium;
   document: PdfiumDocument;
+  number: number;
   handle: number;
 }
 
@@ -82,7 +83,7 @@ export class PdfiumDocument {
       lib.FPDF_ClosePage(lastPage.handle);
       this.lastPage = { number, handle };
     }
-    return { lib, document: this, handle: this.lastPage.handle };
+    return { lib, document: this, number, handle: this.lastPage.handle };
   }
 
   /** The page with its form fields, until `work` returns. */

@@ -11,6 +11,7 @@ const BAND_BYTES = { cached: 6e6, uncached: 80e6 };
 /** JPEG 2000 is decoded whole, in four bytes a sample, and then copied. */
 const JPX_COPIES = 4;
 const MOST_COLUMNS = 4;
+const MOST_GROUPED_BYTES = 220e6;
 
 export interface PagePicture extends Size {
   storedBytes: number;
@@ -19,11 +20,17 @@ export interface PagePicture extends Size {
   jpeg?: JpegLayout;
   /** Turned by anything but quarters. */
   tilted?: boolean;
+  /** Inside a form, where it stays decoded until the page is closed. */
+  grouped?: boolean;
+}
+
+/** What is drawn at once, with its height rounded up to whole strips. A row of tiles is a band. */
+export interface Tile extends Size {
+  reloadsPage?: boolean;
 }
 
 export interface DrawingPlan {
-  /** What is drawn at once, with its height rounded up to whole strips. A row of tiles is a band. */
-  tile: Size;
+  tile: Tile;
   heapBytes: number;
 }
 
@@ -65,13 +72,22 @@ function thriftyTile(pictures: PagePicture[], size: Size): Size {
   return { width, height: BAND_BYTES.cached / rowBytes(pictures, size) };
 }
 
+/** For a page with more grouped pictures than fit in memory: a grid whose cells each touch a few. */
+function gridTile(pictures: PagePicture[], size: Size): Tile | undefined {
+  const bytes = sumBy(pictures, (one) => (one.grouped ? cachedBytes(one, size) : 0));
+  if (bytes <= MOST_GROUPED_BYTES) return undefined;
+  const cells = Math.min(MOST_COLUMNS, Math.ceil(Math.sqrt(bytes / CACHE_BYTES.picture)));
+  return { width: Math.ceil(size.width / cells), height: size.height / cells, reloadsPage: true };
+}
+
 /** How to draw a page that has these pictures. It is one tile if that takes no more than `wholeBytes`. */
 export function drawingPlan(pictures: PagePicture[], size: Size, wholeBytes = 0): DrawingPlan {
-  const thrifty = thriftyTile(pictures, size);
+  const [grid, thrifty] = [gridTile(pictures, size), thriftyTile(pictures, size)];
+  const losesDetail = (tile: Size): boolean => pictures.some((one) => halvings(one, tile) > halvings(one, size));
   // A tilted picture shifts by up to a pixel from one tile to the next.
-  const wouldShow = pictures.some((one) => one.tilted || halvings(one, thrifty) > halvings(one, size));
+  const wouldShow = losesDetail(thrifty) || pictures.some(({ tilted }) => tilted);
   const isSmall = size.height <= Math.max(thrifty.height, wholeBytes / rowBytes(pictures, size));
-  const tile = wouldShow || isSmall ? size : thrifty;
+  const tile = grid && !losesDetail(grid) ? grid : wouldShow || isSmall ? size : thrifty;
 
   const kept = sumBy(pictures, (picture) => picture.storedBytes + cachedBytes(picture, size));
   // A stream is copied once more as it is read or decrypted.

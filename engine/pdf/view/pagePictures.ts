@@ -15,6 +15,7 @@ const BILEVEL_FILTERS = ['CCITTFaxDecode', 'JBIG2Decode'];
 interface Placement {
   image: number;
   tilted: boolean;
+  grouped: boolean;
 }
 
 function isTilted(lib: Pdfium, object: number): boolean {
@@ -23,21 +24,21 @@ function isTilted(lib: Pdfium, object: number): boolean {
   return Math.min(level, upended) > 1e-4 * Math.max(level, upended);
 }
 
-function placementsAmong(lib: Pdfium, objects: number[], inTiltedForm: boolean): Placement[] {
+function placementsAmong(lib: Pdfium, objects: number[], form?: { tilted: boolean }): Placement[] {
   return objects.flatMap((object) => {
     const type = lib.FPDFPageObj_GetType(object);
     if (type !== IMAGE_OBJECT && type !== FORM_OBJECT) return [];
-    const tilted = inTiltedForm || isTilted(lib, object);
-    if (type === IMAGE_OBJECT) return { image: object, tilted };
+    const tilted = form?.tilted || isTilted(lib, object);
+    if (type === IMAGE_OBJECT) return { image: object, tilted, grouped: form !== undefined };
     const parts = range(lib.FPDFFormObj_CountObjects(object)).map((index) => lib.FPDFFormObj_GetObject(object, index));
-    return placementsAmong(lib, parts, tilted);
+    return placementsAmong(lib, parts, { tilted });
   });
 }
 
 /** PDFium doesn't show the images in annotations, patterns and masks. */
 export function placementsOn({ lib, handle }: PdfiumPage): Placement[] {
   const objects = range(lib.FPDFPage_CountObjects(handle)).map((index) => lib.FPDFPage_GetObject(handle, index));
-  return placementsAmong(lib, objects, false);
+  return placementsAmong(lib, objects);
 }
 
 function measured(lib: Pdfium, image: number): Pick<PagePicture, 'width' | 'height' | 'storedBytes'> {
@@ -60,7 +61,8 @@ function pictureAt(lib: Pdfium, placements: Placement[]): PagePicture {
   const isLargeJpeg = filters.join() === 'DCTDecode' && size.width * size.height > LARGE_PIXELS;
   const jpeg = isLargeJpeg && withBytes(lib, readStored, (bytes) => attempt(() => jpegLayout(bytes))[1]);
   const bytesPerPixel = filters.some((filter) => BILEVEL_FILTERS.includes(filter)) ? 1 / 8 : 3;
-  return { ...size, filters, bytesPerPixel, jpeg: jpeg || undefined, tilted: placements.some(({ tilted }) => tilted) };
+  const [tilted, grouped] = [placements.some((one) => one.tilted), placements.some((one) => one.grouped)];
+  return { ...size, filters, bytesPerPixel, jpeg: jpeg || undefined, tilted, grouped };
 }
 
 /** Each picture on the page, once, without decoding any. */

@@ -3,6 +3,7 @@ import { chunk, range, sumBy } from 'es-toolkit';
 import { stripBounds, type Strip } from '@/engine/image/strips';
 import { WHOLE, type Rect, type Size } from '@/utils/geometry';
 
+import type { Tile } from './drawingPlan';
 import type { PdfiumPage } from './PdfiumDocument';
 
 const WITH_ANNOTATIONS = 0x01;
@@ -37,7 +38,7 @@ function hideAnnotation({ lib, handle }: PdfiumPage, index: number): () => void 
  * The page, or a region of it, at that many pixels, with annotations and form values. It is drawn a `tile` at a time,
  * which keeps PDFium's heap small. The strips lie in that heap.
  */
-export function* pageStrips(page: PdfiumPage, size: Size, tile: Size, options: RenderOptions): Generator<Strip> {
+export function* pageStrips(page: PdfiumPage, size: Size, tile: Tile, options: RenderOptions): Generator<Strip> {
   const { lib, document, handle } = page;
   const { region = WHOLE, hiddenAnnotations = [], transparent } = options;
   const pageWidth = Math.round(size.width / region.w);
@@ -48,10 +49,12 @@ export function* pageStrips(page: PdfiumPage, size: Size, tile: Size, options: R
 
   function drawTile({ x, y, w, h }: Rect, bandPixels: number): void {
     const bitmap = lib.FPDFBitmap_CreateEx(w, h, WITH_ALPHA, bandPixels + 4 * x, rowBytes);
-    const drawing = [bitmap, handle, left - x, top - y, pageWidth, pageHeight, 0, RENDER_FLAGS] as const;
+    const place = [left - x, top - y, pageWidth, pageHeight, 0, RENDER_FLAGS] as const;
     lib.FPDFBitmap_FillRect(bitmap, 0, 0, w, h, transparent ? 0 : OPAQUE_WHITE);
-    lib.FPDF_RenderPageBitmap(...drawing);
-    lib.FPDF_FFLDraw(document.form, ...drawing);
+    const copy = tile.reloadsPage ? lib.FPDF_LoadPage(document.handle, page.number - 1) : 0;
+    lib.FPDF_RenderPageBitmap(bitmap, copy || handle, ...place);
+    lib.FPDF_ClosePage(copy);
+    lib.FPDF_FFLDraw(document.form, bitmap, handle, ...place);
     lib.FPDFBitmap_Destroy(bitmap);
   }
 
