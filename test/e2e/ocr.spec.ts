@@ -3,6 +3,7 @@ import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 
 import { plainPicture } from '../fixtures/basics';
+import { handMadePdf } from '../fixtures/picturePdfs';
 import { printedText } from '../fixtures/printedText';
 import { expect, test } from './support';
 import { restingBox } from './support/restingBox';
@@ -150,4 +151,17 @@ test('a PDF gives its own text where it has any, and its scans are recognised', 
   expect(await textOf(runJob, [file('mixed.pdf', await pdf.save())])).toMatch(
     /^Typed but unseen\n\nSigned by both parties\n+Page 2$/,
   );
+});
+
+test('a stamped page is recognised when a form paints its scan through a pattern', async ({ runJob, file }) => {
+  const { pdf, page, image, form, stream } = await handMadePdf();
+  const line = 'The rent is due today';
+  const scan = printedText([{ lines: [line], x: 60, y: 300, size: 48 }], { width: 900, height: 900 });
+  const P = image(await scan.jpeg().toBuffer(), 900, { Filter: 'DCTDecode' });
+  const tiling = { PatternType: 1, PaintType: 1, TilingType: 1, BBox: [0, 0, 288, 288], XStep: 288, YStep: 288 };
+  const Tile = stream('288 0 0 288 0 0 cm /P Do', { ...tiling, Resources: { XObject: { P } } });
+  const Scan = form('/Pattern cs /Tile scn 0 0 288 288 re f', { Resources: { Pattern: { Tile } } });
+  page('/Scan Do', { XObject: { Scan } }).drawText('Filed', { x: 10, y: 10, size: 10 });
+  const { outputs } = await runJob({ tool: 'ocr', inputs: [file('filed.pdf', await pdf.save())] });
+  expect(readFileSync(outputs[0], 'utf8')).toContain(line);
 });

@@ -35,10 +35,13 @@ function placementsAmong(lib: Pdfium, objects: number[], form?: { tilted: boolea
   });
 }
 
-/** PDFium doesn't show the images in annotations, patterns and masks. */
-export function placementsOn({ lib, handle }: PdfiumPage): Placement[] {
-  const objects = range(lib.FPDFPage_CountObjects(handle)).map((index) => lib.FPDFPage_GetObject(handle, index));
-  return placementsAmong(lib, objects);
+function objectsOn({ lib, handle }: PdfiumPage): number[] {
+  return range(lib.FPDFPage_CountObjects(handle)).map((index) => lib.FPDFPage_GetObject(handle, index));
+}
+
+/** Any form counts, since it may hold outlined letters, or a scan that a pattern paints. */
+export function hasPicture(page: PdfiumPage): boolean {
+  return objectsOn(page).some((object) => [IMAGE_OBJECT, FORM_OBJECT].includes(page.lib.FPDFPageObj_GetType(object)));
 }
 
 function measured(lib: Pdfium, image: number): Pick<PagePicture, 'width' | 'height' | 'storedBytes'> {
@@ -65,8 +68,9 @@ function pictureAt(lib: Pdfium, placements: Placement[]): PagePicture {
   return { ...size, filters, bytesPerPixel, jpeg: jpeg || undefined, tilted, grouped };
 }
 
-/** Each picture on the page, once, without decoding any. */
+/** Each of the page's pictures once, undecoded. PDFium doesn't show those in annotations, patterns and masks. */
 export function picturesOf(page: PdfiumPage): PagePicture[] {
-  const alike = groupBy(placementsOn(page), ({ image }) => Object.values(measured(page.lib, image)).join());
+  const all = placementsAmong(page.lib, objectsOn(page));
+  const alike = groupBy(all, ({ image }) => Object.values(measured(page.lib, image)).join());
   return Object.values(alike).map((placements) => pictureAt(page.lib, placements));
 }

@@ -3,7 +3,7 @@ import type { Rect } from '@/utils/geometry';
 import { unionOf } from '@/utils/pageSpace';
 
 import { readFloats } from './heap';
-import { placementsOn } from './pagePictures';
+import { hasPicture } from './pagePictures';
 import type { PdfiumPage } from './PdfiumDocument';
 
 const MAX_CODE_POINT = 0x10ffff;
@@ -42,5 +42,5 @@ export function readPageText(page: PdfiumPage): PageText {
     else if (word) Object.assign(word, { text: word.text + char, rect: unionOf(word.rect, rect) });
     else words.push((word = { text: char, rect, line }));
   }
-  return { text: text.trim(), words, hasPicture: placementsOn(page).length > 0 };
+  return { text: text.trim(), words, hasPicture: hasPicture(page) };
 }
